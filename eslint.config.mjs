@@ -1,0 +1,99 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const SOURCE = 'apps/mobile/src';
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/testing/**', 'e2e/**'];
+
+const DEV_IMPORTS = { regex: '(^|/)dev/', message: 'Only tests import dev/.' };
+const NATIVE_ADAPTER_IMPORTS = {
+  regex: 'platform/native',
+  message: 'Only the phone entry imports native adapters. Use PlatformServices.',
+};
+const FEATURE_INTERNAL_IMPORTS = {
+  regex: '^@/features/[^/]+/',
+  message: 'Import another feature through its index.ts, and your own by a relative path.',
+};
+const FEATURE_IMPORTS = { regex: '^@/features/', message: 'shared/ cannot import a feature.' };
+const VIEW_IMPORTS = {
+  regex: '^react$|/(components|screens|hooks)(/|$)',
+  message: 'Services and utils cannot import React, views or hooks.',
+};
+const SERVICE_IMPORTS = {
+  regex: '/services/',
+  allowTypeImports: true,
+  message: 'Views reach services through hooks, and utils do not call services.',
+};
+
+function restrictImports(files, ...patterns) {
+  const allPatterns = [DEV_IMPORTS, NATIVE_ADAPTER_IMPORTS, FEATURE_INTERNAL_IMPORTS, ...patterns];
+  return {
+    files: files.map((pattern) => `${SOURCE}/${pattern}/*.{ts,tsx}`),
+    ignores: TEST_FILES,
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: allPatterns }] },
+  };
+}
+
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['crypto', 'WebAssembly', 'Buffer', 'document', 'localStorage'].map((name) => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'toSorted' },
+      { object: 'Object', property: 'groupBy' },
+      { object: 'Map', property: 'groupBy' },
+      { object: 'Array', property: 'fromAsync' },
+      ...['Segmenter', 'RelativeTimeFormat', 'DisplayNames', 'ListFormat', 'supportedValuesOf'].map(
+        (property) => ({ object: 'Intl', property }),
+      ),
+    ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+  ],
+};
+
+export default defineConfig(
+  globalIgnores(['**/.output', '**/.expo', 'apps/server', '**/*.generated.*', '**/migrations']),
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules)),
+      // tsc reports these, without parsing every imported package again.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    // The return type of a style factory is its set of style names, so it stays inferred.
+    files: ['**/*.styles.ts'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
+  { files: [`${SOURCE}/**`], ignores: TEST_FILES, rules: HERMES_RULES },
+  restrictImports(['**']),
+  restrictImports(['shared/**'], FEATURE_IMPORTS),
+  restrictImports(['features/*/{screens,components}/**'], SERVICE_IMPORTS),
+  restrictImports(['features/*/utils/**'], SERVICE_IMPORTS, VIEW_IMPORTS),
+  restrictImports(['shared/components/**'], FEATURE_IMPORTS, SERVICE_IMPORTS),
+  restrictImports(['shared/services/**'], FEATURE_IMPORTS, VIEW_IMPORTS),
+  restrictImports(['shared/utils/**'], FEATURE_IMPORTS, SERVICE_IMPORTS, VIEW_IMPORTS),
+);
