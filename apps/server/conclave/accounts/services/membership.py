@@ -1,0 +1,61 @@
+from django.db import transaction
+from django.utils import timezone
+
+from conclave.accounts.models import OneTimeCode, User
+from conclave.accounts.services.codes import consume_code
+from conclave.audit.services import record_event
+from conclave.organisations.models import Organisation
+
+
+@transaction.atomic
+def request_membership(*, user: User, organisation: Organisation) -> None:
+    """Makes `user` an applicant. A member of any organisation is left unchanged."""
+    if user.organisation_id is not None:
+        return
+    if user.requested_organisation_id != organisation.id:
+        user.requested_organisation = organisation
+        user.save(update_fields=["requested_organisation"])
+        record_event(action="membership.requested", actor=user, organisation=organisation)
+    admit_by_email_domain(user=user)
+
+
+def admit_by_email_domain(*, user: User) -> None:
+    organisation = user.requested_organisation
+    if organisation is None or not user.is_email_confirmed:
+        return
+    email_domain = user.email.rpartition("@")[2]
+    if email_domain in {domain.lower() for domain in organisation.email_domains}:
+        approve_membership(user=user, actor=None)
+
+
+@transaction.atomic
+def approve_membership(*, user: User, actor: User | None) -> None:
+    """Admits an applicant. `actor` is `None` for admission by e-mail domain."""
+    user.organisation = user.requested_organisation
+    _close_request(user=user, actor=actor, action="membership.approved")
+
+
+@transaction.atomic
+def decline_membership(*, user: User, actor: User) -> None:
+    _close_request(user=user, actor=actor, action="membership.declined")
+
+
+def confirm_email(*, user: User, code: str) -> None:
+    if user.is_email_confirmed:
+        return
+    consume_code(user=user, purpose=OneTimeCode.Purpose.EMAIL_CONFIRMATION, code=code)
+    mark_email_confirmed(user=user)
+
+
+@transaction.atomic
+def mark_email_confirmed(*, user: User) -> None:
+    user.email_confirmed_at = timezone.now()
+    user.save(update_fields=["email_confirmed_at"])
+    admit_by_email_domain(user=user)
+    record_event(action="account.email_confirmed", actor=user)
+
+
+def _close_request(*, user: User, actor: User | None, action: str) -> None:
+    record_event(action=action, actor=actor, target=user, organisation=user.requested_organisation)
+    user.requested_organisation = None
+    user.save(update_fields=["organisation", "requested_organisation"])

@@ -1,0 +1,27 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from conclave.accounts.models import User
+from conclave.audit.services import record_event
+from conclave.devices.models import Device
+from conclave.devices.signals import devices_revoked
+
+
+@transaction.atomic
+def revoke_devices(*, user: User, device_ids: Iterable[UUID], actor: User) -> None:
+    """Revokes those of `device_ids` that belong to `user` and are still active."""
+    devices = list(Device.objects.active().filter(user=user, id__in=device_ids).select_for_update())
+    if not devices:
+        return
+    revoked_ids = [device.id for device in devices]
+    Device.objects.filter(id__in=revoked_ids).update(revoked_at=timezone.now(), push_token="")
+    for device in devices:
+        record_event(action="device.revoked", actor=actor, target=device)
+    devices_revoked.send(sender=Device, user=user, device_ids=revoked_ids)
+
+
+def revoke_all_devices(*, user: User, actor: User) -> None:
+    revoke_devices(user=user, device_ids=user.devices.values_list("id", flat=True), actor=actor)

@@ -1,0 +1,25 @@
+"""Loads the repository's `.env`, then fills in what production requires an operator to set."""
+
+import os
+from pathlib import Path
+
+import environ
+
+REPOSITORY_ROOT = Path(__file__).resolve().parents[3]
+OUTPUT_DIRECTORY = REPOSITORY_ROOT / ".output"
+
+environ.Env.read_env(REPOSITORY_ROOT / ".env")
+
+PORT_BASE = int(os.environ.get("PORT_BASE", "8000"))
+
+DEFAULT_ENVIRONMENT = {
+    "DATABASE_URL": "postgres://conclave:conclave@127.0.0.1:5432/conclave",
+    "DEPLOYMENT": "cloud",
+    "EMAIL_URL": "filemail://",
+    "PUBLIC_URL": f"http://127.0.0.1:{PORT_BASE}",
+    "REDIS_URL": "redis://127.0.0.1:6379/0",
+    "SECRET_KEY": "development-only-secret-key-that-is-long-enough-for-hs384",
+}
+
+for name, value in DEFAULT_ENVIRONMENT.items():
+    os.environ.setdefault(name, value)
