@@ -1,0 +1,245 @@
+import type { ZodType } from 'zod';
+
+import type {
+  Contact,
+  Conversation,
+  ConversationFilter,
+  GroupMember,
+  IncomingMessage,
+  MediaPreview,
+  Message,
+  MessageSummary,
+  MessageWindow,
+  PollContent,
+  Profile,
+  SafetyNumber,
+  TextContent,
+  VerificationResult,
+} from './models';
+
+export type Unsubscribe = () => void;
+
+/** Each query names the scope that is notified when its result may have changed. */
+export type ChangeScope =
+  | 'conversationList'
+  | 'blockedContacts'
+  | `conversation:${string}`
+  | `messageList:${string}`
+  | `message:${string}`
+  | `members:${string}`
+  | `contact:${string}`
+  | `typing:${string}`
+  | `presence:${string}`;
+
+/** Synchronous, indexed reads of the local database. */
+export interface MessagingQueries {
+  /** Scope `conversationList`. Pinned first, then by last activity. `search` matches titles. */
+  listConversationIds(options: {
+    filter: ConversationFilter;
+    search?: string;
+    limit: number;
+  }): string[];
+  /** Scope `conversationList`. Counts conversations that are unread and not muted. */
+  countUnreadConversations(): number;
+  /** Scope `conversation:ID`. */
+  getConversation(conversationId: string): Conversation | null;
+  /**
+   * Scope `messageList:ID`. Without an anchor: the newest `olderCount` messages. With one: the
+   * anchor, `olderCount` messages before it and `newerCount` after it. Raise a count to page.
+   */
+  getMessageWindow(
+    conversationId: string,
+    options: { anchorMessageId?: string; olderCount: number; newerCount?: number },
+  ): MessageWindow;
+  /** Scope `message:ID`. */
+  getMessage(messageId: string): Message | null;
+  /** The message below the unread divider. Read it once, before `markRead`. */
+  getFirstUnreadMessageId(conversationId: string): string | null;
+  /** Matches word prefixes, ignoring case and accents. Newest first. */
+  searchMessages(options: {
+    text: string;
+    conversationId?: string;
+    limit: number;
+  }): MessageSummary[];
+  /** Scope `members:ID`. Administrators first, then by name. */
+  listMembers(conversationId: string): GroupMember[];
+  /** Scope `contact:ID`. Knows this user, and everyone in their conversations. */
+  getContact(userId: string): Contact | null;
+  /** Scope `conversationList`. The peers of direct conversations, most recent first. */
+  listRecentContacts(limit: number): Contact[];
+  /** Scope `blockedContacts`. */
+  listBlockedContacts(): Contact[];
+}
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  sizeBytes: number;
+}
+
+export type OutgoingContent =
+  | TextContent
+  | PollContent
+  | { kind: 'file'; file: LocalFile; caption: string; media?: MediaPreview }
+  | { kind: 'voice'; file: LocalFile; durationMs: number; waveform: number[] };
+
+/** These work offline: they resolve once the change is stored and queued. */
+export interface MessageCommands {
+  /** Resolves with the message id. */
+  sendMessage(
+    conversationId: string,
+    content: OutgoingContent,
+    options?: { replyToId?: string },
+  ): Promise<string>;
+  forwardMessage(messageId: string, conversationIds: string[]): Promise<void>;
+  /** Replaces the text of an own text message, or the caption of an own file. */
+  editMessage(messageId: string, text: string): Promise<void>;
+  deleteForEveryone(messageId: string): Promise<void>;
+  /** Removes the message from this device. For a queued message, also cancels the send. */
+  deleteLocally(messageId: string): Promise<void>;
+  /** Queues a `failed` message again. */
+  retryMessage(messageId: string): Promise<void>;
+  /** A user has one reaction per message; `null` removes it. */
+  setReaction(messageId: string, emoji: string | null): Promise<void>;
+  /** Replaces this user's vote; an empty list withdraws it. */
+  castVote(messageId: string, optionIndexes: number[]): Promise<void>;
+}
+
+/** These work offline. */
+export interface ConversationCommands {
+  /** Returns the conversation id. It joins the Chats list with its first message or draft. */
+  openDirectConversation(peer: Profile): string;
+  /** Marks every received message as read and starts their timers. Cheap when none is unread. */
+  markRead(conversationId: string): void;
+  saveDraft(conversationId: string, text: string): void;
+  setMuted(conversationId: string, isMuted: boolean): void;
+  setPinned(conversationId: string, isPinned: boolean): void;
+  setTimer(conversationId: string, disappearSeconds: number | null): Promise<void>;
+}
+
+/** These need the server. All but `createGroup` and `leaveGroup` are for administrators. */
+export interface GroupCommands {
+  /** Resolves with the conversation id. `memberIds` excludes this user. */
+  createGroup(name: string, memberIds: string[]): Promise<string>;
+  renameGroup(conversationId: string, name: string): Promise<void>;
+  addMembers(conversationId: string, userIds: string[]): Promise<void>;
+  removeMember(conversationId: string, userId: string): Promise<void>;
+  setAdministrator(conversationId: string, userId: string, isAdministrator: boolean): Promise<void>;
+  approveMemberKey(conversationId: string, userId: string): Promise<void>;
+  leaveGroup(conversationId: string): Promise<void>;
+}
+
+export interface ReportInput {
+  userId: string;
+  reason: 'spam' | 'abuse' | 'other';
+  note: string;
+  /** With the reporter's consent: the conversation whose last 10 messages are attached. */
+  attachedConversationId?: string;
+}
+
+export interface ContactCommands {
+  /** Fetches the contact's key when none is pinned yet. */
+  getSafetyNumber(userId: string): Promise<SafetyNumber>;
+  /** `input` is a scanned QR payload or 60 digits as typed. A match marks the contact verified. */
+  verifyContact(userId: string, input: string): Promise<VerificationResult>;
+  clearVerification(userId: string): void;
+  /** Moves `changed` to `unverified` and releases the messages queued for this contact. */
+  acceptKeyChange(userId: string): void;
+  setBlocked(userId: string, isBlocked: boolean): Promise<void>;
+  reportUser(report: ReportInput): Promise<void>;
+}
+
+/** Typing and presence are held in memory only. */
+export interface ActivityService {
+  /** Call on every keystroke: it is throttled. */
+  reportTyping(conversationId: string): void;
+  /** Scope `typing:ID`. */
+  getTypingUserIds(conversationId: string): string[];
+  /** Keeps `isOnline(userId)` current until the returned function is called. */
+  watchPresence(userId: string): Unsubscribe;
+  /** Scope `presence:ID`. */
+  isOnline(userId: string): boolean;
+}
+
+/** `schema` validates the JSON value on arrival. */
+export interface SecretType<Value> {
+  name: string;
+  schema: ZodType<Value>;
+}
+
+export interface ReceivedSecret<Value> {
+  value: Value;
+  senderId: string;
+  senderDeviceId: string;
+  /** The hash of the account key that signed the sending device, in base64. */
+  senderKeyHash: string;
+  /** Secrets pass a block, for shared meetings. A handler for calls must drop these. */
+  isSenderBlocked: boolean;
+}
+
+export interface SecretRecipient {
+  userId: string;
+  /** When given, the user is skipped unless their account key has this hash. */
+  keyHash?: string;
+}
+
+/** Pairwise key distribution and account signatures, for meetings and calls. */
+export interface SecretService {
+  /** Encrypts `value` to each signed device of `recipients`, except this one. Needs the server. */
+  sendSecret<Value>(
+    type: SecretType<Value>,
+    recipients: SecretRecipient[],
+    value: Value,
+  ): Promise<void>;
+  /** A secret that arrived before a handler was registered is delivered on registration. */
+  onSecret<Value>(
+    type: SecretType<Value>,
+    handler: (secret: ReceivedSecret<Value>) => void,
+  ): Unsubscribe;
+  /** Base64 hashes of the current account keys, by user id. Omits users without keys. */
+  fetchKeyHashes(userIds: string[]): Promise<Map<string, string>>;
+  /** Returns a base64 Ed25519 and ML-DSA-87 signature (4,691 bytes) over `label` and `fields`. */
+  signStatement(label: string, fields: string[]): string;
+  verifyStatement(
+    signerId: string,
+    label: string,
+    fields: string[],
+    signature: string,
+  ): Promise<boolean>;
+}
+
+export interface KeyStatus {
+  /** The account has published a key before, so `startFresh` replaces it and needs a warning. */
+  hasAccountKey: boolean;
+  hasBackup: boolean;
+}
+
+export interface KeySetup {
+  /** Whether this device has published its keys. Until then the app shows Device keys. */
+  hasKeys(): boolean;
+  fetchKeyStatus(): Promise<KeyStatus>;
+  /** Creates and publishes new account and device keys, and signs the other devices out. */
+  startFresh(): Promise<void>;
+}
+
+export interface MessagingService {
+  keys: KeySetup;
+  queries: MessagingQueries;
+  messages: MessageCommands;
+  conversations: ConversationCommands;
+  groups: GroupCommands;
+  contacts: ContactCommands;
+  activity: ActivityService;
+  secrets: SecretService;
+  /** `listener` runs once after each committed transaction that touched `scope`. */
+  subscribe(scope: ChangeScope, listener: () => void): Unsubscribe;
+  /** New unread messages from other users, for notifications. */
+  onIncomingMessage(handler: (message: IncomingMessage) => void): Unsubscribe;
+  /** Ids of messages that were read, deleted or expired, whose notifications must go. */
+  onMessagesDismissed(handler: (messageIds: string[]) => void): Unsubscribe;
+  /** Starts sending, receiving and sweeping, at once or as soon as the device has keys. */
+  start(): void;
+  /** Resolves when no work is in progress, so that the database can be closed. */
+  stop(): Promise<void>;
+}
