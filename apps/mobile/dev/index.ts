@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+import './preview.css';
+
+import { registerApp } from '@/app/registerApp';
+
+import { previewPlatform } from './platform';
+
+const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8000';
+
+registerApp({ platform: previewPlatform, config: { defaultServerUrl } });

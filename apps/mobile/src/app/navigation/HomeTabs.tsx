@@ -1,0 +1,36 @@
+import { createBottomTabNavigator, type BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, TabHeader } from '@/shared/components';
+
+import { TabBar } from './TabBar';
+import type { HomeTabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<HomeTabParamList>();
+
+function TitleOnlyTab({ route }: BottomTabScreenProps<HomeTabParamList>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t(`tabs.${route.name}`)} />
+    </Screen>
+  );
+}
+
+export function HomeTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Chats" component={TitleOnlyTab} />
+
+      <Tabs.Screen name="Meetings" component={TitleOnlyTab} />
+
+      <Tabs.Screen name="Calls" component={TitleOnlyTab} />
+
+      <Tabs.Screen name="Settings" component={TitleOnlyTab} />
+    </Tabs.Navigator>
+  );
+}

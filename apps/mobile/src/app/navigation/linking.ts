@@ -1,0 +1,13 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import { accountScreens, publicScreens } from './screens';
+import type { RootStackParamList } from './types';
+
+const screenPaths = Object.entries({ ...accountScreens, ...publicScreens }).flatMap(
+  ([name, { path }]) => (path === undefined ? [] : [[name, path]]),
+);
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['conclave://'],
+  config: { initialRouteName: 'Home', screens: Object.fromEntries(screenPaths) },
+};

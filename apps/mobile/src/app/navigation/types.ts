@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+export type HomeTabParamList = {
+  Chats: undefined;
+  Meetings: undefined;
+  Calls: undefined;
+  Settings: undefined;
+};
+
+export type HomeParamList = { Home: NavigatorScreenParams<HomeTabParamList> | undefined };
+
+/** The intersection of every feature's param list. */
+export type RootStackParamList = HomeParamList;
+
+export type ScreenName = keyof RootStackParamList;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<RootStackParamList, Name>;
+export type AppNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export interface ScreenDefinition<Name extends ScreenName> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** No `presentation`: on iOS a native modal would cover sheets, dialogs and toasts. */
+  options?: Omit<NativeStackNavigationOptions, 'presentation'>;
+  /** The link pattern that opens the screen, such as `j/:token`. */
+  path?: string;
+  /** Renders the screen in the meeting theme. */
+  isAlwaysDark?: boolean;
+}
+
+export type ScreenTable<ParamList> = {
+  [Name in keyof ParamList & ScreenName]: ScreenDefinition<Name>;
+};

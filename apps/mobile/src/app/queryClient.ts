@@ -1,0 +1,18 @@
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+export function createQueryClient(): QueryClient {
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+  // networkMode 'always': an offline request fails with a visible error instead of pausing.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', refetchOnReconnect: true, retry: 1 },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,2 @@
+export { initI18n } from './initI18n';
+export { translateError } from './translateError';

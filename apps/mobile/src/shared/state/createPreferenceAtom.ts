@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { WritableAtom } from 'jotai';
+import { atomWithStorage, createJSONStorage, unwrap } from 'jotai/utils';
+
+/** An atom persisted in unencrypted storage. It reads as `defaultValue` until it has loaded. */
+export function createPreferenceAtom<Value>(
+  name: string,
+  defaultValue: Value,
+): WritableAtom<Value, [Value], Promise<void>> {
+  const storage = createJSONStorage<Value>(() => AsyncStorage);
+  const storedAtom = atomWithStorage(`preferences.${name}`, defaultValue, storage, {
+    getOnInit: true,
+  });
+  return unwrap(storedAtom, (previousValue) => previousValue ?? defaultValue);
+}

@@ -1,0 +1,21 @@
+import { atom } from 'jotai';
+
+import type { Theme } from '@/theme';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". `null` hides the button, for a dialog that only informs. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+interface ConfirmRequest extends ConfirmOptions {
+  theme: Theme;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+export const confirmRequestAtom = atom<ConfirmRequest | null>(null);
+
+export const toastAtom = atom<{ message: string; isError: boolean } | null>(null);

@@ -1,0 +1,4 @@
+export * from './formatDate';
+export * from './formatDuration';
+export * from './formatFileSize';
+export * from './names';

@@ -1,0 +1,63 @@
+import type { NavigationAction } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClient } from '@tanstack/react-query';
+import { renderAsync } from '@testing-library/react-native';
+import { Provider as JotaiProvider } from 'jotai';
+import type { ComponentType, ReactElement } from 'react';
+
+import { AppProviders } from '@/app/AppProviders';
+import { NavigationRoot } from '@/app/navigation/NavigationRoot';
+import { initI18n } from '@/i18n';
+import type { PlatformServices } from '@/platform';
+
+const Stack = createNativeStackNavigator();
+
+initI18n('en-GB');
+
+interface RenderOptions {
+  platform?: Partial<PlatformServices>;
+  params?: object;
+}
+
+/**
+ * Renders `component` as the only screen of a stack, inside the app's providers. Navigation to any
+ * other screen is reported to `onNavigate(name, params)`, and back navigation to `onGoBack()`.
+ */
+export async function renderScreen<Props>(
+  component: ComponentType<Props>,
+  { platform, params }: RenderOptions = {},
+) {
+  const onNavigate = jest.fn();
+  const onGoBack = jest.fn();
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { retry: false, gcTime: Infinity },
+      mutations: { gcTime: Infinity },
+    },
+  });
+  const reportAction = ({ payload }: NavigationAction) => {
+    const target = payload as { name?: string; params?: object } | undefined;
+    return target?.name ? onNavigate(target.name, target.params) : onGoBack();
+  };
+
+  await renderAsync(
+    <JotaiProvider>
+      <AppProviders platform={{ ...platform } as PlatformServices} queryClient={queryClient}>
+        <NavigationRoot onUnhandledAction={reportAction}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen
+              name="ScreenUnderTest"
+              component={component as ComponentType}
+              initialParams={params}
+            />
+          </Stack.Navigator>
+        </NavigationRoot>
+      </AppProviders>
+    </JotaiProvider>,
+  );
+  return { onNavigate, onGoBack };
+}
+
+export function renderElement(element: ReactElement, options?: RenderOptions) {
+  return renderScreen(() => element, options);
+}
