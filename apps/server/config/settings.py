@@ -122,6 +122,20 @@ vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 30
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Conclave <no-reply@{PUBLIC_HOSTNAME}>")
 
+# Meetings
+
+# Phones connect to RELAY_URL; this server calls RELAY_API_URL.
+RELAY_URL: str = env.str("RELAY_URL")
+RELAY_API_URL: str = env.str("RELAY_API_URL")
+RELAY_API_KEY: str = env.str("RELAY_API_KEY")
+RELAY_API_SECRET: str = env.str("RELAY_API_SECRET")
+
+# The builds of the app that may open this server's invite links.
+IOS_APP_IDS: list[str] = env.list("IOS_APP_IDS", default=[])
+ANDROID_PACKAGE_NAME: str = env.str("ANDROID_PACKAGE_NAME", default="")
+ANDROID_CERTIFICATE_HASHES: list[str] = env.list("ANDROID_CERTIFICATE_HASHES", default=[])
+APP_DOWNLOAD_URL: str = env.str("APP_DOWNLOAD_URL", default="")
+
 # Accounts
 
 AUTH_USER_MODEL = "accounts.User"

@@ -18,6 +18,10 @@ DEFAULT_ENVIRONMENT = {
     "EMAIL_URL": "filemail://",
     "PUBLIC_URL": f"http://127.0.0.1:{PORT_BASE}",
     "REDIS_URL": "redis://127.0.0.1:6379/0",
+    "RELAY_API_KEY": "development",
+    "RELAY_API_SECRET": "development-only-secret-of-the-media-relay",
+    "RELAY_API_URL": f"http://127.0.0.1:{PORT_BASE + 3}",
+    "RELAY_URL": f"ws://127.0.0.1:{PORT_BASE + 3}",
     "SECRET_KEY": "development-only-secret-key-that-is-long-enough-for-hs384",
 }
 
