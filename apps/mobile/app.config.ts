@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'org.conclave.app';
+
+const cameraPermission =
+  'Conclave uses the camera for video meetings and calls, photos that you send, and scanning QR codes.';
+const microphonePermission = 'Conclave uses the microphone for meetings, calls and voice messages.';
+const photosPermission =
+  'Conclave opens your photo library when you choose a photo or video to send.';
+const contactsPermission =
+  'Conclave checks the e-mail addresses in your contacts to find colleagues. The server does not keep them.';
+
+const config: ExpoConfig = {
+  name: 'Conclave',
+  slug: 'conclave',
+  scheme: 'conclave',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      monochromeImage: './assets/adaptive-icon-foreground.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+    ],
+  },
+  plugins: [
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    ['expo-camera', { cameraPermission, microphonePermission }],
+    ['expo-contacts', { contactsPermission }],
+    ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
+    ['expo-localization', { supportsRTL: true }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#BF432A' }],
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 112,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#121110' },
+      },
+    ],
+    ['expo-sqlite', { useSQLCipher: true, enableFTS: true }],
+  ],
+};
+
+export default config;
