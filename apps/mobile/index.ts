@@ -5,4 +5,7 @@ const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 if (!defaultServerUrl)
   throw new Error('EXPO_PUBLIC_SERVER_URL must be set when the app is bundled');
 
-registerApp({ platform: nativePlatform, config: { defaultServerUrl } });
+registerApp({
+  platform: nativePlatform,
+  config: { defaultServerUrl, allowInsecureServers: __DEV__ },
+});

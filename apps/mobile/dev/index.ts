@@ -7,4 +7,7 @@ import { previewPlatform } from './platform';
 
 const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8000';
 
-registerApp({ platform: previewPlatform, config: { defaultServerUrl } });
+registerApp({
+  platform: previewPlatform,
+  config: { defaultServerUrl, allowInsecureServers: true },
+});

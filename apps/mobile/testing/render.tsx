@@ -8,14 +8,14 @@ import type { ComponentType, ReactElement } from 'react';
 import { AppProviders } from '@/app/AppProviders';
 import { NavigationRoot } from '@/app/navigation/NavigationRoot';
 import { initI18n } from '@/i18n';
-import type { PlatformServices } from '@/platform';
+
+import { createFakeAppServices, type FakeServicesOptions } from './accounts';
 
 const Stack = createNativeStackNavigator();
 
 initI18n('en-GB');
 
-interface RenderOptions {
-  platform?: Partial<PlatformServices>;
+interface RenderOptions extends FakeServicesOptions {
   params?: object;
 }
 
@@ -25,7 +25,7 @@ interface RenderOptions {
  */
 export async function renderScreen<Props>(
   component: ComponentType<Props>,
-  { platform, params }: RenderOptions = {},
+  { params, ...servicesOptions }: RenderOptions = {},
 ) {
   const onNavigate = jest.fn();
   const onGoBack = jest.fn();
@@ -42,7 +42,7 @@ export async function renderScreen<Props>(
 
   await renderAsync(
     <JotaiProvider>
-      <AppProviders platform={{ ...platform } as PlatformServices} queryClient={queryClient}>
+      <AppProviders services={createFakeAppServices(servicesOptions)} queryClient={queryClient}>
         <NavigationRoot onUnhandledAction={reportAction}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen

@@ -5,19 +5,19 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import type { PlatformServices } from '@/platform';
-import { PlatformContext } from '@/shared/hooks';
+import { AppServicesContext, PlatformContext } from '@/shared/hooks';
+import type { AppServices } from '@/shared/services/appServices';
 import { ThemeContext, usePreferredTheme } from '@/theme';
 
 import { RenderErrorBoundary } from './RenderErrorBoundary';
 
 interface AppProvidersProps {
-  platform: PlatformServices;
+  services: AppServices;
   queryClient: QueryClient;
   children: ReactNode;
 }
 
-export function AppProviders({ platform, queryClient, children }: AppProvidersProps): ReactNode {
+export function AppProviders({ services, queryClient, children }: AppProvidersProps): ReactNode {
   const theme = usePreferredTheme();
   return (
     <GestureHandlerRootView>
@@ -26,8 +26,10 @@ export function AppProviders({ platform, queryClient, children }: AppProvidersPr
           <ThemeContext value={theme}>
             <StatusBar style={theme.isDark ? 'light' : 'dark'} />
             <RenderErrorBoundary>
-              <PlatformContext value={platform}>
-                <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+              <PlatformContext value={services.platform}>
+                <AppServicesContext value={services}>
+                  <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+                </AppServicesContext>
               </PlatformContext>
             </RenderErrorBoundary>
           </ThemeContext>

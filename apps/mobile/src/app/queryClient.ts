@@ -1,7 +1,13 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-export function createQueryClient(): QueryClient {
+import type { Network } from '@/platform/network';
+
+export function createQueryClient(network: Network): QueryClient {
+  onlineManager.setEventListener((setOnline) => {
+    void network.isOnline().then(setOnline);
+    return network.onChange(setOnline);
+  });
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) =>
       setFocused(state === 'active'),

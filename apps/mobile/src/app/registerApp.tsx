@@ -3,11 +3,23 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { initI18n } from '@/i18n';
+import type { PlatformServices } from '@/platform';
+import { createAppServices, type AppServices } from '@/shared/services/appServices';
+import type { AppConfig } from '@/shared/services/session/types';
 
-import { App, type AppProps } from './App';
+import { App } from './App';
 
-export function registerApp(props: AppProps): void {
+export function registerApp({
+  platform,
+  config,
+}: {
+  platform: PlatformServices;
+  config: AppConfig;
+}): AppServices {
   void SplashScreen.preventAutoHideAsync();
   initI18n(getLocales()[0].languageTag);
-  registerRootComponent(() => <App {...props} />);
+  const services = createAppServices(platform, config);
+  void services.session.restore();
+  registerRootComponent(() => <App services={services} />);
+  return services;
 }

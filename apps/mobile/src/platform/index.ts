@@ -1,6 +1,16 @@
+import type { DeviceInfo } from './deviceInfo';
+import type { KeyValueStore } from './keyValueStore';
+import type { Network } from './network';
 import type { QrScanner } from './qrScanner';
+import type { SecureStore } from './secureStore';
+import type { WebView } from './webView';
 
 /** The modules that need a phone. The entry point builds them and passes them to `App`. */
 export interface PlatformServices {
+  deviceInfo: DeviceInfo;
+  keyValueStore: KeyValueStore;
+  network: Network;
   qrScanner: QrScanner;
+  secureStore: SecureStore;
+  webView: WebView;
 }

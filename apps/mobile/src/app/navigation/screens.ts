@@ -1,3 +1,5 @@
+import { accountSetupScreens } from '@/features/auth';
+
 import { HomeTabs } from './HomeTabs';
 import type { HomeParamList, ScreenTable } from './types';
 
@@ -6,6 +8,7 @@ const homeScreens: ScreenTable<HomeParamList> = { Home: { component: HomeTabs, p
 /** Screens that require a signed-in account. The first is the initial screen. */
 export const accountScreens = {
   ...homeScreens,
+  ...accountSetupScreens,
 };
 
 /** Screens that guests can open too. */

@@ -6,6 +6,8 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { AuthParamList } from '@/features/auth';
+
 export type HomeTabParamList = {
   Chats: undefined;
   Meetings: undefined;
@@ -16,7 +18,7 @@ export type HomeTabParamList = {
 export type HomeParamList = { Home: NavigatorScreenParams<HomeTabParamList> | undefined };
 
 /** The intersection of every feature's param list. */
-export type RootStackParamList = HomeParamList;
+export type RootStackParamList = HomeParamList & AuthParamList;
 
 export type ScreenName = keyof RootStackParamList;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<RootStackParamList, Name>;

@@ -1,6 +1,16 @@
 import type { PlatformServices } from '..';
+import { deviceInfo } from './deviceInfo';
+import { keyValueStore } from './keyValueStore';
+import { network } from './network';
 import { qrScanner } from './qrScanner';
+import { secureStore } from './secureStore';
+import { webView } from './webView';
 
 export const nativePlatform: PlatformServices = {
+  deviceInfo,
+  keyValueStore,
+  network,
   qrScanner,
+  secureStore,
+  webView,
 };

@@ -31,6 +31,7 @@ export * from './SelectField';
 export * from './SelectionMark';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './SubmitButton';
 export * from './SwitchRow';
 export * from './Tag';
 export * from './Text';

@@ -1,1 +1,3 @@
+export { default as auth } from './auth.json';
 export { default as common } from './common.json';
+export { default as legal } from './legal.json';

@@ -1,0 +1,6 @@
+import type { DeviceInfo } from '@/platform/deviceInfo';
+
+export const deviceInfo: DeviceInfo = {
+  name: 'Preview phone',
+  createInstallationId: () => crypto.randomUUID(),
+};

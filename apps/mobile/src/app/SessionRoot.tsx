@@ -1,0 +1,46 @@
+import { useQueryClient } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { ConsentScreen } from '@/features/auth';
+import { ErrorState, Screen } from '@/shared/components';
+import { useAppServices, useSession } from '@/shared/hooks';
+
+import { linking } from './navigation/linking';
+import { NavigationRoot } from './navigation/NavigationRoot';
+import { RootNavigator } from './navigation/RootNavigator';
+
+export function SessionRoot(): ReactNode {
+  const { session } = useAppServices();
+  const queryClient = useQueryClient();
+  const snapshot = useSession();
+  const isLoading = snapshot.status === 'loading';
+  const isSignedIn = 'services' in snapshot;
+
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  // The next account must not see this one's cached queries.
+  useEffect(() => (isSignedIn ? () => queryClient.clear() : undefined), [isSignedIn, queryClient]);
+
+  switch (snapshot.status) {
+    case 'loading':
+      return null;
+    case 'failed':
+      return (
+        <Screen>
+          <ErrorState error={snapshot.error} onRetry={() => session.restore()} />
+        </Screen>
+      );
+    // Navigation mounts after Consent, and only then opens the link that launched the app.
+    case 'consentRequired':
+      return <ConsentScreen />;
+    default:
+      return (
+        <NavigationRoot linking={linking}>
+          <RootNavigator status={snapshot.status} />
+        </NavigationRoot>
+      );
+  }
+}

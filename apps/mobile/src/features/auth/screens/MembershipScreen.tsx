@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/shared/hooks';
+
+import { EmailConfirmationForm } from '../components/EmailConfirmationForm';
+import { MembershipRequestForm } from '../components/MembershipRequestForm';
+import { PendingApproval } from '../components/PendingApproval';
+import { SignOutButton } from '../components/SignOutButton';
+import { useAccountPolling } from '../hooks/useAccountPolling';
+
+/** The next step for an account that can do nothing until it joins an organisation. */
+export function MembershipScreen(): ReactNode {
+  const { t } = useTranslation('auth');
+  const account = useAccount();
+  useAccountPolling();
+
+  if (!account.is_email_confirmed)
+    return <EmailConfirmationForm secondaryAction={<SignOutButton />} />;
+  if (account.requested_organisation)
+    return <PendingApproval organisationName={account.requested_organisation.name} />;
+  return (
+    <MembershipRequestForm
+      message={t('membership.notMemberMessage')}
+      secondaryAction={<SignOutButton />}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { translateError } from '@/i18n';
+import { countGraphemes } from '@/shared/utils';
+
+const MIN_PASSWORD_LENGTH = 12;
+const MAX_PASSWORD_LENGTH = 256;
+
+/** The text is looked up at validation time, so that it follows the interface language. */
+function withMessage(code: string, limit?: number): { error: () => string } {
+  return { error: () => translateError({ code, params: { limit } }) };
+}
+
+function createNameSchema(maxLength: number, requiredCode = 'name_required'): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, withMessage(requiredCode))
+    .refine((name) => countGraphemes(name) <= maxLength, withMessage('text_too_long', maxLength));
+}
+
+const emailSchema = z
+  .string()
+  .trim()
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]{2,}$/, withMessage('email_invalid'));
+
+const codeSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((code) => code.replace(/\D/g, ''))
+  .length(6, withMessage('code_format'));
+
+export const displayNameSchema = createNameSchema(40);
+
+export const passwordSchema = z.string().min(1, withMessage('password_required'));
+
+export const newPasswordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, withMessage('password_too_short'))
+  .max(MAX_PASSWORD_LENGTH, withMessage('text_too_long', MAX_PASSWORD_LENGTH));
+
+export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+
+export const createAccountSchema = z.object({
+  display_name: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export const resetCodeSchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = z.object({ code: codeSchema, password: newPasswordSchema });
+
+export const emailConfirmationSchema = z.object({ code: codeSchema });
+
+export const membershipSchema = z.object({
+  organisation_code: z.string().trim().min(1, withMessage('organisation_required')),
+});
+
+export const DEPLOYMENTS = ['cloud', 'private', 'government'] as const;
+
+export const setupRequestSchema = z.object({
+  organisation_name: createNameSchema(120, 'organisation_name_required'),
+  contact_name: createNameSchema(80),
+  email: emailSchema,
+  deployment: z.enum(DEPLOYMENTS),
+  message: z.string().trim().max(2000, withMessage('text_too_long', 2000)),
+});

@@ -1,0 +1,41 @@
+import { createApi, type Api } from './api';
+import type { AccountContext } from './session/types';
+
+export interface AccountServices extends AccountContext {
+  api: Api;
+  /** Whether this device has finished key setup. It must not need the network. */
+  hasDeviceKeys(): Promise<boolean>;
+  /** Called once, when the session becomes ready. It must not wait for the network. */
+  start(): Promise<void>;
+  /** Called once, when the session ends, whether or not `start` was called. */
+  stop(): Promise<void>;
+  /** Deletes the account's database and files. Called after `stop`. */
+  wipe(): Promise<void>;
+}
+
+interface Lifecycle {
+  start?(): void | Promise<void>;
+  stop?(): void | Promise<void>;
+  wipe?(): void | Promise<void>;
+}
+
+async function runPhase(lifecycles: Lifecycle[], phase: keyof Lifecycle): Promise<void> {
+  for (const lifecycle of lifecycles) await lifecycle[phase]?.();
+}
+
+/** The composition root of everything that exists only while an account is signed in. */
+export async function createAccountServices(context: AccountContext): Promise<AccountServices> {
+  const api = createApi(context.http);
+
+  // Started in this order, and stopped and wiped in the reverse order.
+  const lifecycles: Lifecycle[] = [];
+
+  return {
+    ...context,
+    api,
+    hasDeviceKeys: async () => true,
+    start: () => runPhase(lifecycles, 'start'),
+    stop: () => runPhase([...lifecycles].reverse(), 'stop'),
+    wipe: () => runPhase([...lifecycles].reverse(), 'wipe'),
+  };
+}

@@ -1,0 +1,20 @@
+import type { AxiosInstance } from 'axios';
+
+import { createAccountApi, type AccountApi } from './account';
+import { createUsersApi, type UsersApi } from './users';
+
+export { ApiError, hasErrorCode, isTransientError } from './ApiError';
+export { createHttpClient } from './httpClient';
+export type { Account, Schemas, UserProfile } from './types';
+
+export interface Api {
+  account: AccountApi;
+  users: UsersApi;
+}
+
+export function createApi(http: AxiosInstance): Api {
+  return {
+    account: createAccountApi(http),
+    users: createUsersApi(http),
+  };
+}

@@ -1,0 +1,25 @@
+import type { PlatformServices } from '@/platform';
+
+import { createAccountServices } from './accountServices';
+import { AuthService } from './session/AuthService';
+import { Session } from './session/Session';
+import { SessionStorage } from './session/SessionStorage';
+import type { AppConfig } from './session/types';
+
+export interface AppServices {
+  platform: PlatformServices;
+  config: AppConfig;
+  session: Session;
+  auth: AuthService;
+}
+
+export function createAppServices(platform: PlatformServices, config: AppConfig): AppServices {
+  const storage = new SessionStorage(platform);
+  const session = new Session(platform, storage, createAccountServices);
+  return {
+    platform,
+    config,
+    session,
+    auth: new AuthService(platform, config, storage, session),
+  };
+}
