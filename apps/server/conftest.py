@@ -8,6 +8,8 @@ from conclave.common.tests.client import CommittingAPIClient
 from conclave.devices.tests.factories import DeviceFactory
 from conclave.organisations.tests.factories import OrganisationFactory
 
+pytest_plugins = ["conclave.realtime.tests.fixtures"]
+
 
 @pytest.fixture(autouse=True)
 def isolate_cache(settings):

@@ -562,6 +562,13 @@ components:
       - requested_organisation
       - role
       - spoken_language
+    ClientEvents:
+      type: object
+      properties:
+        heartbeat:
+          type: object
+      required:
+      - heartbeat
     ConsentRequest:
       type: object
       properties:
@@ -584,6 +591,34 @@ components:
           maxLength: 64
       required:
       - code
+    ErrorResponse:
+      type: object
+      required:
+      - type
+      - errors
+      properties:
+        type:
+          type: string
+          enum:
+          - validation_error
+          - client_error
+          - server_error
+        errors:
+          type: array
+          items:
+            type: object
+            required:
+            - code
+            - detail
+            - attr
+            properties:
+              code:
+                type: string
+              detail:
+                type: string
+              attr:
+                type: string
+                nullable: true
     Organisation:
       type: object
       properties:
@@ -860,6 +895,19 @@ components:
       - email
       - installation_id
       - password
+    ServerEvents:
+      type: object
+      properties:
+        error:
+          $ref: '#/components/schemas/SocketError'
+        ok:
+          type: object
+        ready:
+          type: object
+      required:
+      - error
+      - ok
+      - ready
     Session:
       type: object
       properties:
@@ -902,6 +950,20 @@ components:
       - email
       - installation_id
       - password
+    SocketError:
+      type: object
+      properties:
+        status:
+          type: integer
+          description: The equivalent HTTP status.
+        code:
+          type: string
+        detail:
+          type: string
+      required:
+      - code
+      - detail
+      - status
     TokenPair:
       type: object
       properties:
@@ -965,34 +1027,6 @@ components:
       - is_deleted
       - is_email_confirmed
       - organisation_name
-    ErrorResponse:
-      type: object
-      required:
-      - type
-      - errors
-      properties:
-        type:
-          type: string
-          enum:
-          - validation_error
-          - client_error
-          - server_error
-        errors:
-          type: array
-          items:
-            type: object
-            required:
-            - code
-            - detail
-            - attr
-            properties:
-              code:
-                type: string
-              detail:
-                type: string
-              attr:
-                type: string
-                nullable: true
   securitySchemes:
     deviceToken:
       type: http

@@ -184,6 +184,10 @@ REST_FRAMEWORK: dict[str, Any] = {
     "NUM_PROXIES": 0,
 }
 
+SOCKET_AUTHENTICATORS = [
+    "conclave.realtime.authentication.authenticate_device",
+]
+
 SPECTACULAR_SETTINGS = {
     "TITLE": "Conclave API",
     "VERSION": "1.0.0",
@@ -193,5 +197,6 @@ SPECTACULAR_SETTINGS = {
     # Without the default enum hook, choices stay inline and equal field names cannot collide.
     "POSTPROCESSING_HOOKS": [
         "conclave.common.schema.add_error_responses",
+        "conclave.realtime.schema.add_socket_events",
     ],
 }

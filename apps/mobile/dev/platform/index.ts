@@ -3,6 +3,7 @@ import type { PlatformServices } from '@/platform';
 import { deviceInfo } from './deviceInfo';
 import { network } from './network';
 import { qrScanner } from './qrScanner';
+import { socket } from './socket';
 import { keyValueStore, secureStore } from './storage';
 import { webView } from './webView';
 
@@ -12,5 +13,6 @@ export const previewPlatform: PlatformServices = {
   network,
   qrScanner,
   secureStore,
+  socket,
   webView,
 };

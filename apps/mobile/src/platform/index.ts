@@ -3,6 +3,7 @@ import type { KeyValueStore } from './keyValueStore';
 import type { Network } from './network';
 import type { QrScanner } from './qrScanner';
 import type { SecureStore } from './secureStore';
+import type { SocketFactory } from './socket';
 import type { WebView } from './webView';
 
 /** The modules that need a phone. The entry point builds them and passes them to `App`. */
@@ -12,5 +13,6 @@ export interface PlatformServices {
   network: Network;
   qrScanner: QrScanner;
   secureStore: SecureStore;
+  socket: SocketFactory;
   webView: WebView;
 }

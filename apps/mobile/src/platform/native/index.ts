@@ -4,6 +4,7 @@ import { keyValueStore } from './keyValueStore';
 import { network } from './network';
 import { qrScanner } from './qrScanner';
 import { secureStore } from './secureStore';
+import { socket } from './socket';
 import { webView } from './webView';
 
 export const nativePlatform: PlatformServices = {
@@ -12,5 +13,6 @@ export const nativePlatform: PlatformServices = {
   network,
   qrScanner,
   secureStore,
+  socket,
   webView,
 };

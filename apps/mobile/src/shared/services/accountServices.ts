@@ -1,8 +1,10 @@
 import { createApi, type Api } from './api';
+import { RealtimeClient } from './realtime';
 import type { AccountContext } from './session/types';
 
 export interface AccountServices extends AccountContext {
   api: Api;
+  realtime: RealtimeClient;
   /** Whether this device has finished key setup. It must not need the network. */
   hasDeviceKeys(): Promise<boolean>;
   /** Called once, when the session becomes ready. It must not wait for the network. */
@@ -26,13 +28,15 @@ async function runPhase(lifecycles: Lifecycle[], phase: keyof Lifecycle): Promis
 /** The composition root of everything that exists only while an account is signed in. */
 export async function createAccountServices(context: AccountContext): Promise<AccountServices> {
   const api = createApi(context.http);
+  const realtime = new RealtimeClient(context);
 
   // Started in this order, and stopped and wiped in the reverse order.
-  const lifecycles: Lifecycle[] = [];
+  const lifecycles: Lifecycle[] = [realtime];
 
   return {
     ...context,
     api,
+    realtime,
     hasDeviceKeys: async () => true,
     start: () => runPhase(lifecycles, 'start'),
     stop: () => runPhase([...lifecycles].reverse(), 'stop'),

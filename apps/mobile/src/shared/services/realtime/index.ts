@@ -1,0 +1,2 @@
+export type { ClientEvents, ClientFrame, ServerEvents, ServerFrame } from './frames';
+export { RealtimeClient, type RealtimeStatus } from './RealtimeClient';

@@ -1,0 +1,72 @@
+import asyncio
+from contextlib import suppress
+from typing import Any
+
+from channels.consumer import get_handler_name
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+
+from conclave.realtime.authentication import SocketIdentity, authenticate_socket, update_last_seen
+from conclave.realtime.dispatch import dispatch_frame
+from conclave.realtime.events import CLOSE_CODE_UNAUTHENTICATED, READY, encode_frame
+from conclave.realtime.hub import SendQueue, get_hub
+
+
+class SocketConsumer(AsyncWebsocketConsumer):
+    # Names no layer: the hub holds one Redis subscription for all sockets of the process.
+    channel_layer_alias = ""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.identity: SocketIdentity | None = None
+        self.send_queue: SendQueue = asyncio.Queue()
+        self.writer: asyncio.Task[None] | None = None
+
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        try:
+            # ASGI servers raise OSError for a send to a client that has disconnected.
+            with suppress(OSError):
+                await super().__call__(*args, **kwargs)
+        finally:
+            if self.writer:
+                self.writer.cancel()
+            if self.identity:
+                get_hub().unsubscribe(self.identity.recipient_ids, self.send_queue)
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base method also runs close_old_connections on a thread for each frame, which
+        # database_sync_to_async already does on the threads that use a connection.
+        await getattr(self, get_handler_name(message))(message)
+
+    async def connect(self) -> None:
+        # Accept first: a client can read a close code, but not the status of a refused handshake.
+        await self.accept()
+        self.identity = await self._authenticate()
+        if self.identity:
+            await get_hub().subscribe(self.identity.recipient_ids, self.send_queue)
+        # The second check covers a revocation that was published before the subscription began.
+        if not self.identity or not await self._authenticate():
+            await self.close(CLOSE_CODE_UNAUTHENTICATED)
+            return
+        await database_sync_to_async(update_last_seen, thread_sensitive=False)(self.identity)
+        await self.send(encode_frame(READY.create_frame({})))
+        self.writer = asyncio.create_task(self._write_queued_frames())
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        if self.identity and self._is_open():
+            reply = await dispatch_frame(self.identity.principal, text_data or "")
+            if reply and self._is_open():
+                await self.send(encode_frame(reply))
+
+    def _is_open(self) -> bool:
+        return self.writer is not None and not self.writer.done()
+
+    async def _authenticate(self) -> SocketIdentity | None:
+        header = dict(self.scope["headers"]).get(b"authorization", b"").decode("latin-1")
+        return await database_sync_to_async(authenticate_socket, thread_sensitive=False)(header)
+
+    async def _write_queued_frames(self) -> None:
+        with suppress(OSError):
+            while isinstance(item := await self.send_queue.get(), str):
+                await self.send(item)
+            await self.close(item)
