@@ -7,6 +7,7 @@ const APPLICATION_ID = process.env.APPLICATION_ID ?? 'org.conclave.app';
 const cameraPermission =
   'Conclave uses the camera for video meetings and calls, photos that you send, and scanning QR codes.';
 const microphonePermission = 'Conclave uses the microphone for meetings, calls and voice messages.';
+const faceIDPermission = 'Conclave uses Face ID to unlock the app when you turn on App lock.';
 const photosPermission =
   'Conclave opens your photo library when you choose a photo or video to send.';
 const contactsPermission =
@@ -43,9 +44,11 @@ const config: ExpoConfig = {
     ['expo-camera', { cameraPermission, microphonePermission }],
     ['expo-contacts', { contactsPermission }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
-    ['expo-localization', { supportsRTL: true }],
+    ['expo-local-authentication', { faceIDPermission }],
+    // No `supportsRTL`: with it, every launch resets the direction that the user's language set.
+    'expo-localization',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#BF432A' }],
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission }],
     [
       'expo-splash-screen',
       {

@@ -8,6 +8,7 @@ import { STORAGE_KEYS } from '@/shared/services/session/SessionStorage';
 import { TERMS_VERSION } from '@/shared/services/session/terms';
 
 import type { OpenPhone } from './fixtures';
+import { waitForMail } from './mail';
 import { queryServerDatabase, stackConfig } from './stack';
 
 export const ORGANISATION_CODE = 'RIVERS-7K2M';
@@ -97,4 +98,43 @@ export async function submitSignIn(page: Page, credentials: { email: string; pas
   await page.getByRole('textbox', { name: 'E-mail' }).fill(credentials.email);
   await page.getByRole('textbox', { name: 'Password' }).fill(credentials.password);
   await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name });
+}
+
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function openSettingsRow(page: Page, name: string) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+/** Goes from Sign in through Create account. */
+export async function submitRegistration(
+  page: Page,
+  { email, organisationCode }: { email: string; organisationCode?: string },
+) {
+  await pressButton(page, 'Create account');
+  await getField(page, 'Your name').fill('Ana Lima');
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(PASSWORD);
+  if (organisationCode) {
+    await getField(page, 'Organisation code').fill(organisationCode);
+    await getField(page, 'Organisation code').blur();
+    await expect(page.getByRole('img', { name: 'Organisation found' })).toBeVisible();
+  }
+  await pressButton(page, 'Create account');
+}
+
+export async function enterMailedCode(
+  page: Page,
+  email: string,
+  purpose: 'confirmation' | 'password reset',
+) {
+  const pattern = new RegExp(`${purpose} code is (\\d{6})`);
+  await getField(page, '6-digit code').fill(pattern.exec(await waitForMail(email, pattern))![1]!);
 }

@@ -1,6 +1,8 @@
 import type { PlatformServices } from '@/platform';
 
 import { deviceInfo } from './deviceInfo';
+import { layoutDirection } from './layoutDirection';
+import { localAuthentication } from './localAuthentication';
 import { network } from './network';
 import { qrScanner } from './qrScanner';
 import { socket } from './socket';
@@ -10,6 +12,8 @@ import { webView } from './webView';
 export const previewPlatform: PlatformServices = {
   deviceInfo,
   keyValueStore,
+  layoutDirection,
+  localAuthentication,
   network,
   qrScanner,
   secureStore,

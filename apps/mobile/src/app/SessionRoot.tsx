@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { ConsentScreen } from '@/features/auth';
+import { AppLockGate, useAppliedLanguage } from '@/features/settings';
 import { ErrorState, Screen } from '@/shared/components';
 import { useAppServices, useSession } from '@/shared/hooks';
 
@@ -16,6 +17,7 @@ export function SessionRoot(): ReactNode {
   const snapshot = useSession();
   const isLoading = snapshot.status === 'loading';
   const isSignedIn = 'services' in snapshot;
+  useAppliedLanguage();
 
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
@@ -38,9 +40,11 @@ export function SessionRoot(): ReactNode {
       return <ConsentScreen />;
     default:
       return (
-        <NavigationRoot linking={linking}>
-          <RootNavigator status={snapshot.status} />
-        </NavigationRoot>
+        <AppLockGate>
+          <NavigationRoot linking={linking}>
+            <RootNavigator status={snapshot.status} />
+          </NavigationRoot>
+        </AppLockGate>
       );
   }
 }

@@ -1,5 +1,7 @@
 import type { DeviceInfo } from './deviceInfo';
 import type { KeyValueStore } from './keyValueStore';
+import type { LayoutDirection } from './layoutDirection';
+import type { LocalAuthentication } from './localAuthentication';
 import type { Network } from './network';
 import type { QrScanner } from './qrScanner';
 import type { SecureStore } from './secureStore';
@@ -10,6 +12,8 @@ import type { WebView } from './webView';
 export interface PlatformServices {
   deviceInfo: DeviceInfo;
   keyValueStore: KeyValueStore;
+  layoutDirection: LayoutDirection;
+  localAuthentication: LocalAuthentication;
   network: Network;
   qrScanner: QrScanner;
   secureStore: SecureStore;

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabScreenProps } from '@react-navi
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SettingsScreen } from '@/features/settings';
 import { Screen, TabHeader } from '@/shared/components';
 
 import { TabBar } from './TabBar';
@@ -30,7 +31,7 @@ export function HomeTabs(): ReactNode {
 
       <Tabs.Screen name="Calls" component={TitleOnlyTab} />
 
-      <Tabs.Screen name="Settings" component={TitleOnlyTab} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

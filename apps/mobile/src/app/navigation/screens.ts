@@ -1,4 +1,5 @@
 import { accountSetupScreens } from '@/features/auth';
+import { settingsScreens } from '@/features/settings';
 
 import { HomeTabs } from './HomeTabs';
 import type { HomeParamList, ScreenTable } from './types';
@@ -9,6 +10,7 @@ const homeScreens: ScreenTable<HomeParamList> = { Home: { component: HomeTabs, p
 export const accountScreens = {
   ...homeScreens,
   ...accountSetupScreens,
+  ...settingsScreens,
 };
 
 /** Screens that guests can open too. */

@@ -7,6 +7,7 @@ import type {
 import type { ComponentType } from 'react';
 
 import type { AuthParamList } from '@/features/auth';
+import type { SettingsParamList } from '@/features/settings';
 
 export type HomeTabParamList = {
   Chats: undefined;
@@ -18,7 +19,7 @@ export type HomeTabParamList = {
 export type HomeParamList = { Home: NavigatorScreenParams<HomeTabParamList> | undefined };
 
 /** The intersection of every feature's param list. */
-export type RootStackParamList = HomeParamList & AuthParamList;
+export type RootStackParamList = HomeParamList & AuthParamList & SettingsParamList;
 
 export type ScreenName = keyof RootStackParamList;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<RootStackParamList, Name>;

@@ -1,6 +1,8 @@
 import type { PlatformServices } from '..';
 import { deviceInfo } from './deviceInfo';
 import { keyValueStore } from './keyValueStore';
+import { layoutDirection } from './layoutDirection';
+import { localAuthentication } from './localAuthentication';
 import { network } from './network';
 import { qrScanner } from './qrScanner';
 import { secureStore } from './secureStore';
@@ -10,6 +12,8 @@ import { webView } from './webView';
 export const nativePlatform: PlatformServices = {
   deviceInfo,
   keyValueStore,
+  layoutDirection,
+  localAuthentication,
   network,
   qrScanner,
   secureStore,

@@ -1,0 +1,5 @@
+export interface LayoutDirection {
+  /** Takes effect at the next start of the app. */
+  set(direction: 'ltr' | 'rtl'): void;
+  restartApp(): Promise<void>;
+}
