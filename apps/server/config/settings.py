@@ -114,7 +114,12 @@ CHANNEL_LAYERS: dict[str, Any] = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "erase-deleted-accounts": {
+        "task": "conclave.accounts.tasks.erase_deleted_accounts",
+        "schedule": timedelta(hours=1),
+    },
+}
 
 # Mail
 

@@ -7,6 +7,10 @@ class PublicAPIView(APIView):
     authentication_classes = []
     permission_classes = [AllowAny]
 
+    def get_authenticate_header(self, request: Request) -> str:
+        # Without this header, DRF reports `AuthenticationFailed` as 403 instead of 401.
+        return "Bearer"
+
 
 def get_ip_address(request: Request) -> str | None:
     return request.META.get("REMOTE_ADDR")
