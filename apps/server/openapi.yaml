@@ -280,6 +280,467 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /meetings:
+    get:
+      operationId: list_meetings
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: period
+        schema:
+          enum:
+          - upcoming
+          - past
+          type: string
+          x-spec-enum-id: c7c05d5a0e6c24a9
+          minLength: 1
+        required: true
+      tags:
+      - meetings
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMeetingList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}:
+    get:
+      operationId: get_meeting
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingDetails'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/attendance:
+    get:
+      operationId: get_attendance
+      description: A view for members and guests. It finds the caller with `get_participant`.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - guestToken: []
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendance'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: update_attendance
+      description: A view for members and guests. It finds the caller with `get_participant`.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedParticipantUpdateRequest'
+      security:
+      - guestToken: []
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Participant'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: leave_waiting_room
+      description: A view for members and guests. It finds the caller with `get_participant`.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - guestToken: []
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/cancel:
+    post:
+      operationId: cancel_meeting
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeriesScopeRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/connect:
+    post:
+      operationId: connect_to_meeting
+      description: Returns a new relay token, after admission or a lost connection.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - guestToken: []
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendance'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/end:
+    post:
+      operationId: end_meeting
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/guests:
+    post:
+      operationId: join_meeting_as_guest
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestJoinRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestAttendance'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/join:
+    post:
+      operationId: join_meeting
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinRequest'
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendance'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/mute-all:
+    post:
+      operationId: mute_all_participants
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/participants/{participant_id}/actions:
+    post:
+      operationId: manage_participant
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: participant_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ParticipantActionRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/quality:
+    post:
+      operationId: report_meeting_quality
+      description: A view for members and guests. It finds the caller with `get_participant`.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallQualityRequest'
+        required: true
+      security:
+      - guestToken: []
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/schedule:
+    put:
+      operationId: edit_meeting
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingEditRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingDetails'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/settings:
+    patch:
+      operationId: update_meeting_settings
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeetingSettingsRequest'
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveMeeting'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/instant:
+    post:
+      operationId: create_instant_meeting
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InstantMeetingRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingDetails'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/lookup:
+    post:
+      operationId: look_up_meeting
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteRequest'
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingPreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/schedule:
+    post:
+      operationId: schedule_meeting
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduleRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingDetails'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /organisations/lookup:
     get:
       operationId: look_up_organisation
@@ -320,6 +781,22 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /time-zones:
+    get:
+      operationId: list_time_zones
+      tags:
+      - time-zones
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeZones'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /users:
@@ -562,6 +1039,56 @@ components:
       - requested_organisation
       - role
       - spoken_language
+    Attendance:
+      type: object
+      description: The caller's view of a meeting. Only `participant` is set until
+        they are admitted.
+      properties:
+        participant:
+          $ref: '#/components/schemas/Participant'
+        meeting:
+          allOf:
+          - $ref: '#/components/schemas/LiveMeeting'
+          nullable: true
+        roster:
+          type: array
+          items:
+            $ref: '#/components/schemas/Participant'
+        relay:
+          allOf:
+          - $ref: '#/components/schemas/RelayCredentials'
+          nullable: true
+      required:
+      - meeting
+      - participant
+      - relay
+      - roster
+    CallQualityRequest:
+      type: object
+      properties:
+        rtt_ms:
+          type: integer
+          maximum: 60000
+          minimum: 0
+          title: Round-trip time (ms)
+        loss_pct:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+          title: Packet loss (%)
+        resolution:
+          enum:
+          - 1080p
+          - 720p
+          - 360p
+          - audio_only
+          type: string
+          x-spec-enum-id: 97256e0f3c8c7ef2
+      required:
+      - loss_pct
+      - resolution
+      - rtt_ms
     ClientEvents:
       type: object
       properties:
@@ -619,6 +1146,650 @@ components:
               attr:
                 type: string
                 nullable: true
+    GuestAttendance:
+      type: object
+      properties:
+        guest_token:
+          type: string
+        attendance:
+          $ref: '#/components/schemas/Attendance'
+      required:
+      - attendance
+      - guest_token
+    GuestJoinRequest:
+      type: object
+      properties:
+        invite_token:
+          type: string
+          minLength: 1
+          maxLength: 64
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+        caption_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+        spoken_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+        guest_name:
+          type: string
+          minLength: 1
+        guest_token:
+          type: string
+          minLength: 1
+          description: The token of an earlier join, to resume it.
+          maxLength: 1024
+      required:
+      - guest_name
+    InstantMeetingRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+        e2ee:
+          type: boolean
+      required:
+      - e2ee
+      - title
+    InviteRequest:
+      type: object
+      properties:
+        invite_token:
+          type: string
+          minLength: 1
+          maxLength: 64
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+    JoinRequest:
+      type: object
+      properties:
+        invite_token:
+          type: string
+          minLength: 1
+          maxLength: 64
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+        caption_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+        spoken_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+    LiveMeeting:
+      type: object
+      description: What the host, invitees and admitted participants see.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        host_id:
+          type: string
+          format: uuid
+          readOnly: true
+        host_name:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - scheduled
+          - live
+          - ended
+          type: string
+          x-spec-enum-id: 6681557039bd530a
+          readOnly: true
+          default: scheduled
+        start_at:
+          type: string
+          format: date-time
+          readOnly: true
+        duration_min:
+          type: integer
+          readOnly: true
+        e2ee:
+          type: boolean
+          readOnly: true
+          title: End-to-end encrypted
+        guests_allowed:
+          type: boolean
+          readOnly: true
+        ai_captions:
+          type: boolean
+          readOnly: true
+        ai_interpretation:
+          type: boolean
+          readOnly: true
+        ai_minutes:
+          type: boolean
+          readOnly: true
+        invite_url:
+          type: string
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        waiting_room:
+          type: boolean
+          readOnly: true
+        screen_sharing_allowed:
+          type: boolean
+          readOnly: true
+        ai_allowed:
+          type: boolean
+          readOnly: true
+        waiting_room_required:
+          type: boolean
+          readOnly: true
+        started_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        admission_statement:
+          type: string
+          readOnly: true
+      required:
+      - admission_statement
+      - ai_allowed
+      - ai_captions
+      - ai_interpretation
+      - ai_minutes
+      - code
+      - duration_min
+      - e2ee
+      - guests_allowed
+      - host_id
+      - host_name
+      - id
+      - invite_url
+      - screen_sharing_allowed
+      - start_at
+      - started_at
+      - state
+      - title
+      - updated_at
+      - waiting_room
+      - waiting_room_required
+    Meeting:
+      type: object
+      description: An item of the Meetings list. The counts are annotations of `get_visible_meetings`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        host_id:
+          type: string
+          format: uuid
+          readOnly: true
+        host_name:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - scheduled
+          - live
+          - ended
+          type: string
+          x-spec-enum-id: 6681557039bd530a
+          readOnly: true
+          default: scheduled
+        start_at:
+          type: string
+          format: date-time
+          readOnly: true
+        duration_min:
+          type: integer
+          readOnly: true
+        e2ee:
+          type: boolean
+          readOnly: true
+          title: End-to-end encrypted
+        guests_allowed:
+          type: boolean
+          readOnly: true
+        ai_captions:
+          type: boolean
+          readOnly: true
+        ai_interpretation:
+          type: boolean
+          readOnly: true
+        ai_minutes:
+          type: boolean
+          readOnly: true
+        invite_url:
+          type: string
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        waiting_room:
+          type: boolean
+          readOnly: true
+        screen_sharing_allowed:
+          type: boolean
+          readOnly: true
+        ai_allowed:
+          type: boolean
+          readOnly: true
+        waiting_room_required:
+          type: boolean
+          readOnly: true
+        started_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        time_zone:
+          type: string
+          readOnly: true
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          type: string
+          x-spec-enum-id: 8c5d9f53c8333260
+          readOnly: true
+        ended_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        is_cancelled:
+          type: boolean
+          readOnly: true
+        connected_count:
+          type: integer
+          readOnly: true
+        attendee_count:
+          type: integer
+          readOnly: true
+        has_attended:
+          type: boolean
+          readOnly: true
+      required:
+      - ai_allowed
+      - ai_captions
+      - ai_interpretation
+      - ai_minutes
+      - attendee_count
+      - code
+      - connected_count
+      - duration_min
+      - e2ee
+      - ended_at
+      - guests_allowed
+      - has_attended
+      - host_id
+      - host_name
+      - id
+      - invite_url
+      - is_cancelled
+      - recurrence
+      - screen_sharing_allowed
+      - start_at
+      - started_at
+      - state
+      - time_zone
+      - title
+      - updated_at
+      - waiting_room
+      - waiting_room_required
+    MeetingDetails:
+      type: object
+      properties:
+        meeting:
+          $ref: '#/components/schemas/Meeting'
+        start_date:
+          type: string
+          format: date
+        start_time:
+          type: string
+          format: time
+        invitees:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserProfile'
+        following_occurrences:
+          type: array
+          items:
+            $ref: '#/components/schemas/Occurrence'
+      required:
+      - following_occurrences
+      - invitees
+      - meeting
+      - start_date
+      - start_time
+    MeetingEditRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+        e2ee:
+          type: boolean
+        start_date:
+          type: string
+          format: date
+          description: The date in `time_zone`.
+        start_time:
+          type: string
+          format: time
+          description: The wall-clock time in `time_zone`.
+        time_zone:
+          type: string
+          minLength: 1
+          description: An IANA name, such as Europe/Paris.
+        duration_min:
+          type: integer
+          maximum: 1440
+          minimum: 5
+        waiting_room:
+          type: boolean
+        invitee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 99
+        include_following:
+          type: boolean
+          description: Whether the change also applies to the later occurrences of
+            the series.
+      required:
+      - duration_min
+      - e2ee
+      - include_following
+      - invitee_ids
+      - start_date
+      - start_time
+      - time_zone
+      - title
+      - waiting_room
+    MeetingId:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+    MeetingPreview:
+      type: object
+      description: What anyone with the link or the code sees before joining.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        host_id:
+          type: string
+          format: uuid
+          readOnly: true
+        host_name:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - scheduled
+          - live
+          - ended
+          type: string
+          x-spec-enum-id: 6681557039bd530a
+          readOnly: true
+        start_at:
+          type: string
+          format: date-time
+          readOnly: true
+        duration_min:
+          type: integer
+          readOnly: true
+        e2ee:
+          type: boolean
+          readOnly: true
+          title: End-to-end encrypted
+        guests_allowed:
+          type: boolean
+          readOnly: true
+        ai_captions:
+          type: boolean
+          readOnly: true
+        ai_interpretation:
+          type: boolean
+          readOnly: true
+        ai_minutes:
+          type: boolean
+          readOnly: true
+      required:
+      - ai_captions
+      - ai_interpretation
+      - ai_minutes
+      - duration_min
+      - e2ee
+      - guests_allowed
+      - host_id
+      - host_name
+      - id
+      - start_at
+      - state
+      - title
+    Occurrence:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        start_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - start_at
     Organisation:
       type: object
       properties:
@@ -691,6 +1862,19 @@ components:
       - deployment
       - email
       - organisation_name
+    PaginatedMeetingList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedUserProfileList:
       type: object
       required:
@@ -704,6 +1888,225 @@ components:
         next_cursor:
           type: string
           nullable: true
+    Participant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        meeting_id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - member
+          - guest
+          - room_device
+          - sip
+          type: string
+          x-spec-enum-id: 3e01e31432291c54
+          readOnly: true
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        display_name:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - awaiting_start
+          - awaiting_approval
+          - admitted
+          - withdrawn
+          - denied
+          - removed
+          type: string
+          x-spec-enum-id: af1053b9ca6bfaad
+          readOnly: true
+        is_hand_raised:
+          type: boolean
+          readOnly: true
+        caption_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+          readOnly: true
+        spoken_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+          readOnly: true
+        interpret_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - caption_lang
+      - display_name
+      - id
+      - interpret_lang
+      - is_hand_raised
+      - kind
+      - meeting_id
+      - spoken_lang
+      - state
+      - updated_at
+      - user_id
+    ParticipantActionRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - admit
+          - deny
+          - make_host
+          - mute
+          - remove
+          type: string
+          x-spec-enum-id: dc3e249347897c1f
+      required:
+      - action
     PasswordChangeRequest:
       type: object
       properties:
@@ -850,6 +2253,172 @@ components:
           - zh-Hant
           type: string
           x-spec-enum-id: 57b8cbda453140bc
+    PatchedMeetingSettingsRequest:
+      type: object
+      properties:
+        ai_captions:
+          type: boolean
+        ai_interpretation:
+          type: boolean
+        ai_minutes:
+          type: boolean
+        waiting_room:
+          type: boolean
+        screen_sharing_allowed:
+          type: boolean
+        admission_statement:
+          type: string
+          maxLength: 131072
+    PatchedParticipantUpdateRequest:
+      type: object
+      properties:
+        is_hand_raised:
+          type: boolean
+        caption_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+        spoken_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+        interpret_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          - ''
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
     Policy:
       type: object
       properties:
@@ -895,17 +2464,108 @@ components:
       - email
       - installation_id
       - password
+    RelayCredentials:
+      type: object
+      properties:
+        url:
+          type: string
+        token:
+          type: string
+      required:
+      - token
+      - url
+    ScheduleRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+        e2ee:
+          type: boolean
+        start_date:
+          type: string
+          format: date
+          description: The date in `time_zone`.
+        start_time:
+          type: string
+          format: time
+          description: The wall-clock time in `time_zone`.
+        time_zone:
+          type: string
+          minLength: 1
+          description: An IANA name, such as Europe/Paris.
+        duration_min:
+          type: integer
+          maximum: 1440
+          minimum: 5
+        waiting_room:
+          type: boolean
+        invitee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 99
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          type: string
+          x-spec-enum-id: 8c5d9f53c8333260
+        occurrence_count:
+          type: integer
+          maximum: 52
+          minimum: 1
+      required:
+      - duration_min
+      - e2ee
+      - invitee_ids
+      - occurrence_count
+      - recurrence
+      - start_date
+      - start_time
+      - time_zone
+      - title
+      - waiting_room
+    SeriesScopeRequest:
+      type: object
+      properties:
+        include_following:
+          type: boolean
+          description: Whether the change also applies to the later occurrences of
+            the series.
+      required:
+      - include_following
     ServerEvents:
       type: object
       properties:
         error:
           $ref: '#/components/schemas/SocketError'
+        meeting.admit:
+          $ref: '#/components/schemas/Participant'
+        meeting.end:
+          $ref: '#/components/schemas/MeetingId'
+        meeting.list_change:
+          $ref: '#/components/schemas/MeetingId'
+        meeting.participant:
+          $ref: '#/components/schemas/Participant'
+        meeting.reminder:
+          $ref: '#/components/schemas/MeetingPreview'
+        meeting.update:
+          $ref: '#/components/schemas/LiveMeeting'
         ok:
           type: object
         ready:
           type: object
       required:
       - error
+      - meeting.admit
+      - meeting.end
+      - meeting.list_change
+      - meeting.participant
+      - meeting.reminder
+      - meeting.update
       - ok
       - ready
     Session:
@@ -964,6 +2624,15 @@ components:
       - code
       - detail
       - status
+    TimeZones:
+      type: object
+      properties:
+        time_zones:
+          type: array
+          items:
+            type: string
+      required:
+      - time_zones
     TokenPair:
       type: object
       properties:
@@ -1032,6 +2701,9 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    guestToken:
+      type: http
+      scheme: bearer
   responses:
     Error:
       description: An error with a stable `code`.

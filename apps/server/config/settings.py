@@ -119,6 +119,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "conclave.accounts.tasks.erase_deleted_accounts",
         "schedule": timedelta(hours=1),
     },
+    "sweep_meetings": {"task": "conclave.meetings.tasks.sweep_meetings", "schedule": 60},
 }
 
 # Mail
@@ -166,7 +167,11 @@ THROTTLE_RATES = {
     "anonymous_address": "600/min",
     "code_check": "10/hour",
     "code_request": "5/hour",
+    "meeting_join": "300/min",
+    "meeting_lookup": "300/min",
+    "meeting_write": "60/hour",
     "organisation_lookup": "120/min",
+    "quality_report": "600/min",
     "registration": "300/hour",
     "setup_request": "10/hour",
     "sign_in": "20/hour",
@@ -191,6 +196,7 @@ REST_FRAMEWORK: dict[str, Any] = {
 
 SOCKET_AUTHENTICATORS = [
     "conclave.realtime.authentication.authenticate_device",
+    "conclave.meetings.authentication.authenticate_guest_socket",
 ]
 
 SPECTACULAR_SETTINGS = {

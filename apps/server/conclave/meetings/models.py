@@ -1,6 +1,7 @@
 import secrets
 import uuid
 from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
 
 from django.conf import settings
 from django.db import models
@@ -107,6 +108,10 @@ class Meeting(models.Model):
     @property
     def room_name(self) -> str:
         return str(self.id)
+
+    @property
+    def local_start(self) -> datetime:
+        return self.start_at.astimezone(ZoneInfo(self.time_zone))
 
     @property
     def end_at(self) -> datetime:
