@@ -8,7 +8,7 @@ from conclave.common.tests.client import CommittingAPIClient
 from conclave.devices.tests.factories import DeviceFactory
 from conclave.organisations.tests.factories import OrganisationFactory
 
-pytest_plugins = ["conclave.realtime.tests.fixtures"]
+pytest_plugins = ["conclave.realtime.tests.fixtures", "conclave.uploads.tests.fixtures"]
 
 
 @pytest.fixture(autouse=True)

@@ -109,6 +109,21 @@ CHANNEL_LAYERS: dict[str, Any] = {
     },
 }
 
+# File storage
+
+# boto3 reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY from the environment.
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "endpoint_url": env.str("S3_ENDPOINT_URL"),
+            "bucket_name": env.str("S3_BUCKET", default="conclave"),
+            "addressing_style": "path",
+        },
+    },
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+
 # Celery
 
 CELERY_BROKER_URL = REDIS_URL
@@ -120,6 +135,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "schedule": timedelta(hours=1),
     },
     "sweep_meetings": {"task": "conclave.meetings.tasks.sweep_meetings", "schedule": 60},
+    "delete-abandoned-uploads": {
+        "task": "conclave.uploads.tasks.delete_abandoned_uploads",
+        "schedule": timedelta(hours=1),
+    },
 }
 
 # Mail
@@ -175,6 +194,7 @@ THROTTLE_RATES = {
     "registration": "300/hour",
     "setup_request": "10/hour",
     "sign_in": "20/hour",
+    "upload": "600/hour",
     "user_lookup": "60/hour",
     "user_search": "120/min",
 }

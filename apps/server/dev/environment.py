@@ -22,6 +22,7 @@ DEFAULT_ENVIRONMENT = {
     "RELAY_API_SECRET": "development-only-secret-of-the-media-relay",
     "RELAY_API_URL": f"http://127.0.0.1:{PORT_BASE + 3}",
     "RELAY_URL": f"ws://127.0.0.1:{PORT_BASE + 3}",
+    "S3_ENDPOINT_URL": "",
     "SECRET_KEY": "development-only-secret-key-that-is-long-enough-for-hs384",
 }
 

@@ -21,6 +21,9 @@ CORS_ALLOW_ALL_ORIGINS = True
 CORS_ALLOW_HEADERS = ["authorization", "*"]
 CORS_EXPOSE_HEADERS = ["*"]
 
+STORAGES["default"] = {"BACKEND": "django.core.files.storage.FileSystemStorage"}
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(OUTPUT_DIRECTORY / "media"))
+
 EMAIL_FILE_PATH = env.str("EMAIL_FILE_PATH", default=str(OUTPUT_DIRECTORY / "mail"))
 
 # End-to-end tests and benchmarks send everything from one address.

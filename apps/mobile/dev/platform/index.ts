@@ -3,6 +3,7 @@ import type { PlatformServices } from '@/platform';
 import { deviceInfo } from './deviceInfo';
 import { layoutDirection } from './layoutDirection';
 import { localAuthentication } from './localAuthentication';
+import { fileStore } from './fileStore';
 import { network } from './network';
 import { qrScanner } from './qrScanner';
 import { socket } from './socket';
@@ -11,6 +12,7 @@ import { webView } from './webView';
 
 export const previewPlatform: PlatformServices = {
   deviceInfo,
+  fileStore,
   keyValueStore,
   layoutDirection,
   localAuthentication,

@@ -1,4 +1,5 @@
 import type { DeviceInfo } from './deviceInfo';
+import type { FileStore } from './fileStore';
 import type { KeyValueStore } from './keyValueStore';
 import type { LayoutDirection } from './layoutDirection';
 import type { LocalAuthentication } from './localAuthentication';
@@ -11,6 +12,7 @@ import type { WebView } from './webView';
 /** The modules that need a phone. The entry point builds them and passes them to `App`. */
 export interface PlatformServices {
   deviceInfo: DeviceInfo;
+  fileStore: FileStore;
   keyValueStore: KeyValueStore;
   layoutDirection: LayoutDirection;
   localAuthentication: LocalAuthentication;

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from conclave.uploads import views
+
+urlpatterns = [
+    path("uploads", views.UploadListView.as_view()),
+    path("uploads/<uuid:upload_id>/parts/<int:part_number>", views.UploadPartView.as_view()),
+    path("uploads/<uuid:upload_id>/complete", views.UploadCompletionView.as_view()),
+]

@@ -1,5 +1,6 @@
 import type { PlatformServices } from '..';
 import { deviceInfo } from './deviceInfo';
+import { fileStore } from './fileStore';
 import { keyValueStore } from './keyValueStore';
 import { layoutDirection } from './layoutDirection';
 import { localAuthentication } from './localAuthentication';
@@ -11,6 +12,7 @@ import { webView } from './webView';
 
 export const nativePlatform: PlatformServices = {
   deviceInfo,
+  fileStore,
   keyValueStore,
   layoutDirection,
   localAuthentication,

@@ -1,0 +1,4 @@
+export { attachmentDescriptorSchema, type AttachmentDescriptor } from './descriptor';
+export { AttachmentError } from './errors';
+export { MAX_FILE_BYTES, PART_BYTES } from './layout';
+export type { AttachmentService, AttachmentState, SourceFile, StoredAttachment } from './types';

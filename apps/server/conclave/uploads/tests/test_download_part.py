@@ -1,0 +1,27 @@
+import random
+
+from conclave.uploads.models import PART_BYTES
+from conclave.uploads.tests.factories import AttachmentFactory
+
+
+def test_parts_are_returned_as_uploaded(storage, api_client, put_part, user):
+    expected_parts = {1: random.Random(1).randbytes(PART_BYTES), 2: b"end"}
+    attachment = AttachmentFactory(owner=user, size_bytes=PART_BYTES + 3)
+    for part_number, content in expected_parts.items():
+        put_part(attachment, content, part_number)
+    api_client.post(f"/uploads/{attachment.id}/complete")
+
+    parts = {
+        part_number: api_client.get(f"/uploads/{attachment.id}/parts/{part_number}").getvalue()
+        for part_number in expected_parts
+    }
+
+    assert parts == expected_parts
+
+
+def test_incomplete_upload_is_not_found(api_client, put_part, attachment):
+    put_part(attachment, b"data")
+
+    response = api_client.get(f"/uploads/{attachment.id}/parts/1")
+
+    assert response.status_code == 404

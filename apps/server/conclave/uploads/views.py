@@ -1,0 +1,67 @@
+from uuid import UUID
+
+from django.core.files.storage import default_storage
+from django.http import HttpResponse
+from django.shortcuts import get_object_or_404
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from conclave.accounts.authentication import get_user
+from conclave.common.validation import validate_input
+from conclave.uploads import services
+from conclave.uploads.models import PART_BYTES, Attachment
+from conclave.uploads.serializers import UploadSerializer
+
+BINARY_CONTENT_TYPE = "application/octet-stream"
+
+
+def get_own_upload(request: Request, upload_id: UUID) -> Attachment:
+    return get_object_or_404(get_user(request).attachments, id=upload_id)
+
+
+class UploadListView(APIView):
+    throttle_scope = "upload"
+
+    @extend_schema(
+        operation_id="create_upload", request=UploadSerializer, responses={201: UploadSerializer}
+    )
+    def post(self, request: Request) -> Response:
+        data = validate_input(UploadSerializer, request.data)
+        attachment = services.create_upload(owner=get_user(request), **data)
+        return Response(UploadSerializer(attachment).data, status=status.HTTP_201_CREATED)
+
+
+class UploadPartView(APIView):
+    @extend_schema(
+        operation_id="download_part", responses={(200, BINARY_CONTENT_TYPE): OpenApiTypes.BINARY}
+    )
+    def get(self, request: Request, upload_id: UUID, part_number: int) -> HttpResponse:
+        attachment = get_object_or_404(Attachment.objects.exclude(completed_at=None), id=upload_id)
+        part = get_object_or_404(attachment.parts, number=part_number)
+        with default_storage.open(part.object_key) as file:
+            content = file.read()
+        return HttpResponse(content, BINARY_CONTENT_TYPE, headers={"Cache-Control": "no-store"})
+
+    @extend_schema(
+        operation_id="upload_part",
+        request={BINARY_CONTENT_TYPE: OpenApiTypes.BINARY},
+        responses={204: None},
+    )
+    def put(self, request: Request, upload_id: UUID, part_number: int) -> Response:
+        services.store_part(
+            attachment=get_own_upload(request, upload_id),
+            part_number=part_number,
+            content=request.read(PART_BYTES + 1),
+        )
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class UploadCompletionView(APIView):
+    @extend_schema(operation_id="complete_upload", request=None, responses={204: None})
+    def post(self, request: Request, upload_id: UUID) -> Response:
+        services.complete_upload(attachment=get_own_upload(request, upload_id))
+        return Response(status=status.HTTP_204_NO_CONTENT)
