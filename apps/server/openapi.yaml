@@ -799,6 +799,105 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /uploads:
+    post:
+      operationId: create_upload
+      tags:
+      - uploads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Upload'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /uploads/{upload_id}/complete:
+    post:
+      operationId: complete_upload
+      parameters:
+      - in: path
+        name: upload_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - uploads
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /uploads/{upload_id}/parts/{part_number}:
+    get:
+      operationId: download_part
+      parameters:
+      - in: path
+        name: part_number
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: upload_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - uploads
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: upload_part
+      parameters:
+      - in: path
+        name: part_number
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: upload_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - uploads
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /users:
     get:
       operationId: search_users
@@ -1645,6 +1744,7 @@ components:
         start_date:
           type: string
           format: date
+          description: The date in the meeting's time zone.
         start_time:
           type: string
           format: time
@@ -2652,6 +2752,33 @@ components:
           maxLength: 2048
       required:
       - refresh_token
+    Upload:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        size_bytes:
+          type: integer
+          minimum: 1
+          description: The size after encryption.
+        part_count:
+          type: integer
+          readOnly: true
+      required:
+      - id
+      - part_count
+      - size_bytes
+    UploadRequest:
+      type: object
+      properties:
+        size_bytes:
+          type: integer
+          minimum: 1
+          description: The size after encryption.
+      required:
+      - size_bytes
     UserLookupRequest:
       type: object
       properties:
