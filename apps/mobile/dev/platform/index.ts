@@ -1,5 +1,7 @@
 import type { PlatformServices } from '@/platform';
 
+import { nobleCrypto } from './crypto';
+import { database } from './database';
 import { deviceInfo } from './deviceInfo';
 import { layoutDirection } from './layoutDirection';
 import { localAuthentication } from './localAuthentication';
@@ -11,6 +13,8 @@ import { keyValueStore, secureStore } from './storage';
 import { webView } from './webView';
 
 export const previewPlatform: PlatformServices = {
+  crypto: nobleCrypto,
+  database,
   deviceInfo,
   fileStore,
   keyValueStore,

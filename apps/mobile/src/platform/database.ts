@@ -1,10 +1,11 @@
-import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
-
-/** A synchronous Drizzle client, so that a transaction cannot interleave with other work. */
-export type SqlClient = BaseSQLiteDatabase<'sync', unknown>;
+export type SqlValue = string | number | Uint8Array | null;
 
 export interface DatabaseConnection {
-  client: SqlClient;
+  /**
+   * Runs one statement and returns its rows as arrays of column values. It is synchronous so that
+   * a transaction cannot interleave with other work.
+   */
+  execute(sql: string, parameters: SqlValue[]): SqlValue[][];
   close(): Promise<void>;
 }
 
@@ -12,6 +13,6 @@ export interface DatabaseConnection {
 export interface Database {
   /** Opens or creates the database `name`. `hexKey` is its 256-bit key as 64 hexadecimal digits. */
   open(name: string, hexKey: string): Promise<DatabaseConnection>;
-  /** Deletes the database `name`, which must exist and be closed. */
+  /** Deletes the database `name`, if it exists. It must be closed. */
   delete(name: string): Promise<void>;
 }

@@ -1,3 +1,5 @@
+import type { CryptoProvider } from './crypto';
+import type { Database } from './database';
 import type { DeviceInfo } from './deviceInfo';
 import type { FileStore } from './fileStore';
 import type { KeyValueStore } from './keyValueStore';
@@ -11,6 +13,8 @@ import type { WebView } from './webView';
 
 /** The modules that need a phone. The entry point builds them and passes them to `App`. */
 export interface PlatformServices {
+  crypto: CryptoProvider;
+  database: Database;
   deviceInfo: DeviceInfo;
   fileStore: FileStore;
   keyValueStore: KeyValueStore;

@@ -1,4 +1,6 @@
 import type { PlatformServices } from '..';
+import { cryptoProvider } from './crypto';
+import { database } from './database';
 import { deviceInfo } from './deviceInfo';
 import { fileStore } from './fileStore';
 import { keyValueStore } from './keyValueStore';
@@ -11,6 +13,8 @@ import { socket } from './socket';
 import { webView } from './webView';
 
 export const nativePlatform: PlatformServices = {
+  crypto: cryptoProvider,
+  database,
   deviceInfo,
   fileStore,
   keyValueStore,

@@ -1,9 +1,11 @@
 import { createApi, type Api } from './api';
+import { openAccountDatabase, type SqlClient } from './database';
 import { RealtimeClient } from './realtime';
 import type { AccountContext } from './session/types';
 
 export interface AccountServices extends AccountContext {
   api: Api;
+  database: SqlClient;
   realtime: RealtimeClient;
   /** Whether this device has finished key setup. It must not need the network. */
   hasDeviceKeys(): Promise<boolean>;
@@ -28,14 +30,16 @@ async function runPhase(lifecycles: Lifecycle[], phase: keyof Lifecycle): Promis
 /** The composition root of everything that exists only while an account is signed in. */
 export async function createAccountServices(context: AccountContext): Promise<AccountServices> {
   const api = createApi(context.http);
+  const database = await openAccountDatabase(context);
   const realtime = new RealtimeClient(context);
 
   // Started in this order, and stopped and wiped in the reverse order.
-  const lifecycles: Lifecycle[] = [realtime];
+  const lifecycles: Lifecycle[] = [database, realtime];
 
   return {
     ...context,
     api,
+    database: database.client,
     realtime,
     hasDeviceKeys: async () => true,
     start: () => runPhase(lifecycles, 'start'),

@@ -1,0 +1,31 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { Database, SqlValue } from '../database';
+
+export const database: Database = {
+  async open(name, hexKey) {
+    // FTS5 finalises its own statements on close, so expo-sqlite must not finalise them first.
+    const connection = await openDatabaseAsync(name, {
+      finalizeUnusedStatementsBeforeClosing: false,
+    });
+    await connection.execAsync(`PRAGMA key = "x'${hexKey}'"`);
+    return {
+      execute(sql, parameters) {
+        const statement = connection.prepareSync(sql);
+        try {
+          return statement
+            .executeForRawResultSync<Record<string, SqlValue>>(parameters)
+            .getAllSync();
+        } finally {
+          statement.finalizeSync();
+        }
+      },
+      close: () => connection.closeAsync(),
+    };
+  },
+  async delete(name) {
+    // `deleteDatabaseAsync` rejects when the file does not exist, and opening creates it.
+    await (await openDatabaseAsync(name)).closeAsync();
+    await deleteDatabaseAsync(name);
+  },
+};

@@ -1,0 +1,26 @@
+import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+
+import type { DatabaseConnection, SqlValue } from '@/platform/database';
+
+/** A synchronous Drizzle client. Use `returning` to learn which rows a write changed. */
+export type SqlClient = BaseSQLiteDatabase<'sync', unknown>;
+
+type DriverClient = Parameters<typeof drizzle>[0];
+
+/**
+ * Drizzle's Expo driver never finalises the statements that it prepares, which leaks native memory
+ * on every query. It gets the three methods that it calls, on top of `connection.execute`.
+ */
+export function createSqlClient(connection: DatabaseConnection): SqlClient {
+  const driverClient = {
+    prepareSync(sql: string) {
+      function execute(parameters: SqlValue[]): { getAllSync(): SqlValue[][] } {
+        const rows = connection.execute(sql, parameters);
+        return { getAllSync: () => rows };
+      }
+      return { executeSync: execute, executeForRawResultSync: execute };
+    },
+  };
+  return drizzle(driverClient as unknown as DriverClient, { casing: 'snake_case' });
+}
