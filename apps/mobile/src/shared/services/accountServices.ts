@@ -1,10 +1,12 @@
 import { createApi, type Api } from './api';
+import { createAttachmentService, type AttachmentService } from './attachments';
 import { openAccountDatabase, type SqlClient } from './database';
 import { RealtimeClient } from './realtime';
 import type { AccountContext } from './session/types';
 
 export interface AccountServices extends AccountContext {
   api: Api;
+  attachments: AttachmentService;
   database: SqlClient;
   realtime: RealtimeClient;
   /** Whether this device has finished key setup. It must not need the network. */
@@ -32,13 +34,19 @@ export async function createAccountServices(context: AccountContext): Promise<Ac
   const api = createApi(context.http);
   const database = await openAccountDatabase(context);
   const realtime = new RealtimeClient(context);
+  const attachments = createAttachmentService({
+    ...context,
+    sql: database.client,
+    api: api.uploads,
+  });
 
   // Started in this order, and stopped and wiped in the reverse order.
-  const lifecycles: Lifecycle[] = [database, realtime];
+  const lifecycles: Lifecycle[] = [database, attachments, realtime];
 
   return {
     ...context,
     api,
+    attachments,
     database: database.client,
     realtime,
     hasDeviceKeys: async () => true,

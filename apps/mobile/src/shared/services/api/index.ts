@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import { createAccountApi, type AccountApi } from './account';
+import { createUploadsApi, type UploadsApi } from './uploads';
 import { createUsersApi, type UsersApi } from './users';
 
 export { ApiError, hasErrorCode, isTransientError } from './ApiError';
@@ -9,12 +10,14 @@ export type { Account, Schemas, UserProfile } from './types';
 
 export interface Api {
   account: AccountApi;
+  uploads: UploadsApi;
   users: UsersApi;
 }
 
 export function createApi(http: AxiosInstance): Api {
   return {
     account: createAccountApi(http),
+    uploads: createUploadsApi(http),
     users: createUsersApi(http),
   };
 }

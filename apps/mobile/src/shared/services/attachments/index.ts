@@ -1,3 +1,4 @@
+export { createAttachmentService } from './attachmentService';
 export { attachmentDescriptorSchema, type AttachmentDescriptor } from './descriptor';
 export { AttachmentError } from './errors';
 export { MAX_FILE_BYTES, PART_BYTES } from './layout';

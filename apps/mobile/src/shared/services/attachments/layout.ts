@@ -2,8 +2,8 @@
 
 export const MAX_FILE_BYTES = 5_368_709_120;
 export const CHUNK_BYTES = 1024 * 1024;
-export const NONCE_BYTES = 12;
-export const CHUNK_OVERHEAD_BYTES = NONCE_BYTES + 16;
+// A 12-byte nonce and a 16-byte tag.
+const CHUNK_OVERHEAD_BYTES = 28;
 const CHUNKS_PER_PART = 8;
 export const PART_BYTES = CHUNKS_PER_PART * CHUNK_BYTES;
 

@@ -1,3 +1,4 @@
+export * from './attachments';
 export * from './chat';
 export * from './delivery';
 export * from './keys';
