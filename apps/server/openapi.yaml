@@ -2640,6 +2640,8 @@ components:
     ServerEvents:
       type: object
       properties:
+        account.updated:
+          type: object
         error:
           $ref: '#/components/schemas/SocketError'
         meeting.admit:
@@ -2659,6 +2661,7 @@ components:
         ready:
           type: object
       required:
+      - account.updated
       - error
       - meeting.admit
       - meeting.end

@@ -1,6 +1,17 @@
+from django.contrib.staticfiles.urls import staticfiles_urlpatterns
 from django.urls import include, path
+from django.views.generic import RedirectView
+
+from conclave.common.health import check_health, check_readiness
+from conclave.console.site import console_site
 
 urlpatterns = [
+    path("health", check_health),
+    path("ready", check_readiness),
+    path("console", RedirectView.as_view(pattern_name="admin:index")),
+    path("console/", console_site.urls),
+    # Empty unless DEBUG is set. In production the proxy serves STATIC_ROOT.
+    *staticfiles_urlpatterns(),
     path("", include("conclave.accounts.urls")),
     path("", include("conclave.audit.urls")),
     path("", include("conclave.backups.urls")),

@@ -78,6 +78,15 @@ class User(AbstractBaseUser):
     is_active: Any = property(_is_active)
 
     @property
+    def is_administrator(self) -> bool:
+        return self.role == self.Role.ADMIN and self.organisation_id is not None
+
+    @property
+    def is_staff(self) -> bool:
+        """Whether the user may sign in to the console."""
+        return self.is_administrator or self.is_vendor_staff
+
+    @property
     def is_deleted(self) -> bool:
         return self.status == self.Status.DELETED
 

@@ -1,4 +1,3 @@
-import unicodedata
 from typing import Any
 
 from django.contrib.auth.password_validation import validate_password
@@ -7,6 +6,7 @@ from rest_framework import serializers
 from conclave.accounts.models import MAX_DISPLAY_NAME_LENGTH, Consent, User
 from conclave.common.fields import CodeField, EmailField, NameField
 from conclave.common.languages import CAPTION_LANGUAGES
+from conclave.common.text import normalise_password
 from conclave.organisations.serializers import (
     OrganisationCodeField,
     OrganisationSerializer,
@@ -17,13 +17,11 @@ MAX_LOOKUP_EMAIL_COUNT = 500
 
 
 class PasswordField(serializers.CharField):
-    """A password in NFKC, since keyboards differ in how they compose accented letters."""
-
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=256, trim_whitespace=False, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        return unicodedata.normalize("NFKC", super().to_internal_value(data))
+        return normalise_password(super().to_internal_value(data))
 
 
 class UserProfileSerializer(serializers.ModelSerializer):

@@ -22,8 +22,12 @@ def record_event(
         action=action,
         actor=actor,
         organisation_id=organisation.id if organisation else actor_organisation_id,
-        target_type=target._meta.label_lower if target else "",
+        target_type=_get_type_label(target) if target else "",
         target_id=str(target.pk) if target else "",
         metadata=metadata or {},
         ip_address=ip_address,
     )
+
+
+def _get_type_label(target: Model) -> str:
+    return (target._meta.proxy_for_model or target)._meta.label_lower

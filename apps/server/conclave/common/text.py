@@ -26,3 +26,8 @@ def normalise_email(email: str) -> str:
 def normalise_code(code: str) -> str:
     """Returns the letters and digits of `code` in upper case."""
     return regex.sub(r"[^\p{L}\p{N}]", "", unicodedata.normalize("NFKC", code)).upper()
+
+
+def normalise_password(password: str) -> str:
+    """Returns `password` in NFKC, since keyboards differ in how they compose accented letters."""
+    return unicodedata.normalize("NFKC", password)

@@ -1,3 +1,4 @@
+from django.http import HttpRequest
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.views import APIView
@@ -12,5 +13,5 @@ class PublicAPIView(APIView):
         return "Bearer"
 
 
-def get_ip_address(request: Request) -> str | None:
+def get_ip_address(request: HttpRequest) -> str | None:
     return request.META.get("REMOTE_ADDR")

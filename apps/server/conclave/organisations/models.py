@@ -3,9 +3,12 @@ from dataclasses import dataclass
 
 from django.conf import settings
 from django.contrib.postgres.fields import ArrayField
+from django.core.exceptions import ValidationError
 from django.core.validators import RegexValidator, validate_domain_name
 from django.db import models
 from django.db.models.functions import Replace, Upper
+
+from conclave.common.text import normalise_code
 
 
 @dataclass(frozen=True)
@@ -47,6 +50,13 @@ class OrganisationIdentity(models.Model):
     def __str__(self) -> str:
         return self.name
 
+    def clean(self) -> None:
+        # Both tables answer the same look-up, so a code must be unique across them.
+        code = normalise_code(self.code)
+        for manager in (Organisation.objects, DirectoryEntry.objects):
+            if manager.filter(normalised_code=code).exclude(id=self.id).exists():
+                raise ValidationError({"code": "Another organisation already has this code."})
+
 
 class Organisation(OrganisationIdentity):
     class Deployment(models.TextChoices):
@@ -60,7 +70,7 @@ class Organisation(OrganisationIdentity):
         verbose_name="e-mail domains",
         default=list,
         blank=True,
-        help_text="People who confirm an address on one of these domains join without approval.",
+        help_text="Comma-separated. People who confirm an address on one join without approval.",
     )
     ai_allowed = models.BooleanField(
         "allow AI features",
@@ -83,6 +93,9 @@ class Organisation(OrganisationIdentity):
         help_text="Every meeting has a waiting room, whatever its host chooses.",
     )
 
+    class Meta:
+        verbose_name_plural = "organisation policy"
+
     @property
     def policy(self) -> Policy:
         return Policy(
@@ -100,7 +113,16 @@ class Organisation(OrganisationIdentity):
 class DirectoryEntry(OrganisationIdentity):
     """An organisation that runs its own server, listed so that its short code resolves here."""
 
-    server_url = models.URLField("server address", help_text="Such as https://meet.agency.example")
+    server_url = models.CharField(
+        "server address",
+        max_length=200,
+        validators=[
+            RegexValidator(
+                r"^https://[A-Za-z0-9.-]+(:\d+)?/?\Z",
+                "Enter an HTTPS address without a path, such as https://meet.agency.example.",
+            )
+        ],
+    )
 
     class Meta:
         verbose_name_plural = "directory entries"

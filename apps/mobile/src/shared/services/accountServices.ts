@@ -39,6 +39,8 @@ export async function createAccountServices(context: AccountContext): Promise<Ac
     sql: database.client,
     api: api.uploads,
   });
+  realtime.on('account.updated', context.syncAccount);
+  realtime.on('ready', context.syncAccount);
 
   // Started in this order, and stopped and wiped in the reverse order.
   const lifecycles: Lifecycle[] = [database, attachments, realtime];

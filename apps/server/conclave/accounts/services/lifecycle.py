@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from conclave.accounts.events import publish_account_update
 from conclave.accounts.models import User
 from conclave.accounts.signals import account_deactivated, account_erased
 from conclave.audit.services import record_event
@@ -18,6 +19,7 @@ def update_profile(*, user: User, changes: dict[str, str]) -> None:
     for field_name, value in changes.items():
         setattr(user, field_name, value)
     user.save(update_fields=changes.keys())
+    publish_account_update(user_ids=[user.id])
 
 
 @transaction.atomic
@@ -25,6 +27,7 @@ def set_role(*, user: User, role: User.Role, actor: User) -> None:
     user.role = role
     user.save(update_fields=["role"])
     record_event(action="account.role_changed", actor=actor, target=user, metadata={"role": role})
+    publish_account_update(user_ids=[user.id])
 
 
 @transaction.atomic

@@ -1,6 +1,7 @@
 from django.db import transaction
 from django.utils import timezone
 
+from conclave.accounts.events import publish_account_update
 from conclave.accounts.models import OneTimeCode, User
 from conclave.accounts.services.codes import consume_code
 from conclave.audit.services import record_event
@@ -59,3 +60,4 @@ def _close_request(*, user: User, actor: User | None, action: str) -> None:
     record_event(action=action, actor=actor, target=user, organisation=user.requested_organisation)
     user.requested_organisation = None
     user.save(update_fields=["organisation", "requested_organisation"])
+    publish_account_update(user_ids=[user.id])

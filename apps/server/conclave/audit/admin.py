@@ -1,0 +1,93 @@
+from typing import Any
+
+from django.contrib import admin, messages
+from django.contrib.admin.options import IncorrectLookupParameters
+from django.core.exceptions import BadRequest, PermissionDenied
+from django.db.models import Case, OuterRef, QuerySet, Subquery, UUIDField, When
+from django.db.models.functions import Cast
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
+from django.urls import URLPattern, path
+from unfold.contrib.filters.admin import RangeDateTimeFilter
+from unfold.decorators import display
+
+from conclave.accounts.models import User
+from conclave.audit.export import encode_csv
+from conclave.audit.models import AuditEvent
+from conclave.audit.services import record_event
+from conclave.console.base import OrganisationScopedAdmin, get_console_user
+from conclave.console.site import console_site
+
+MAX_EXPORT_ROW_COUNT = 200_000
+
+
+@admin.register(AuditEvent, site=console_site)
+class AuditEventAdmin(OrganisationScopedAdmin):
+    navigation_group = "Monitoring"
+    navigation_icon = "history"
+    is_open_to_vendor_staff = True
+    list_display = ["created_at", "get_event", "actor", "get_target", "get_details", "ip_address"]
+    list_display_links = None
+    fields = readonly_fields = list_display
+    list_select_related = ["actor"]
+    list_filter = [("created_at", RangeDateTimeFilter), "action"]
+    list_filter_submit = True
+    list_before_template = "console/export_button.html"
+    search_fields = ["actor__display_name__unaccent", "actor__email", "ip_address", "target_id"]
+    search_help_text = "Search by name, e-mail or IP address"
+    show_full_result_count = False
+    ordering = ["-created_at"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet:
+        target_user = User.objects.filter(id=Cast(OuterRef("target_id"), UUIDField()))
+        target_name = Case(
+            When(
+                target_type=User._meta.label_lower,
+                then=Subquery(target_user.values("display_name")),
+            )
+        )
+        return super().get_queryset(request).annotate(target_name=target_name)
+
+    def get_urls(self) -> list[URLPattern]:
+        export_view = self.admin_site.admin_view(self.export_csv)
+        return [path("export/", export_view, name="audit_export"), *super().get_urls()]
+
+    def export_csv(self, request: HttpRequest) -> HttpResponse:
+        """Exports the rows that the list shows for the same query string."""
+        if not self.has_view_permission(request):
+            raise PermissionDenied
+        try:
+            change_list = self.get_changelist_instance(request)
+        except IncorrectLookupParameters as error:
+            raise BadRequest("The export has an invalid filter value.") from error
+        if change_list.result_count > MAX_EXPORT_ROW_COUNT:
+            messages.error(
+                request,
+                f"An export holds up to {MAX_EXPORT_ROW_COUNT:,} entries. Filter by time first.",
+            )
+            return redirect("admin:audit_auditevent_changelist")
+
+        content = encode_csv(change_list.queryset.iterator())
+        record_event(
+            action="access_log.exported",
+            actor=get_console_user(request),
+            metadata={"row_count": change_list.result_count},
+        )
+        return HttpResponse(
+            content,
+            content_type="text/csv; charset=utf-8",
+            headers={"Content-Disposition": 'attachment; filename="access-log.csv"'},
+        )
+
+    @display(description="event", ordering="action")
+    def get_event(self, event: AuditEvent) -> str:
+        return event.action.replace(".", " ").replace("_", " ").capitalize()
+
+    @display(description="target")
+    def get_target(self, event: Any) -> str:
+        model_name = event.target_type.rpartition(".")[2]
+        return event.target_name or f"{model_name} {event.target_id[:8]}".strip().capitalize()
+
+    @display(description="details")
+    def get_details(self, event: AuditEvent) -> str:
+        return ", ".join(f"{name}: {value}" for name, value in event.metadata.items())

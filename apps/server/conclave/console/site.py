@@ -1,0 +1,35 @@
+from typing import Any
+
+from django.contrib.auth.views import LogoutView
+from django.http import HttpRequest
+from django.http.response import HttpResponseBase
+from django.urls import URLPattern, path
+from django_otp.middleware import is_verified
+from unfold.sites import UnfoldAdminSite
+
+from conclave.console.forms import ConsoleLoginForm
+from conclave.console.views import TotpView
+
+
+class ConsoleSite(UnfoldAdminSite):
+    """Admits administrators and vendor staff who have given a password and a TOTP code."""
+
+    login_form = ConsoleLoginForm
+    index_template = "console/index.html"
+    index_title = "Overview"
+
+    def has_permission(self, request: HttpRequest) -> bool:
+        return super().has_permission(request) and is_verified(request.user)
+
+    def login(
+        self, request: HttpRequest, extra_context: dict[str, Any] | None = None
+    ) -> HttpResponseBase:
+        if super().has_permission(request) and not is_verified(request.user):
+            return TotpView.as_view(extra_context=self.each_context(request))(request)
+        return super().login(request, extra_context)
+
+    def extra_urls(self) -> list[URLPattern]:
+        return [path("cancel/", LogoutView.as_view(next_page="admin:login"), name="cancel_login")]
+
+
+console_site = ConsoleSite()

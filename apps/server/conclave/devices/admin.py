@@ -1,0 +1,41 @@
+from django.contrib import admin
+from django.db.models import QuerySet
+from django.http import HttpRequest
+from unfold.decorators import display
+
+from conclave.accounts.models import User
+from conclave.console.actions import confirmed_action
+from conclave.console.base import OrganisationScopedAdmin
+from conclave.console.site import console_site
+from conclave.devices.models import Device
+from conclave.devices.revocation import revoke_devices
+
+
+@admin.register(Device, site=console_site)
+class DeviceAdmin(OrganisationScopedAdmin):
+    navigation_group = "People"
+    navigation_icon = "smartphone"
+    navigation_order = 3
+    organisation_lookup = "user__organisation"
+    list_display = ["name", "user", "get_status", "last_seen", "created_at"]
+    list_display_links = None
+    fields = readonly_fields = list_display
+    list_filter = ["last_seen"]
+    search_fields = ["name", "user__display_name__unaccent", "user__email"]
+    search_help_text = "Search by device, name or e-mail"
+    ordering = ["-last_seen"]
+    actions = ["revoke_device"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet:
+        return super().get_queryset(request).exclude(user__status=User.Status.DELETED)
+
+    @confirmed_action(
+        label="Revoke",
+        explanation="These devices will be signed out at once. This cannot be undone.",
+    )
+    def revoke_device(self, device: Device, actor: User) -> None:
+        revoke_devices(user=device.user, device_ids=[device.id], actor=actor)
+
+    @display(description="status", label={"Signed in": "success", "Revoked": "danger"})
+    def get_status(self, device: Device) -> str:
+        return "Revoked" if device.revoked_at else "Signed in"

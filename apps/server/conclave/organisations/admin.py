@@ -1,0 +1,76 @@
+from typing import Any
+
+from django.contrib import admin
+from django.contrib.postgres.fields import ArrayField
+from django.http import HttpRequest
+from unfold.decorators import display
+from unfold.widgets import UnfoldAdminTextInputWidget
+
+from conclave.console.base import OrganisationScopedAdmin, VendorAdmin, get_console_user
+from conclave.console.site import console_site
+from conclave.organisations.models import DirectoryEntry, Organisation, SetupRequest
+from conclave.organisations.services import save_policy
+
+POLICY_FIELDS = ["ai_allowed", "sip_allowed", "guests_allowed", "waiting_room_required"]
+
+
+@admin.register(Organisation, site=console_site)
+class OrganisationAdmin(OrganisationScopedAdmin):
+    navigation_group = "Settings"
+    navigation_icon = "policy"
+    organisation_lookup = "id"
+    allowed_operations = ("change",)
+    warn_unsaved_form = True
+    list_display = ["name", "code", *POLICY_FIELDS]
+    readonly_fields = ["name", "code", "deployment"]
+    formfield_overrides = {ArrayField: {"widget": UnfoldAdminTextInputWidget}}
+    fieldsets = [
+        ("Membership", {"fields": ["name", "code", "deployment", "email_domains"]}),
+        ("Meetings", {"fields": POLICY_FIELDS}),
+    ]
+
+    def save_model(self, request: HttpRequest, obj: Organisation, form: Any, change: bool) -> None:
+        save_policy(
+            organisation=obj, changed_fields=form.changed_data, actor=get_console_user(request)
+        )
+
+
+@admin.register(SetupRequest, site=console_site)
+class SetupRequestAdmin(VendorAdmin):
+    navigation_icon = "inbox"
+    navigation_order = 1
+    allowed_operations = ("change", "delete")
+    list_display = [
+        "organisation_name",
+        "contact_name",
+        "email",
+        "deployment",
+        "get_status",
+        "created_at",
+    ]
+    list_filter = ["status", "deployment"]
+    search_fields = ["organisation_name", "contact_name", "email"]
+    ordering = ["-created_at"]
+    readonly_fields = [
+        "organisation_name",
+        "contact_name",
+        "email",
+        "deployment",
+        "message",
+        "created_at",
+    ]
+    fields = [*readonly_fields, "status"]
+
+    @display(
+        description="status", ordering="status", label={"New": "warning", "In progress": "info"}
+    )
+    def get_status(self, setup_request: SetupRequest) -> str:
+        return setup_request.get_status_display()
+
+
+@admin.register(DirectoryEntry, site=console_site)
+class DirectoryEntryAdmin(VendorAdmin):
+    navigation_icon = "dns"
+    allowed_operations = ("add", "change", "delete")
+    list_display = fields = search_fields = ["name", "code", "server_url"]
+    ordering = ["name"]
