@@ -152,6 +152,14 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "delete_expired_messages": {
+        "task": "conclave.messaging.tasks.delete_expired_messages",
+        "schedule": timedelta(minutes=1),
+    },
+    "delete_obsolete_backups": {
+        "task": "conclave.backups.tasks.delete_obsolete_backups",
+        "schedule": timedelta(hours=1),
+    },
     "erase-deleted-accounts": {
         "task": "conclave.accounts.tasks.erase_deleted_accounts",
         "schedule": timedelta(hours=1),
@@ -216,14 +224,23 @@ OTP_TOTP_ISSUER = "Conclave"
 
 THROTTLE_RATES = {
     "anonymous_address": "600/min",
+    "backup": "60/hour",
     "code_check": "10/hour",
     "code_request": "5/hour",
+    "conversation_change": "600/hour",
+    "envelope": "600/min",
+    "identity_lookup": "600/min",
+    "identity_upload": "60/hour",
     "meeting_join": "300/min",
     "meeting_lookup": "300/min",
     "meeting_write": "60/hour",
+    "message_send": "1200/min",
     "organisation_lookup": "120/min",
+    "prekey_claim": "1000/hour",
+    "presence": "120/min",
     "quality_report": "600/min",
     "registration": "300/hour",
+    "report": "20/hour",
     "setup_request": "10/hour",
     "sign_in": "20/hour",
     "upload": "600/hour",

@@ -1,0 +1,3 @@
+from conclave.realtime.events import EmptySerializer, ServerEvent
+
+BLOCKS_CHANGED = ServerEvent("blocks.changed", EmptySerializer)
