@@ -165,6 +165,82 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /archives/{archive_id}/chunks/{chunk_index}:
+    get:
+      operationId: download_archive_chunk
+      parameters:
+      - in: path
+        name: archive_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: chunk_index
+        schema:
+          type: integer
+        required: true
+      tags:
+      - archives
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ArchiveChunk'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: upload_archive_chunk
+      parameters:
+      - in: path
+        name: archive_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: chunk_index
+        schema:
+          type: integer
+        required: true
+      tags:
+      - archives
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArchiveChunkRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /archives/{archive_id}/complete:
+    post:
+      operationId: complete_archive
+      parameters:
+      - in: path
+        name: archive_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - archives
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /auth/login:
     post:
       operationId: sign_in
@@ -277,6 +353,463 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /backups:
+    get:
+      operationId: list_backups
+      description: Lists the current backup and those of replaced account keys, newest
+        first.
+      tags:
+      - backups
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Backup'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_backup
+      tags:
+      - backups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BackupRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Backup'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /backups/{backup_id}:
+    delete:
+      operationId: delete_backup
+      parameters:
+      - in: path
+        name: backup_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - backups
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /backups/{backup_id}/archives:
+    post:
+      operationId: create_archive
+      parameters:
+      - in: path
+        name: backup_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - backups
+      security:
+      - deviceToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Archive'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /backups/{backup_id}/unlock:
+    post:
+      operationId: unlock_backup
+      description: Returns the wrapped archive key. Five failed attempts lock the
+        backup for 15 minutes.
+      parameters:
+      - in: path
+        name: backup_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - backups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BackupUnlockRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BackupUnlock'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /blocks:
+    get:
+      operationId: list_blocked_users
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - blocks
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserProfileList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /blocks/{user_id}:
+    put:
+      operationId: block_user
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: unblock_user
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /conversations/{conversation_id}/changes:
+    get:
+      operationId: get_conversation_changes
+      description: Returns a page of later messages, and the members that changed
+        in a later version.
+      parameters:
+      - in: query
+        name: after_sequence
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          default: 0
+      - in: query
+        name: after_version
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          default: 0
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationChanges'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /conversations/{conversation_id}/roster:
+    post:
+      operationId: append_roster_entry
+      description: Appends to a group's roster by compare-and-swap. The first entry
+        creates the group.
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RosterEntryRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /conversations/direct:
+    post:
+      operationId: open_direct_conversation
+      description: Creates the conversation with a peer, unless it exists. Its id
+        derives from the pair.
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DirectConversationRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /devices:
+    get:
+      operationId: list_devices
+      tags:
+      - devices
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Device'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /devices/{device_id}:
+    delete:
+      operationId: revoke_device
+      parameters:
+      - in: path
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /envelopes:
+    get:
+      operationId: list_envelopes
+      description: Lists the envelopes that the calling device has not acknowledged,
+        oldest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - envelopes
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEnvelopeList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: send_envelopes
+      description: Sends pairwise ciphertexts to devices, outside any conversation.
+      tags:
+      - envelopes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnvelopeBatchRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /keys/identities/lookup:
+    post:
+      operationId: look_up_identities
+      description: Omits users who have not published keys.
+      tags:
+      - keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdentityLookupRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Identity'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /keys/identity:
+    put:
+      operationId: publish_identity
+      description: Publishes a signed device list. A new account key revokes every
+        unlisted device.
+      tags:
+      - keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdentityUploadRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /keys/prekeys:
+    get:
+      operationId: count_prekeys
+      tags:
+      - keys
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrekeyCount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: publish_prekeys
+      tags:
+      - keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrekeyUploadRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /keys/prekeys/claim:
+    post:
+      operationId: claim_prekeys
+      description: Omits devices that are revoked or have no keys.
+      tags:
+      - keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrekeyClaimRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PrekeyBundle'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -741,6 +1274,32 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /messages/statuses:
+    post:
+      operationId: look_up_message_statuses
+      description: Returns the states of the caller's own messages. Omits those that
+        have expired.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdListRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MessageStatus'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /organisations/lookup:
     get:
       operationId: look_up_organisation
@@ -781,6 +1340,55 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /reports:
+    post:
+      operationId: create_report
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /sync:
+    get:
+      operationId: list_conversation_statuses
+      description: Lists the caller's conversations. A device fetches those that are
+        ahead of its cursors.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - sync
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConversationStatusList'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /time-zones:
@@ -1138,6 +1746,44 @@ components:
       - requested_organisation
       - role
       - spoken_language
+    Archive:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        chunk_count:
+          type: integer
+          readOnly: true
+        size_bytes:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - chunk_count
+      - created_at
+      - id
+      - size_bytes
+    ArchiveChunk:
+      type: object
+      properties:
+        ciphertext:
+          type: string
+          format: byte
+      required:
+      - ciphertext
+    ArchiveChunkRequest:
+      type: object
+      properties:
+        ciphertext:
+          type: string
+          format: byte
+      required:
+      - ciphertext
     Attendance:
       type: object
       description: The caller's view of a meeting. Only `participant` is set until
@@ -1162,6 +1808,105 @@ components:
       - participant
       - relay
       - roster
+    Backup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        salt:
+          type: string
+          format: byte
+        memory_kib:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        iterations:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        parallelism:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        latest_archive:
+          allOf:
+          - $ref: '#/components/schemas/Archive'
+          readOnly: true
+          nullable: true
+        superseded_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        remaining_attempt_count:
+          type: integer
+          readOnly: true
+        remaining_lock_seconds:
+          type: integer
+          readOnly: true
+      required:
+      - id
+      - iterations
+      - latest_archive
+      - memory_kib
+      - parallelism
+      - remaining_attempt_count
+      - remaining_lock_seconds
+      - salt
+      - superseded_at
+    BackupRequest:
+      type: object
+      properties:
+        salt:
+          type: string
+          format: byte
+        memory_kib:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        iterations:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        parallelism:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        authentication_key:
+          type: string
+          format: byte
+          writeOnly: true
+        wrapped_key:
+          type: string
+          format: byte
+          writeOnly: true
+      required:
+      - authentication_key
+      - iterations
+      - memory_kib
+      - parallelism
+      - salt
+      - wrapped_key
+    BackupUnlock:
+      type: object
+      properties:
+        wrapped_key:
+          type: string
+          format: byte
+          readOnly: true
+      required:
+      - wrapped_key
+    BackupUnlockRequest:
+      type: object
+      properties:
+        authentication_key:
+          type: string
+          format: byte
+          writeOnly: true
+      required:
+      - authentication_key
     CallQualityRequest:
       type: object
       properties:
@@ -1191,10 +1936,25 @@ components:
     ClientEvents:
       type: object
       properties:
+        envelope.ack:
+          $ref: '#/components/schemas/IdListRequest'
         heartbeat:
           type: object
+        message.ack:
+          $ref: '#/components/schemas/ReceiptRequest'
+        message.send:
+          $ref: '#/components/schemas/MessageSendRequest'
+        presence:
+          $ref: '#/components/schemas/PresenceRequest'
+        sync.check:
+          type: object
       required:
+      - envelope.ack
       - heartbeat
+      - message.ack
+      - message.send
+      - presence
+      - sync.check
     ConsentRequest:
       type: object
       properties:
@@ -1208,6 +1968,144 @@ components:
       required:
       - accepted_at
       - terms_version
+    ConversationChanges:
+      type: object
+      properties:
+        conversation:
+          $ref: '#/components/schemas/ConversationStatus'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConversationMember'
+          description: Current and former members.
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        cursor:
+          type: integer
+          description: The sequence up to which `messages` is complete.
+      required:
+      - conversation
+      - cursor
+      - members
+      - messages
+    ConversationMember:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/UserProfile'
+        identity_revision:
+          type: integer
+          nullable: true
+        identity_key_hash:
+          type: string
+          format: byte
+          nullable: true
+      required:
+      - identity_key_hash
+      - identity_revision
+      - user
+    ConversationReference:
+      type: object
+      properties:
+        conversation_id:
+          type: string
+          format: uuid
+      required:
+      - conversation_id
+    ConversationStatus:
+      type: object
+      description: A conversation as one member sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - direct
+          - group
+          type: string
+          x-spec-enum-id: 95cc5059aa03e762
+        last_sequence:
+          type: integer
+        recipient_version:
+          type: integer
+        disappear_seconds:
+          type: integer
+          nullable: true
+        read_sequence:
+          type: integer
+        seconds_since_read:
+          type: integer
+          nullable: true
+      required:
+      - disappear_seconds
+      - id
+      - last_sequence
+      - read_sequence
+      - recipient_version
+      - seconds_since_read
+      - type
+    Device:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        has_keys:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+          title: Added
+        last_seen:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - has_keys
+      - id
+      - last_seen
+      - name
+    DeviceListRequest:
+      type: object
+      properties:
+        account_key:
+          type: string
+          format: byte
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        devices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListedDeviceRequest'
+          maxItems: 20
+        signature:
+          type: string
+          format: byte
+      required:
+      - account_key
+      - devices
+      - signature
+      - version
+    DirectConversationRequest:
+      type: object
+      properties:
+        peer_id:
+          type: string
+          format: uuid
+      required:
+      - peer_id
     EmailConfirmationRequest:
       type: object
       properties:
@@ -1217,6 +2115,36 @@ components:
           maxLength: 64
       required:
       - code
+    Envelope:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sender_id:
+          type: string
+          format: uuid
+        sender_device_id:
+          type: string
+          format: uuid
+        ciphertext:
+          type: string
+          format: byte
+      required:
+      - ciphertext
+      - id
+      - sender_device_id
+      - sender_id
+    EnvelopeBatchRequest:
+      type: object
+      properties:
+        envelopes:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutgoingEnvelopeRequest'
+          maxItems: 100
+      required:
+      - envelopes
     ErrorResponse:
       type: object
       required:
@@ -1372,6 +2300,70 @@ components:
           maxLength: 1024
       required:
       - guest_name
+    IdListRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+      required:
+      - ids
+    Identity:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/UserProfile'
+        account_key:
+          type: string
+          format: byte
+        version:
+          type: integer
+        devices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListedDevice'
+          readOnly: true
+        signature:
+          type: string
+          format: byte
+        revision:
+          type: integer
+        active_device_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - account_key
+      - active_device_ids
+      - devices
+      - revision
+      - signature
+      - user
+      - version
+    IdentityLookupRequest:
+      type: object
+      properties:
+        user_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - user_ids
+    IdentityUploadRequest:
+      type: object
+      properties:
+        device_list:
+          $ref: '#/components/schemas/DeviceListRequest'
+        prekeys:
+          $ref: '#/components/schemas/PrekeyUploadRequest'
+      required:
+      - device_list
     InstantMeetingRequest:
       type: object
       properties:
@@ -1501,6 +2493,36 @@ components:
           - zh-Hant
           type: string
           x-spec-enum-id: 57b8cbda453140bc
+    ListedDevice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        identity_key:
+          type: string
+          format: byte
+        is_retired:
+          type: boolean
+      required:
+      - id
+      - identity_key
+      - is_retired
+    ListedDeviceRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        identity_key:
+          type: string
+          format: byte
+        is_retired:
+          type: boolean
+      required:
+      - id
+      - identity_key
+      - is_retired
     LiveMeeting:
       type: object
       description: What the host, invitees and admitted participants see.
@@ -1878,6 +2900,133 @@ components:
       - start_at
       - state
       - title
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        conversation_id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        sender_id:
+          type: string
+          format: uuid
+        sender_device_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - text
+          - file
+          - voice
+          - poll
+          - system
+          - update
+          - roster
+          type: string
+          x-spec-enum-id: 337d63dbec26328c
+        ciphertext:
+          type: string
+          format: byte
+        disappear_seconds:
+          type: integer
+          nullable: true
+        sent_at:
+          type: string
+          format: date-time
+      required:
+      - ciphertext
+      - conversation_id
+      - disappear_seconds
+      - id
+      - kind
+      - sender_device_id
+      - sender_id
+      - sent_at
+      - sequence
+    MessageAck:
+      type: object
+      properties:
+        conversation_id:
+          type: string
+          format: uuid
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageStatus'
+      required:
+      - conversation_id
+      - messages
+    MessageSendRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        conversation_id:
+          type: string
+          format: uuid
+        recipient_version:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        kind:
+          enum:
+          - text
+          - file
+          - voice
+          - poll
+          - system
+          - update
+          type: string
+          x-spec-enum-id: 4fdcac3f3ad71cb7
+        ciphertext:
+          type: string
+          format: byte
+        disappear_seconds:
+          type: integer
+          nullable: true
+        attachment_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - ciphertext
+      - conversation_id
+      - id
+      - kind
+      - recipient_version
+    MessageStatus:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        state:
+          enum:
+          - sent
+          - delivered
+          - read
+          type: string
+          x-spec-enum-id: b6e09d0fdcfec216
+        sent_at:
+          type: string
+          format: date-time
+        seconds_since_read:
+          type: integer
+          nullable: true
+      required:
+      - id
+      - seconds_since_read
+      - sent_at
+      - sequence
+      - state
     Occurrence:
       type: object
       properties:
@@ -1962,6 +3111,48 @@ components:
       - deployment
       - email
       - organisation_name
+    OutgoingEnvelopeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipient_device_id:
+          type: string
+          format: uuid
+        ciphertext:
+          type: string
+          format: byte
+      required:
+      - ciphertext
+      - id
+      - recipient_device_id
+    PaginatedConversationStatusList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConversationStatus'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedEnvelopeList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Envelope'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedMeetingList:
       type: object
       required:
@@ -2535,6 +3726,159 @@ components:
       - guests_allowed
       - sip_allowed
       - waiting_room_required
+    Prekey:
+      type: object
+      properties:
+        key_id:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        dh_public_key:
+          type: string
+          format: byte
+        kem_public_key:
+          type: string
+          format: byte
+        signature:
+          type: string
+          format: byte
+      required:
+      - dh_public_key
+      - kem_public_key
+      - key_id
+      - signature
+    PrekeyBundle:
+      type: object
+      properties:
+        device_id:
+          type: string
+          format: uuid
+        signed_prekey:
+          $ref: '#/components/schemas/Prekey'
+        one_time_prekey:
+          allOf:
+          - $ref: '#/components/schemas/Prekey'
+          nullable: true
+      required:
+      - device_id
+      - one_time_prekey
+      - signed_prekey
+    PrekeyClaimRequest:
+      type: object
+      properties:
+        device_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - device_ids
+    PrekeyCount:
+      type: object
+      properties:
+        one_time_prekey_count:
+          type: integer
+      required:
+      - one_time_prekey_count
+    PrekeyRequest:
+      type: object
+      properties:
+        key_id:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        dh_public_key:
+          type: string
+          format: byte
+        kem_public_key:
+          type: string
+          format: byte
+        signature:
+          type: string
+          format: byte
+      required:
+      - dh_public_key
+      - kem_public_key
+      - key_id
+      - signature
+    PrekeyUploadRequest:
+      type: object
+      properties:
+        signed_prekey:
+          $ref: '#/components/schemas/PrekeyRequest'
+        one_time_prekeys:
+          type: array
+          items:
+            $ref: '#/components/schemas/PrekeyRequest'
+          maxItems: 100
+      required:
+      - one_time_prekeys
+      - signed_prekey
+    Presence:
+      type: object
+      properties:
+        conversation_id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+        state:
+          enum:
+          - query
+          - online
+          - typing
+          type: string
+          x-spec-enum-id: cb9bb916802ae89c
+          description: A phone answers query with online.
+      required:
+      - conversation_id
+      - state
+      - user_id
+    PresenceRequest:
+      type: object
+      properties:
+        conversation_id:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - query
+          - online
+          - typing
+          type: string
+          x-spec-enum-id: cb9bb916802ae89c
+          description: A phone answers query with online.
+      required:
+      - conversation_id
+      - state
+    ReceiptRequest:
+      type: object
+      properties:
+        conversation_id:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - delivered
+          - read
+          type: string
+          x-spec-enum-id: df29e7f53bfc8253
+        sequences:
+          type: array
+          items:
+            type: integer
+            maximum: 9007199254740991
+            minimum: 0
+            format: int64
+          maxItems: 1000
+          minItems: 1
+      required:
+      - conversation_id
+      - sequences
+      - state
     RegistrationRequest:
       type: object
       properties:
@@ -2574,6 +3918,97 @@ components:
       required:
       - token
       - url
+    ReportRequest:
+      type: object
+      properties:
+        target_user_id:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - spam
+          - abuse
+          - other
+          type: string
+          x-spec-enum-id: 5c4e65de7495e238
+        note:
+          type: string
+          maxLength: 2000
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportedMessageRequest'
+          maxItems: 10
+      required:
+      - messages
+      - note
+      - reason
+      - target_user_id
+    ReportedMessageRequest:
+      type: object
+      properties:
+        sender_id:
+          type: string
+          format: uuid
+        sent_at:
+          type: string
+          format: date-time
+        kind:
+          enum:
+          - text
+          - file
+          - voice
+          - poll
+          type: string
+          x-spec-enum-id: 47750deda2aec625
+        text:
+          type: string
+          maxLength: 70000
+      required:
+      - kind
+      - sender_id
+      - sent_at
+      - text
+    RosterEntryRequest:
+      type: object
+      description: '`entry` is what members verify. The other fields repeat its change
+        for access control.'
+      properties:
+        previous_sequence:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        entry:
+          type: string
+          format: byte
+        action:
+          enum:
+          - create
+          - rename
+          - add
+          - remove
+          - promote
+          - demote
+          - approve
+          - leave
+          - succeed
+          type: string
+          x-spec-enum-id: 28e9a407e845fc17
+        name:
+          type: string
+          default: ''
+          maxLength: 200
+        user_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+      required:
+      - action
+      - entry
+      - previous_sequence
     ScheduleRequest:
       type: object
       properties:
@@ -2642,6 +4077,14 @@ components:
       properties:
         account.updated:
           type: object
+        blocks.changed:
+          type: object
+        conversation.changed:
+          $ref: '#/components/schemas/ConversationReference'
+        conversation.read:
+          $ref: '#/components/schemas/ConversationStatus'
+        envelope.new:
+          $ref: '#/components/schemas/Envelope'
         error:
           $ref: '#/components/schemas/SocketError'
         meeting.admit:
@@ -2656,12 +4099,24 @@ components:
           $ref: '#/components/schemas/MeetingPreview'
         meeting.update:
           $ref: '#/components/schemas/LiveMeeting'
+        message.ack:
+          $ref: '#/components/schemas/MessageAck'
+        message.new:
+          $ref: '#/components/schemas/Message'
         ok:
           type: object
+        presence:
+          $ref: '#/components/schemas/Presence'
         ready:
           type: object
+        sync.status:
+          $ref: '#/components/schemas/SyncStatus'
       required:
       - account.updated
+      - blocks.changed
+      - conversation.changed
+      - conversation.read
+      - envelope.new
       - error
       - meeting.admit
       - meeting.end
@@ -2669,8 +4124,12 @@ components:
       - meeting.participant
       - meeting.reminder
       - meeting.update
+      - message.ack
+      - message.new
       - ok
+      - presence
       - ready
+      - sync.status
     Session:
       type: object
       properties:
@@ -2727,6 +4186,17 @@ components:
       - code
       - detail
       - status
+    SyncStatus:
+      type: object
+      properties:
+        change_count:
+          type: integer
+          description: The sum of last_sequence and recipient_version over GET /sync.
+        has_envelopes:
+          type: boolean
+      required:
+      - change_count
+      - has_envelopes
     TimeZones:
       type: object
       properties:
