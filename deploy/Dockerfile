@@ -1,0 +1,22 @@
+# The build context is the repository root.
+
+FROM python:3.11-slim-bookworm AS packages
+RUN pip install --no-cache-dir "poetry>=2.2,<3"
+WORKDIR /app
+COPY apps/server/pyproject.toml apps/server/poetry.lock apps/server/poetry.toml ./
+RUN poetry install --only main --no-interaction --compile
+
+FROM python:3.11-slim-bookworm
+ENV PATH=/app/.venv/bin:$PATH PYTHONUNBUFFERED=1
+RUN useradd --system --create-home conclave
+WORKDIR /app
+COPY --from=packages /app/.venv .venv
+COPY apps/server/manage.py ./
+COPY apps/server/config config
+COPY apps/server/conclave conclave
+USER conclave
+EXPOSE 8000
+# No access log: request paths can hold invite tokens.
+CMD ["uvicorn", "config.asgi:application", "--host=0.0.0.0", "--port=8000", "--lifespan=off", \
+     "--no-access-log", "--log-level=warning", "--ws-per-message-deflate=false", \
+     "--timeout-keep-alive=150", "--timeout-graceful-shutdown=8"]

@@ -1,0 +1,155 @@
+name: conclave
+
+x-service: &service
+  restart: unless-stopped
+  logging:
+    driver: local
+
+x-application: &application
+  <<: *service
+  build:
+    context: ..
+    dockerfile: deploy/Dockerfile
+  # Passes on the optional settings.
+  env_file: .env
+  environment:
+    PUBLIC_URL: https://${DOMAIN:?}
+    SECRET_KEY: ${SECRET_KEY:?}
+    EMAIL_URL: ${EMAIL_URL:?}
+    INTERNAL_HOSTS: server,localhost
+    # The server's port is not published, so only this file's containers can set forwarding headers.
+    FORWARDED_ALLOW_IPS: '*'
+    DATABASE_URL: postgres://conclave:${POSTGRES_PASSWORD:?}@postgres:5432/conclave
+    REDIS_URL: redis://:${REDIS_PASSWORD:?}@redis:6379/0
+    S3_ENDPOINT_URL: http://storage:8333
+    AWS_ACCESS_KEY_ID: conclave
+    AWS_SECRET_ACCESS_KEY: ${S3_SECRET_KEY:?}
+    RELAY_URL: wss://${DOMAIN:?}
+    RELAY_API_URL: http://relay:7880
+    RELAY_API_KEY: conclave
+    RELAY_API_SECRET: ${RELAY_API_SECRET:?}
+  cap_drop: [ALL]
+  security_opt: ['no-new-privileges:true']
+  depends_on:
+    setup:
+      condition: service_completed_successfully
+
+services:
+  proxy:
+    <<: *service
+    image: caddy:2
+    environment:
+      DOMAIN: ${DOMAIN:?}
+      TLS: ${TLS:?}
+      CONSOLE_NETWORKS: ${CONSOLE_NETWORKS:-0.0.0.0/0 ::/0}
+    ports: ['80:80', '443:443']
+    volumes:
+      - ./Caddyfile:/etc/caddy/Caddyfile:ro
+      - ./certificates:/certificates:ro
+      - proxy:/data
+      - static:/srv/static:ro
+
+  setup:
+    <<: *application
+    restart: 'no'
+    command: sh -c "python manage.py migrate && python manage.py collectstatic --no-input"
+    # The proxy may create the volume first, and then root owns it.
+    user: root
+    volumes: ['static:/app/.output/static']
+    depends_on:
+      postgres:
+        condition: service_healthy
+      redis:
+        condition: service_started
+      storage:
+        condition: service_started
+
+  server:
+    <<: *application
+    healthcheck:
+      test: python -c "import urllib.request; urllib.request.urlopen('http://localhost:8000/ready')"
+      interval: 30s
+      timeout: 5s
+
+  worker:
+    <<: *application
+    command: celery --app=config worker --concurrency=4
+
+  scheduler:
+    <<: *application
+    command: celery --app=config beat --schedule=/tmp/celery-schedule
+
+  relay:
+    <<: *service
+    image: livekit/livekit-server:v1.14.0
+    ports: ['7881:7881', '7882:7882/udp', '3478:3478/udp']
+    depends_on: [redis]
+    environment:
+      LIVEKIT_CONFIG: |
+        port: 7880
+        keys:
+          conclave: "${RELAY_API_SECRET:?}"
+        redis:
+          address: redis:6379
+          password: "${REDIS_PASSWORD:?}"
+          db: 1
+        token_revocation:
+          enabled: true
+        room:
+          auto_create: false
+        rtc:
+          node_ip: ${RELAY_IP:?}
+          use_external_ip: false
+          tcp_port: 7881
+          udp_port: 7882
+          # The built-in TURN server. Without an entry, clients are sent to public STUN hosts.
+          stun_servers: ["${RELAY_IP:?}:3478"]
+          congestion_control:
+            enabled: true
+            allow_pause: true
+        turn:
+          enabled: true
+          udp_port: 3478
+          allow_restricted_peer_cidrs: ["${RELAY_IP:?}/32"]
+        webhook:
+          api_key: conclave
+          urls: ["http://server:8000/relay/webhook"]
+        logging:
+          level: warn
+
+  postgres:
+    <<: *service
+    image: postgres:17
+    environment:
+      POSTGRES_USER: conclave
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
+    volumes: ['postgres:/var/lib/postgresql/data']
+    healthcheck:
+      test: pg_isready --host=localhost --username=conclave
+      interval: 5s
+      retries: 12
+
+  redis:
+    <<: *service
+    image: redis:7.2
+    command: [redis-server, --appendonly, 'yes', --requirepass, '${REDIS_PASSWORD:?}']
+    volumes: ['redis:/data']
+
+  storage:
+    <<: *service
+    image: chrislusf/seaweedfs:4.18
+    # The filer has no authentication, so everything but the S3 port listens on loopback.
+    command: >-
+      server -dir=/data -ip=127.0.0.1 -ip.bind=127.0.0.1 -master.volumeSizeLimitMB=1024
+      -volume.max=0 -s3 -s3.ip.bind=0.0.0.0 -s3.port.iceberg=0
+    environment:
+      AWS_ACCESS_KEY_ID: conclave
+      AWS_SECRET_ACCESS_KEY: ${S3_SECRET_KEY:?}
+    volumes: ['storage:/data']
+
+volumes:
+  postgres:
+  proxy:
+  redis:
+  static:
+  storage:
