@@ -113,6 +113,12 @@ export async function openSettingsRow(page: Page, name: string) {
   await page.getByRole('button', { name }).click();
 }
 
+export async function enterOrganisationCode(page: Page, code: string) {
+  await getField(page, 'Organisation code').pressSequentially(code);
+  await getField(page, 'Organisation code').blur();
+  await expect(page.getByRole('img', { name: 'Organisation found' })).toBeVisible();
+}
+
 /** Goes from Sign in through Create account. */
 export async function submitRegistration(
   page: Page,
@@ -122,11 +128,7 @@ export async function submitRegistration(
   await getField(page, 'Your name').fill('Ana Lima');
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(PASSWORD);
-  if (organisationCode) {
-    await getField(page, 'Organisation code').fill(organisationCode);
-    await getField(page, 'Organisation code').blur();
-    await expect(page.getByRole('img', { name: 'Organisation found' })).toBeVisible();
-  }
+  if (organisationCode) await enterOrganisationCode(page, organisationCode);
   await pressButton(page, 'Create account');
 }
 

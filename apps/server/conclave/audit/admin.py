@@ -2,13 +2,14 @@ from typing import Any
 
 from django.contrib import admin, messages
 from django.contrib.admin.options import IncorrectLookupParameters
-from django.core.exceptions import BadRequest, PermissionDenied
+from django.core.exceptions import BadRequest, PermissionDenied, ValidationError
 from django.db.models import Case, OuterRef, QuerySet, Subquery, UUIDField, When
 from django.db.models.functions import Cast
+from django.forms import DateField
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.urls import URLPattern, path
-from unfold.contrib.filters.admin import RangeDateTimeFilter
+from unfold.contrib.filters.admin import RangeDateFilter
 from unfold.decorators import display
 
 from conclave.accounts.models import User
@@ -21,6 +22,24 @@ from conclave.console.site import console_site
 MAX_EXPORT_ROW_COUNT = 200_000
 
 
+class DayRangeFilter(RangeDateFilter):
+    """Compares local dates, so that the range includes the whole of its last day."""
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
+        bounds = {"gte": f"{self.parameter_name}_from", "lte": f"{self.parameter_name}_to"}
+        filters = {
+            f"{self.parameter_name}__date__{operator}": request.GET[parameter]
+            for operator, parameter in bounds.items()
+            if request.GET.get(parameter)
+        }
+        try:
+            return queryset.filter(
+                **{lookup: DateField().clean(text) for lookup, text in filters.items()}
+            )
+        except ValidationError as error:
+            raise IncorrectLookupParameters from error
+
+
 @admin.register(AuditEvent, site=console_site)
 class AuditEventAdmin(OrganisationScopedAdmin):
     navigation_group = "Monitoring"
@@ -30,7 +49,7 @@ class AuditEventAdmin(OrganisationScopedAdmin):
     list_display_links = None
     fields = readonly_fields = list_display
     list_select_related = ["actor"]
-    list_filter = [("created_at", RangeDateTimeFilter), "action"]
+    list_filter = [("created_at", DayRangeFilter), "action"]
     list_filter_submit = True
     list_before_template = "console/export_button.html"
     search_fields = ["actor__display_name__unaccent", "actor__email", "ip_address", "target_id"]
@@ -63,7 +82,7 @@ class AuditEventAdmin(OrganisationScopedAdmin):
         if change_list.result_count > MAX_EXPORT_ROW_COUNT:
             messages.error(
                 request,
-                f"An export holds up to {MAX_EXPORT_ROW_COUNT:,} entries. Filter by time first.",
+                f"An export holds up to {MAX_EXPORT_ROW_COUNT:,} entries. Filter by date first.",
             )
             return redirect("admin:audit_auditevent_changelist")
 
