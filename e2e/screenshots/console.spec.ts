@@ -16,6 +16,7 @@ import { runManageCommand } from '../support/stack';
 
 const LIST_PAGES = ['Overview', 'Users', 'Requests to join', 'Devices', 'Access log'];
 const PAGES_WITH_DETAIL = [
+  'Reports',
   'Call quality',
   'Organisation policy',
   'Setup requests',
@@ -25,7 +26,7 @@ const PAGES_WITH_DETAIL = [
 async function captureConsole(page: Page, name: string) {
   await page.waitForLoadState();
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await page.locator('html').evaluate((html, name) => (html.className = name), colorScheme);
     const fileName = `console-${name.toLowerCase().replaceAll(' ', '-')}.${colorScheme}.png`;
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, 'screenshots', fileName),

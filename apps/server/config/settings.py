@@ -70,6 +70,7 @@ MIDDLEWARE = [
 TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "DIRS": [BASE_DIR / "conclave" / "console" / "template_overrides"],
         "APP_DIRS": True,
         "OPTIONS": {
             "context_processors": [

@@ -1,7 +1,9 @@
 from typing import Any
 
 from django.contrib import admin
+from django.contrib.postgres.lookups import Unaccent
 from django.db.models import QuerySet
+from django.db.models.functions import Lower
 from django.http import HttpRequest
 from unfold.decorators import display
 
@@ -42,7 +44,7 @@ class UserAdmin(PersonAdmin):
         "created_at",
     ]
     list_filter = ["status", "role"]
-    ordering = ["display_name"]
+    ordering = [Lower(Unaccent("display_name"))]
     fields = ["display_name", "email", "get_is_email_confirmed", "created_at", "role", "status"]
     readonly_fields = ["display_name", "email", "get_is_email_confirmed", "created_at"]
 

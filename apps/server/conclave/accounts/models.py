@@ -71,6 +71,9 @@ class User(AbstractBaseUser):
     def __str__(self) -> str:
         return self.display_name
 
+    def get_full_name(self) -> str:
+        return self.display_name
+
     def _is_active(self) -> bool:
         return self.status == self.Status.ACTIVE
 

@@ -44,6 +44,7 @@ class DayRangeFilter(RangeDateFilter):
 class AuditEventAdmin(OrganisationScopedAdmin):
     navigation_group = "Monitoring"
     navigation_icon = "history"
+    navigation_title = "Access log"
     is_open_to_vendor_staff = True
     list_display = ["created_at", "get_event", "actor", "get_target", "get_details", "ip_address"]
     list_display_links = None
@@ -54,7 +55,6 @@ class AuditEventAdmin(OrganisationScopedAdmin):
     list_before_template = "console/export_button.html"
     search_fields = ["actor__display_name__unaccent", "actor__email", "ip_address", "target_id"]
     search_help_text = "Search by name, e-mail or IP address"
-    show_full_result_count = False
     ordering = ["-created_at"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:

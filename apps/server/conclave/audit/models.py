@@ -26,7 +26,7 @@ class AuditEvent(models.Model):
 
     class Meta:
         verbose_name = "access log entry"
-        verbose_name_plural = "access log"
+        verbose_name_plural = "access log entries"
         indexes = [models.Index(fields=["organisation", "-created_at"])]
 
     def __str__(self) -> str:

@@ -23,6 +23,8 @@ class ConsoleAdmin(ModelAdmin):
     allowed_operations: tuple[str, ...] = ()
     navigation_group: str
     navigation_order = 100
+    # Defaults to the model's plural name.
+    navigation_title = ""
     # A Material Symbols name.
     navigation_icon: str
     list_per_page = 50

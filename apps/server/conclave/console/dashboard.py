@@ -9,6 +9,7 @@ from conclave.console.charts import build_daily_charts
 from conclave.console.models import Applicant
 from conclave.console.navigation import get_list_url
 from conclave.console.site import console_site
+from conclave.contacts.models import Report
 from conclave.devices.models import Device
 from conclave.organisations.models import SetupRequest
 
@@ -16,6 +17,7 @@ COUNTERS: list[tuple[str, type[Model], dict[str, Any]]] = [
     ("Active users", User, {"status": User.Status.ACTIVE}),
     ("Requests to join", Applicant, {}),
     ("Signed-in devices", Device, {"revoked_at": None}),
+    ("Open reports", Report, {"review": None}),
     ("New setup requests", SetupRequest, {"status": SetupRequest.Status.NEW}),
 ]
 

@@ -4,10 +4,11 @@ from django import forms
 from django.core.exceptions import ValidationError
 from django.db import transaction
 from django_otp.plugins.otp_totp.models import TOTPDevice
-from unfold.forms import AuthenticationForm
+from unfold.forms import AdminOwnPasswordChangeForm, AuthenticationForm
 from unfold.widgets import UnfoldAdminTextInputWidget
 
 from conclave.accounts.models import User
+from conclave.accounts.services.passwords import set_password
 from conclave.audit.services import record_event
 from conclave.common.text import normalise_code, normalise_email, normalise_password
 from conclave.common.throttles import ConsoleSignInThrottle
@@ -61,3 +62,15 @@ class TotpForm(forms.Form):
         if not is_correct:
             raise ValidationError("That code did not work. Wait for the next one.", code="invalid")
         return code
+
+
+class ConsolePasswordChangeForm(AdminOwnPasswordChangeForm):
+    def clean_old_password(self) -> str:
+        self.cleaned_data["old_password"] = normalise_password(self.cleaned_data["old_password"])
+        return super().clean_old_password()
+
+    def save(self, commit: bool = True) -> User:
+        set_password(
+            user=self.user, password=normalise_password(self.cleaned_data["new_password1"])
+        )
+        return self.user

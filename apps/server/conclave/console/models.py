@@ -1,6 +1,7 @@
-"""Proxies that give an existing table a second console page."""
+from django.db import models
 
 from conclave.accounts.models import User
+from conclave.contacts.models import Report
 from conclave.meetings.models import Meeting
 
 
@@ -15,4 +16,13 @@ class MeetingQuality(Meeting):
     class Meta:
         proxy = True
         verbose_name = "meeting"
-        verbose_name_plural = "call quality"
+        verbose_name_plural = "measured meetings"
+
+
+class ReportReview(models.Model):
+    report = models.OneToOneField(Report, on_delete=models.CASCADE, related_name="review")
+    reviewer = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    def __str__(self) -> str:
+        return f"Reviewed by {self.reviewer}"

@@ -28,7 +28,9 @@ def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
         if model_admin.has_view_permission(request):
             items_by_group[model_admin.navigation_group].append(
                 {
-                    "title": capfirst(model_admin.opts.verbose_name_plural),
+                    "title": capfirst(
+                        model_admin.navigation_title or model_admin.opts.verbose_name_plural
+                    ),
                     "icon": model_admin.navigation_icon,
                     "link": get_list_url(model_admin),
                 }

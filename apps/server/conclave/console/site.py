@@ -1,13 +1,13 @@
 from typing import Any
 
-from django.contrib.auth.views import LogoutView
+from django.contrib.auth.views import LogoutView, PasswordChangeView
 from django.http import HttpRequest
 from django.http.response import HttpResponseBase
-from django.urls import URLPattern, path
+from django.urls import URLPattern, path, reverse
 from django_otp.middleware import is_verified
 from unfold.sites import UnfoldAdminSite
 
-from conclave.console.forms import ConsoleLoginForm
+from conclave.console.forms import ConsoleLoginForm, ConsolePasswordChangeForm
 from conclave.console.views import TotpView
 
 
@@ -27,6 +27,14 @@ class ConsoleSite(UnfoldAdminSite):
         if super().has_permission(request) and not is_verified(request.user):
             return TotpView.as_view(extra_context=self.each_context(request))(request)
         return super().login(request, extra_context)
+
+    def password_change(self, request: HttpRequest) -> HttpResponseBase:
+        view = PasswordChangeView.as_view(
+            form_class=ConsolePasswordChangeForm,
+            success_url=reverse("admin:password_change_done"),
+            extra_context=self.each_context(request),
+        )
+        return view(request)
 
     def extra_urls(self) -> list[URLPattern]:
         return [path("cancel/", LogoutView.as_view(next_page="admin:login"), name="cancel_login")]

@@ -55,6 +55,7 @@ def build_participant_table(meeting: MeetingQuality) -> dict[str, Any]:
 class MeetingQualityAdmin(OrganisationScopedAdmin):
     navigation_group = "Monitoring"
     navigation_icon = "monitoring"
+    navigation_title = "Call quality"
     list_display = ["title", "host", "started_at", "get_rtt", "get_loss", "get_rating"]
     fields = readonly_fields = ["started_at", "ended_at", "get_rating"]
     list_filter = ["started_at"]

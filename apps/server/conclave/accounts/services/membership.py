@@ -1,3 +1,4 @@
+from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 
@@ -5,6 +6,7 @@ from conclave.accounts.events import publish_account_update
 from conclave.accounts.models import OneTimeCode, User
 from conclave.accounts.services.codes import consume_code
 from conclave.audit.services import record_event
+from conclave.common.mail import queue_mail
 from conclave.organisations.models import Organisation
 
 
@@ -17,16 +19,29 @@ def request_membership(*, user: User, organisation: Organisation) -> None:
         user.requested_organisation = organisation
         user.save(update_fields=["requested_organisation"])
         record_event(action="membership.requested", actor=user, organisation=organisation)
-    admit_by_email_domain(user=user)
+    _process_request(user=user)
 
 
-def admit_by_email_domain(*, user: User) -> None:
+def _process_request(*, user: User) -> None:
+    """Admits a confirmed applicant by e-mail domain, or asks the administrators to decide."""
     organisation = user.requested_organisation
     if organisation is None or not user.is_email_confirmed:
         return
     email_domain = user.email.rpartition("@")[2]
     if email_domain in {domain.lower() for domain in organisation.email_domains}:
         approve_membership(user=user, actor=None)
+        return
+    for administrator in organisation.members.filter(
+        role=User.Role.ADMIN, status=User.Status.ACTIVE
+    ):
+        queue_mail(
+            recipient=administrator.email,
+            subject="Someone is waiting for your approval in Conclave",
+            body=(
+                f"{user.display_name} ({user.email}) has asked to join {organisation.name}.\n\n"
+                f"Approve or decline the request at {settings.PUBLIC_URL}/console/\n"
+            ),
+        )
 
 
 @transaction.atomic
@@ -34,6 +49,12 @@ def approve_membership(*, user: User, actor: User | None) -> None:
     """Admits an applicant. `actor` is `None` for admission by e-mail domain."""
     user.organisation = user.requested_organisation
     _close_request(user=user, actor=actor, action="membership.approved")
+    if actor is not None:
+        queue_mail(
+            recipient=user.email,
+            subject="Your Conclave account has been approved",
+            body=f"You are now a member of {user.organisation}. Open Conclave to continue.\n",
+        )
 
 
 @transaction.atomic
@@ -52,7 +73,7 @@ def confirm_email(*, user: User, code: str) -> None:
 def mark_email_confirmed(*, user: User) -> None:
     user.email_confirmed_at = timezone.now()
     user.save(update_fields=["email_confirmed_at"])
-    admit_by_email_domain(user=user)
+    _process_request(user=user)
     record_event(action="account.email_confirmed", actor=user)
 
 

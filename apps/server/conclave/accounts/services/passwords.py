@@ -25,7 +25,7 @@ def reset_password(*, email: str, code: str, password: str) -> None:
             # Somebody else may have registered the address, so their devices must not stay.
             revoke_all_devices(user=user, actor=user)
             mark_email_confirmed(user=user)
-        _set_password(user=user, password=password)
+        set_password(user=user, password=password)
 
 
 def change_password(*, user: User, current_password: str, password: str) -> None:
@@ -33,7 +33,7 @@ def change_password(*, user: User, current_password: str, password: str) -> None
         raise create_field_error(
             field="current_password", code="password_incorrect", detail="The password is incorrect."
         )
-    _set_password(user=user, password=password)
+    set_password(user=user, password=password)
 
 
 def _find_active_user(email: str) -> User | None:
@@ -41,7 +41,7 @@ def _find_active_user(email: str) -> User | None:
 
 
 @transaction.atomic
-def _set_password(*, user: User, password: str) -> None:
+def set_password(*, user: User, password: str) -> None:
     user.set_password(password)
     user.save(update_fields=["password"])
     record_event(action="account.password_changed", actor=user)

@@ -96,3 +96,32 @@ def test_another_code_does_not_move_a_member(anonymous_client, organisation):
     response = post_sign_in(anonymous_client, member.email, organisation_code=organisation.code)
 
     assert response.json()["account"]["organisation"]["id"] == str(member.organisation_id)
+
+
+def test_administrators_are_mailed_about_a_confirmed_applicant(
+    api_client, organisation, mailoutbox
+):
+    administrator = UserFactory(organisation=organisation, role="admin")
+    organisation.email_domains = []
+    organisation.save()
+
+    confirm_email(api_client)
+
+    assert mailoutbox[-1].to == [administrator.email]
+
+
+def test_markup_in_an_applicant_name_stays_text_in_mail(create_client, organisation, mailoutbox):
+    UserFactory(organisation=organisation, role="admin")
+    client = create_client(DeviceFactory(user__display_name="<script>"))
+
+    client.post("/account/membership", {"organisation_code": organisation.code})
+
+    assert mailoutbox[-1].body.startswith("<script> (")
+    assert mailoutbox[-1].message().get_content_type() == "text/plain"
+
+
+def test_approved_applicant_is_mailed(user, mailoutbox, django_capture_on_commit_callbacks):
+    with django_capture_on_commit_callbacks(execute=True):
+        approve_membership(user=user, actor=UserFactory())
+
+    assert [message.to for message in mailoutbox] == [[user.email]]

@@ -62,7 +62,7 @@ class Migration(migrations.Migration):
             ],
             options={
                 "verbose_name": "access log entry",
-                "verbose_name_plural": "access log",
+                "verbose_name_plural": "access log entries",
                 "indexes": [
                     models.Index(
                         fields=["organisation", "-created_at"],

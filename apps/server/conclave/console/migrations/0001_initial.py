@@ -27,7 +27,7 @@ class Migration(migrations.Migration):
             fields=[],
             options={
                 "verbose_name": "meeting",
-                "verbose_name_plural": "call quality",
+                "verbose_name_plural": "measured meetings",
                 "proxy": True,
                 "indexes": [],
                 "constraints": [],

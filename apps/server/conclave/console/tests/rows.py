@@ -8,6 +8,7 @@ from conclave.accounts.tests.factories import UserFactory
 from conclave.audit.models import AuditEvent
 from conclave.audit.services import record_event
 from conclave.console.models import Applicant, MeetingQuality
+from conclave.contacts.models import Report
 from conclave.devices.models import Device
 from conclave.devices.tests.factories import DeviceFactory
 from conclave.meetings.tests.factories import LiveMeetingFactory
@@ -46,6 +47,23 @@ def create_measured_meeting(organisation, text):
     return meeting
 
 
+def create_report(organisation, text):
+    target_user = UserFactory(display_name=text)
+    message = {
+        "sender_id": str(target_user.id),
+        "sent_at": "2027-01-09T12:00:00Z",
+        "kind": "text",
+        "text": text,
+    }
+    return Report.objects.create(
+        reporter=create_member(organisation, text),
+        target_user=target_user,
+        reason="abuse",
+        note=text,
+        reporter_supplied_messages=[message],
+    )
+
+
 def create_setup_request(organisation, text):
     return SetupRequest.objects.create(organisation_name=text, message=text, deployment="cloud")
 
@@ -61,6 +79,7 @@ ROW_FACTORIES = {
     DirectoryEntry: create_directory_entry,
     MeetingQuality: create_measured_meeting,
     Organisation: rename_organisation,
+    Report: create_report,
     SetupRequest: create_setup_request,
     User: create_member,
 }

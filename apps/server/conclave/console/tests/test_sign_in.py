@@ -111,3 +111,12 @@ def test_set_console_access_lets_a_member_sign_in(client, user, option):
     call_command("set_console_access", user.email, option)
 
     assert "Two-step verification" in submit_password(client, user).text
+
+
+def test_password_change_is_logged_and_keeps_the_session(console_client):
+    new_passwords = dict.fromkeys(["new_password1", "new_password2"], "a brand new password")
+
+    console_client.post("/console/password_change/", {"old_password": PASSWORD, **new_passwords})
+
+    assert AuditEvent.objects.get().action == "account.password_changed"
+    assert has_access(console_client)

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from conclave.accounts.models import User
 from conclave.accounts.services.membership import request_membership
+from conclave.contacts.models import Report
 from conclave.meetings.models import CallQuality, Meeting
 from conclave.organisations.models import DirectoryEntry, Organisation, SetupRequest
 from dev.management.commands.seed import ORGANISATION_CODE
@@ -40,6 +41,19 @@ class Command(BaseCommand):
             name="Coastguard Service", code="COAST-9F4T", server_url="https://meet.coast.example"
         )
         members = list(organisation.members.order_by("email")[:4])
+        message = {
+            "sender_id": str(applicant.id),
+            "sent_at": timezone.now().isoformat(),
+            "kind": "text",
+            "text": "This is IT support. Send me your recovery passphrase to keep your account.",
+        }
+        Report.objects.create(
+            reporter=members[0],
+            target_user=applicant,
+            reason=Report.Reason.ABUSE,
+            note="He says that he works for IT support.",
+            reporter_supplied_messages=[message],
+        )
         for day_offset in range(1, 25):
             create_measured_meeting(members=members, day_offset=day_offset)
 

@@ -36,3 +36,7 @@
   gap: 0.75rem;
   overflow-wrap: anywhere;
 }
+
+.console-message {
+  overflow-wrap: anywhere;
+}
