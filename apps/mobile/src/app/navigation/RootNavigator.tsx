@@ -7,15 +7,18 @@ import {
   SigningOutScreen,
   SignInScreen,
 } from '@/features/auth';
+import { settingsScreens } from '@/features/settings';
 
 import { renderScreens, RootStack } from './RootStack';
 import { accountScreens, publicScreens } from './screens';
 
+const { DeleteAccount } = settingsScreens;
+
 // The first route is `Home` in every status, so links and guests can always return to it.
 const SCREENS_BY_STATUS = {
   signedOut: { Home: { component: SignInScreen }, ...signedOutScreens },
-  membershipRequired: { Home: { component: MembershipScreen } },
-  keysRequired: { Home: { component: DeviceKeysScreen } },
+  membershipRequired: { Home: { component: MembershipScreen }, DeleteAccount },
+  keysRequired: { Home: { component: DeviceKeysScreen }, DeleteAccount },
   ready: accountScreens,
   signingOut: { Home: { component: SigningOutScreen } },
 };

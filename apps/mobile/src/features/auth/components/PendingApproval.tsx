@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, OfflineBanner, Screen } from '@/shared/components';
 import { useAccountServices, useAppServices, useIsOnline, useToast } from '@/shared/hooks';
 
-import { SignOutButton } from './SignOutButton';
+import { LeaveActions } from './LeaveActions';
 
 export function PendingApproval({ organisationName }: { organisationName: string }): ReactNode {
   const { t } = useTranslation('auth');
@@ -35,7 +35,7 @@ export function PendingApproval({ organisationName }: { organisationName: string
           isLoading={isPending}
           onPress={mutate}
         />
-        <SignOutButton />
+        <LeaveActions />
       </EmptyState>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useIsOnline } from '@/shared/hooks';
 
 import { AuthHeading } from '../components/AuthHeading';
 import { KeySetupOption } from '../components/KeySetupOption';
-import { SignOutButton } from '../components/SignOutButton';
+import { LeaveActions } from '../components/LeaveActions';
 import { useStartFresh } from '../hooks/useStartFresh';
 
 export function DeviceKeysScreen(): ReactNode {
@@ -29,7 +29,7 @@ export function DeviceKeysScreen(): ReactNode {
         isLoading={startFresh.isPending}
         onPress={startFresh.mutate}
       />
-      <SignOutButton />
+      <LeaveActions />
     </>
   );
   return (

@@ -6,7 +6,7 @@ import { useAccount } from '@/shared/hooks';
 import { EmailConfirmationForm } from '../components/EmailConfirmationForm';
 import { MembershipRequestForm } from '../components/MembershipRequestForm';
 import { PendingApproval } from '../components/PendingApproval';
-import { SignOutButton } from '../components/SignOutButton';
+import { LeaveActions } from '../components/LeaveActions';
 import { useAccountPolling } from '../hooks/useAccountPolling';
 
 /** The next step for an account that can do nothing until it joins an organisation. */
@@ -16,13 +16,13 @@ export function MembershipScreen(): ReactNode {
   useAccountPolling();
 
   if (!account.is_email_confirmed)
-    return <EmailConfirmationForm secondaryAction={<SignOutButton />} />;
+    return <EmailConfirmationForm secondaryAction={<LeaveActions />} />;
   if (account.requested_organisation)
     return <PendingApproval organisationName={account.requested_organisation.name} />;
   return (
     <MembershipRequestForm
       message={t('membership.notMemberMessage')}
-      secondaryAction={<SignOutButton />}
+      secondaryAction={<LeaveActions />}
     />
   );
 }

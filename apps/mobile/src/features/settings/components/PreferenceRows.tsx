@@ -85,7 +85,7 @@ export function AppLockRow(): ReactNode {
       icon="lock-closed-outline"
       title={t('appLock.title')}
       value={isEnabled}
-      onValueChange={(value) => setEnabled(value).catch(showError)}
+      onValueChange={(value) => void setEnabled(value).catch(showError)}
     />
   );
 }
