@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
@@ -32,6 +33,8 @@ async function enableAppLock({ isAvailable = true } = {}) {
   await fireEventAsync.press(screen.getByRole('switch'));
   return authenticate;
 }
+
+beforeEach(() => AsyncStorage.clear());
 
 it('stays open after a short absence', async () => {
   await enableAppLock();
