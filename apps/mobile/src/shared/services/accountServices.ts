@@ -1,13 +1,17 @@
 import { createApi, type Api } from './api';
 import { createAttachmentService, type AttachmentService } from './attachments';
+import { createBackupService, type BackupService } from './backup';
 import { openAccountDatabase, type SqlClient } from './database';
+import { createMessagingContext, createMessagingService, type MessagingService } from './messaging';
 import { RealtimeClient } from './realtime';
 import type { AccountContext } from './session/types';
 
 export interface AccountServices extends AccountContext {
   api: Api;
   attachments: AttachmentService;
+  backup: BackupService;
   database: SqlClient;
+  messaging: MessagingService;
   realtime: RealtimeClient;
   /** Whether this device has finished key setup. It must not need the network. */
   hasDeviceKeys(): Promise<boolean>;
@@ -39,19 +43,31 @@ export async function createAccountServices(context: AccountContext): Promise<Ac
     sql: database.client,
     api: api.uploads,
   });
+  const messagingContext = await createMessagingContext({
+    ...context,
+    crypto: context.platform.crypto,
+    sql: database.client,
+    api,
+    attachments,
+    realtime,
+  });
+  const messaging = createMessagingService(messagingContext);
+  const backup = createBackupService(messagingContext);
   realtime.on('account.updated', context.syncAccount);
   realtime.on('ready', context.syncAccount);
 
   // Started in this order, and stopped and wiped in the reverse order.
-  const lifecycles: Lifecycle[] = [database, attachments, realtime];
+  const lifecycles: Lifecycle[] = [database, attachments, messaging, backup, realtime];
 
   return {
     ...context,
     api,
     attachments,
+    backup,
     database: database.client,
+    messaging,
     realtime,
-    hasDeviceKeys: async () => true,
+    hasDeviceKeys: async () => messaging.keys.hasKeys(),
     start: () => runPhase(lifecycles, 'start'),
     stop: () => runPhase([...lifecycles].reverse(), 'stop'),
     wipe: () => runPhase([...lifecycles].reverse(), 'wipe'),

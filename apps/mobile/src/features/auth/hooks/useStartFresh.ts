@@ -1,8 +1,14 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useAppServices } from '@/shared/hooks';
+import { useAccountServices, useAppServices } from '@/shared/hooks';
 
 export function useStartFresh(): UseMutationResult<void, Error, void> {
   const { session } = useAppServices();
-  return useMutation({ mutationFn: () => session.completeKeySetup() });
+  const { messaging } = useAccountServices();
+  return useMutation({
+    async mutationFn() {
+      await messaging.keys.startFresh();
+      await session.completeKeySetup();
+    },
+  });
 }

@@ -1,6 +1,10 @@
 import type { AxiosInstance } from 'axios';
 
 import { createAccountApi, type AccountApi } from './account';
+import { createBackupsApi, type BackupsApi } from './backups';
+import { createContactsApi, type ContactsApi } from './contacts';
+import { createKeysApi, type KeysApi } from './keys';
+import { createMessagingApi, type MessagingApi } from './messaging';
 import { createUploadsApi, type UploadsApi } from './uploads';
 import { createUsersApi, type UsersApi } from './users';
 
@@ -10,6 +14,10 @@ export type { Account, Schemas, UserProfile } from './types';
 
 export interface Api {
   account: AccountApi;
+  backups: BackupsApi;
+  contacts: ContactsApi;
+  keys: KeysApi;
+  messaging: MessagingApi;
   uploads: UploadsApi;
   users: UsersApi;
 }
@@ -17,6 +25,10 @@ export interface Api {
 export function createApi(http: AxiosInstance): Api {
   return {
     account: createAccountApi(http),
+    backups: createBackupsApi(http),
+    contacts: createContactsApi(http),
+    keys: createKeysApi(http),
+    messaging: createMessagingApi(http),
     uploads: createUploadsApi(http),
     users: createUsersApi(http),
   };

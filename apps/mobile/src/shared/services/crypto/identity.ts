@@ -40,6 +40,11 @@ export interface SignedDevice {
   keyHash: string;
 }
 
+/** Identifies a device's keys. A device id alone does not: any user can put it in their list. */
+export function getDeviceAddress(device: SignedDevice): string {
+  return `${device.userId}/${device.deviceId}/${encodeBase64(device.identityKey)}`;
+}
+
 /** Splits a private or public account or device key into its Ed25519 part and the other part. */
 export function splitKey(key: Uint8Array): [Uint8Array, Uint8Array] {
   return [key.subarray(0, KEY_BYTES), key.subarray(KEY_BYTES)];

@@ -4,6 +4,10 @@ export type MessagingErrorCode =
   | 'message_not_found'
   | 'conversation_not_found'
   | 'send_restricted'
+  /** The message's deletion for everyone is still queued, and would be lost with it. */
+  | 'deletion_pending'
+  /** The key of a verified contact changed, and `acceptKeyChange` has not been called. */
+  | 'key_changed'
   | 'invalid_group_name'
   | 'group_too_large'
   | 'not_administrator'

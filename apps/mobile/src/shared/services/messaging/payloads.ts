@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import * as limits from '@/shared/utils/messageLimits';
 
+import { attachmentDescriptorSchema } from '../attachments/descriptor';
 import { decodeUtf8, encodeTuple, encodeUtf8 } from '../crypto/encoding';
 import { processUntrustedInput } from '../crypto/primitives';
 
@@ -62,6 +63,8 @@ export const messagePayloadSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('content'),
     content: contentSchema,
+    /** Added to a file or voice message when its upload completes. */
+    descriptor: attachmentDescriptorSchema.optional(),
     replyToId: idSchema.optional(),
     isForwarded: z.boolean().optional(),
   }),

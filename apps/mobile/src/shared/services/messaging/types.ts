@@ -213,6 +213,8 @@ export interface KeyStatus {
   /** The account has published a key before, so `startFresh` replaces it and needs a warning. */
   hasAccountKey: boolean;
   hasBackup: boolean;
+  /** This phone still holds the current account key, from before it was signed out. */
+  canResume: boolean;
 }
 
 export interface KeySetup {
@@ -221,10 +223,30 @@ export interface KeySetup {
   fetchKeyStatus(): Promise<KeyStatus>;
   /** Creates and publishes new account and device keys, and signs the other devices out. */
   startFresh(): Promise<void>;
+  /** Publishes new device keys under the account key on this phone. Needs `canResume`. */
+  resume(): Promise<void>;
+}
+
+export interface OwnDevice {
+  id: string;
+  name: string;
+  isCurrent: boolean;
+  /** False for a device that has signed in but not finished Device keys. */
+  hasKeys: boolean;
+  addedAt: number;
+  lastSeenAt: number;
+}
+
+export interface DeviceCommands {
+  /** This device first, then the most recently seen. */
+  listDevices(): Promise<OwnDevice[]>;
+  /** Signs another device out. If it has keys, also replaces the account key, which it holds. */
+  revokeDevice(device: Pick<OwnDevice, 'id' | 'hasKeys'>): Promise<void>;
 }
 
 export interface MessagingService {
   keys: KeySetup;
+  devices: DeviceCommands;
   queries: MessagingQueries;
   messages: MessageCommands;
   conversations: ConversationCommands;
@@ -238,7 +260,9 @@ export interface MessagingService {
   onIncomingMessage(handler: (message: IncomingMessage) => void): Unsubscribe;
   /** Ids of messages that were read, deleted or expired, whose notifications must go. */
   onMessagesDismissed(handler: (messageIds: string[]) => void): Unsubscribe;
-  /** Starts sending, receiving and sweeping, at once or as soon as the device has keys. */
+  /** Fetches everything that this device has missed. It also runs on each connection. */
+  synchronise(): Promise<void>;
+  /** Starts sending, receiving and sweeping. The device must have keys. */
   start(): void;
   /** Resolves when no work is in progress, so that the database can be closed. */
   stop(): Promise<void>;

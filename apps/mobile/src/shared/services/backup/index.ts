@@ -1,0 +1,2 @@
+export { createBackupService } from './backupService';
+export type { BackupInfo, BackupService } from './types';

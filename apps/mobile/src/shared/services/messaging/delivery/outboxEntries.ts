@@ -1,0 +1,136 @@
+import { and, eq } from 'drizzle-orm';
+
+import { messageUpdates, outbox } from '../../database/schema';
+import type { MessagingContext } from '../context';
+import {
+  getHeaderKind,
+  type MessageHeader,
+  type MessagePayload,
+  type MessagePlaintext,
+} from '../payloads';
+import { getConversationRow, updateConversationSilently } from '../store/conversations';
+import { getMessageRow, insertMessage, PENDING_POSITION, updateMessage } from '../store/messages';
+import { applyTimer, applyUpdate } from '../store/updates';
+import { getMessageFields } from './messageFields';
+
+export type OutboxEntry = typeof outbox.$inferSelect;
+
+export function findOutboxEntry({ sql }: MessagingContext, id: string): OutboxEntry | undefined {
+  return sql.select().from(outbox).where(eq(outbox.id, id)).get();
+}
+
+export function updateOutboxEntry(
+  { sql }: MessagingContext,
+  id: string,
+  changes: Partial<OutboxEntry>,
+): void {
+  sql.update(outbox).set(changes).where(eq(outbox.id, id)).run();
+}
+
+export function getHeader(
+  { userId, deviceId }: MessagingContext,
+  entry: OutboxEntry,
+): MessageHeader {
+  const { id, conversationId, disappearSeconds, payload } = entry;
+  return {
+    id,
+    conversationId,
+    senderId: userId,
+    senderDeviceId: deviceId,
+    kind: getHeaderKind(payload),
+    disappearSeconds,
+  };
+}
+
+export function getPlaintext(
+  context: MessagingContext,
+  { payload, subjectId }: OutboxEntry,
+): MessagePlaintext {
+  return { payload, sentAt: getMessageRow(context, subjectId).sentAt };
+}
+
+/** Applies `payload` to the local history and stores it for sending. Call it in a transaction. */
+export function createOutboxEntry(
+  context: MessagingContext,
+  id: string,
+  conversationId: string,
+  payload: MessagePayload,
+): void {
+  const conversation = getConversationRow(context, conversationId);
+  const origin = { id, conversationId, senderId: context.userId, position: PENDING_POSITION };
+  let { disappearSeconds } = conversation;
+  if ('messageId' in payload) {
+    // An edit contains the text, so an update expires on the server as its target does.
+    disappearSeconds = getMessageRow(context, payload.messageId).disappearSeconds;
+    applyUpdate(context, origin, payload);
+  } else {
+    const sentAt = Math.max(Date.now(), conversation.lastActivityAt);
+    insertMessage(context, {
+      ...origin,
+      ...getMessageFields(payload, disappearSeconds),
+      sentAt,
+      state: 'queued',
+    });
+  }
+  if (payload.type === 'timer') {
+    disappearSeconds = payload.disappearSeconds;
+    applyTimer(context, origin, disappearSeconds);
+  }
+  const subjectId = 'messageId' in payload ? payload.messageId : id;
+  context.sql
+    .insert(outbox)
+    .values({ id, conversationId, subjectId, disappearSeconds, payload })
+    .run();
+}
+
+/** Replaces `PENDING_POSITION`, so that later changes by other devices can win again. */
+function settlePosition(context: MessagingContext, entry: OutboxEntry, position: number): void {
+  const { id, conversationId, subjectId, payload } = entry;
+  if (id !== subjectId) {
+    const isThisUpdate = and(
+      eq(messageUpdates.messageId, subjectId),
+      eq(messageUpdates.updateId, id),
+    );
+    context.sql.update(messageUpdates).set({ position }).where(isThisUpdate).run();
+  } else if (payload.type === 'timer') {
+    const isLatest =
+      getConversationRow(context, conversationId).disappearSeconds === payload.disappearSeconds;
+    if (isLatest) updateConversationSilently(context, conversationId, { timerSequence: position });
+  }
+}
+
+/** Does nothing when the entry is gone or already acknowledged. Call it in a transaction. */
+export function markEntrySent(
+  context: MessagingContext,
+  id: string,
+  sequence: number,
+  storedAt: number,
+): void {
+  const entry = findOutboxEntry(context, id);
+  if (entry?.sequence !== null) return;
+  updateOutboxEntry(context, id, { sequence, acknowledgedAt: Date.now(), ciphertext: null });
+  settlePosition(context, entry, sequence);
+  const message = getMessageRow(context, entry.subjectId);
+  // A deletion replaces the entry of its target, which may not have been acknowledged yet.
+  const isReplacement = entry.payload.type === 'delete' && message.state === 'queued';
+  if (id !== message.id && !isReplacement) return;
+  const sentAt = Math.min(message.sentAt, storedAt);
+  updateMessage(context, message, {
+    state: 'sent',
+    failureCode: null,
+    sequence,
+    position: sequence,
+    sentAt,
+  });
+}
+
+export function markEntryFailed(context: MessagingContext, id: string, failureCode: string): void {
+  const entry = findOutboxEntry(context, id);
+  if (entry?.sequence !== null) return;
+  const position = getConversationRow(context, entry.conversationId).cursor;
+  context.transactions.run(() => {
+    settlePosition(context, entry, position);
+    if (id === entry.subjectId)
+      updateMessage(context, entry, { state: 'failed', failureCode, position });
+  });
+}

@@ -1,0 +1,3 @@
+export { createMessagingContext } from './context';
+export { createMessagingService } from './messagingService';
+export type { MessagingService } from './types';

@@ -1,0 +1,138 @@
+import { and, count, desc, eq, gt } from 'drizzle-orm';
+
+import { contacts, conversations, members } from '../../database/schema';
+import type { MessagingContext } from '../context';
+import type { Contact, Conversation, GroupMember, IncomingMessage } from '../models';
+import { CONTACT_COLUMNS, findContact } from '../store/contacts';
+import { findConversation, getConversationRow } from '../store/conversations';
+import {
+  findMember,
+  getSendRestriction,
+  hasUnchangedKey,
+  listActiveMembers,
+} from '../store/members';
+import { findMessage } from '../store/messages';
+import type { MessagingQueries } from '../types';
+import { toMessageSummary } from './messageDetails';
+
+const IS_LISTED = eq(conversations.isListed, true);
+const FILTER_CONDITIONS = {
+  all: undefined,
+  unread: gt(conversations.unreadCount, 0),
+  groups: eq(conversations.type, 'group'),
+};
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+export function listConversationIds(
+  { sql }: MessagingContext,
+  { filter, search = '', limit }: Parameters<MessagingQueries['listConversationIds']>[0],
+): string[] {
+  const query = sql
+    .select({ id: conversations.id, name: conversations.name, peerName: contacts.displayName })
+    .from(conversations)
+    .leftJoin(contacts, eq(contacts.id, conversations.peerId))
+    .where(and(IS_LISTED, FILTER_CONDITIONS[filter]))
+    .orderBy(desc(conversations.isPinned), desc(conversations.lastActivityAt));
+  const words = foldText(search).split(/\s+/).filter(Boolean);
+  // SQLite folds neither accents nor the case of non-ASCII letters, so titles are matched here.
+  return (words.length > 0 ? query : query.limit(limit))
+    .all()
+    .filter(({ name, peerName }) =>
+      words.every((word) => foldText(peerName ?? name).includes(word)),
+    )
+    .slice(0, limit)
+    .map(({ id }) => id);
+}
+
+export function countUnreadConversations({ sql }: MessagingContext): number {
+  const isCounted = and(IS_LISTED, FILTER_CONDITIONS.unread, eq(conversations.isMuted, false));
+  return sql.select({ count: count() }).from(conversations).where(isCounted).get()?.count ?? 0;
+}
+
+function countMembers({ sql }: MessagingContext, conversationId: string): number {
+  const result = sql
+    .select({ count: count() })
+    .from(members)
+    .innerJoin(contacts, eq(contacts.id, members.userId))
+    .where(and(eq(members.conversationId, conversationId), eq(contacts.isDeleted, false)))
+    .get();
+  return result?.count ?? 0;
+}
+
+export function getConversation(context: MessagingContext, id: string): Conversation | null {
+  const row = findConversation(context, id);
+  if (!row) return null;
+  const { type, disappearSeconds, isMuted, isPinned, unreadCount, draft, lastActivityAt } = row;
+  const peer = row.peerId ? findContact(context, row.peerId) : null;
+  const lastMessage = row.lastMessageId && findMessage(context, row.lastMessageId);
+  const sendRestriction = getSendRestriction(context, row);
+  return {
+    id,
+    type,
+    title: peer?.displayName ?? row.name,
+    peer,
+    memberCount: peer ? 2 : countMembers(context, id),
+    isAdministrator:
+      !peer &&
+      !sendRestriction &&
+      findMember(context, id, context.userId)?.isAdministrator === true,
+    sendRestriction,
+    disappearSeconds,
+    isMuted,
+    isPinned,
+    unreadCount,
+    draft,
+    lastMessage: lastMessage ? toMessageSummary(context, lastMessage) : null,
+    lastActivityAt,
+  };
+}
+
+export function listMembers(context: MessagingContext, conversationId: string): GroupMember[] {
+  const collator = new Intl.Collator();
+  return listActiveMembers(context, conversationId)
+    .map((member) => ({
+      ...member.contact,
+      isAdministrator: member.isAdministrator,
+      isAwaitingApproval: !hasUnchangedKey(member),
+    }))
+    .sort(
+      (first, second) =>
+        Number(second.isAdministrator) - Number(first.isAdministrator) ||
+        collator.compare(first.displayName, second.displayName),
+    );
+}
+
+export function listRecentContacts({ sql }: MessagingContext, limit: number): Contact[] {
+  return sql
+    .select(CONTACT_COLUMNS)
+    .from(conversations)
+    .innerJoin(contacts, eq(contacts.id, conversations.peerId))
+    .where(and(IS_LISTED, eq(contacts.isDeleted, false), eq(contacts.isBlocked, false)))
+    .orderBy(desc(conversations.lastActivityAt))
+    .limit(limit)
+    .all();
+}
+
+/** Returns null when the message was read or deleted in the batch that delivered it. */
+export function getIncomingMessage(
+  context: MessagingContext,
+  messageId: string,
+): IncomingMessage | null {
+  const row = findMessage(context, messageId);
+  if (!row?.isUnread || row.kind === 'deleted') return null;
+  const { type, name, isMuted } = getConversationRow(context, row.conversationId);
+  const summary = toMessageSummary(context, row);
+  return {
+    ...summary,
+    conversationType: type,
+    conversationTitle: type === 'group' ? name : summary.senderName,
+    isMuted,
+    isDisappearing: row.disappearSeconds !== null,
+  };
+}

@@ -1,0 +1,36 @@
+import { eq } from 'drizzle-orm';
+
+import { settings } from '../../database/schema';
+import type { MessagingContext } from '../context';
+import type { StoredKeys } from '../keys/KeyStore';
+
+interface Settings {
+  publishedSignedPrekey: { id: number; publishedAt: number };
+  /** Keys from another own device, on their way to the secure store, which has no transactions. */
+  receivedKeys: StoredKeys;
+  lastBackup: { createdAt: number; sizeBytes: number; changeCount: number };
+}
+
+export function getSetting<Key extends keyof Settings>(
+  { sql }: MessagingContext,
+  key: Key,
+): Settings[Key] | undefined {
+  const row = sql.select().from(settings).where(eq(settings.key, key)).get();
+  return row?.value as Settings[Key] | undefined;
+}
+
+export function setSetting<Key extends keyof Settings>(
+  { sql }: MessagingContext,
+  key: Key,
+  value: Settings[Key],
+): void {
+  sql
+    .insert(settings)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: settings.key, set: { value } })
+    .run();
+}
+
+export function deleteSetting({ sql }: MessagingContext, key: keyof Settings): void {
+  sql.delete(settings).where(eq(settings.key, key)).run();
+}

@@ -1,0 +1,88 @@
+/** Changes to an earlier message or to the timer. Of two changes, the higher position wins. */
+
+import { and, eq, lte, ne } from 'drizzle-orm';
+
+import { messageUpdates, outbox } from '../../database/schema';
+import type { MessagingContext } from '../context';
+import type { MessageHeader, UpdatePayload } from '../payloads';
+import { getConversationRow, updateConversation } from './conversations';
+import { findMessage, releaseContent, replaceContent, type MessageRow } from './messages';
+
+export interface UpdateOrigin extends Pick<MessageHeader, 'id' | 'conversationId' | 'senderId'> {
+  position: number;
+}
+
+function applyDeletion(context: MessagingContext, origin: UpdateOrigin, target: MessageRow): void {
+  const { sql } = context;
+  releaseContent(context, target);
+  sql.delete(messageUpdates).where(eq(messageUpdates.messageId, target.id)).run();
+  sql
+    .delete(outbox)
+    .where(and(eq(outbox.subjectId, target.id), ne(outbox.id, origin.id)))
+    .run();
+  replaceContent(
+    context,
+    target,
+    { kind: 'deleted' },
+    { replyToId: null, isEdited: false, isForwarded: false },
+  );
+}
+
+/** Also called when a resend fills a gap, because the edit may have arrived first. */
+export function applyStoredEdit(context: MessagingContext, messageId: string): void {
+  const target = findMessage(context, messageId);
+  const text = context.sql
+    .select()
+    .from(messageUpdates)
+    .where(and(eq(messageUpdates.messageId, messageId), eq(messageUpdates.type, 'edit')))
+    .get()?.text;
+  if (!target || typeof text !== 'string') return;
+  const { content } = target;
+  if (content.kind === 'text')
+    replaceContent(context, target, { ...content, text }, { isEdited: true });
+  if (content.kind === 'file')
+    replaceContent(context, target, { ...content, caption: text }, { isEdited: true });
+}
+
+/** Ignores an update whose target is gone or elsewhere, and another user's edit or deletion. */
+export function applyUpdate(
+  context: MessagingContext,
+  origin: UpdateOrigin,
+  payload: UpdatePayload,
+): void {
+  const target = findMessage(context, payload.messageId);
+  if (target?.conversationId !== origin.conversationId) return;
+  if (target.kind === 'system' || target.kind === 'deleted') return;
+  const isForAuthor = payload.type === 'edit' || payload.type === 'delete';
+  if (isForAuthor && target.senderId !== origin.senderId) return;
+  if (payload.type === 'delete') return applyDeletion(context, origin, target);
+
+  const fields = {
+    updateId: origin.id,
+    position: origin.position,
+    ...(payload.type === 'reaction' && { text: payload.emoji }),
+    ...(payload.type === 'edit' && { text: payload.text }),
+    ...(payload.type === 'vote' && { optionIndexes: payload.optionIndexes }),
+  };
+  context.sql
+    .insert(messageUpdates)
+    .values({ messageId: target.id, userId: origin.senderId, type: payload.type, ...fields })
+    .onConflictDoUpdate({
+      target: [messageUpdates.messageId, messageUpdates.userId, messageUpdates.type],
+      set: fields,
+      setWhere: lte(messageUpdates.position, origin.position),
+    })
+    .run();
+  if (payload.type === 'edit') applyStoredEdit(context, target.id);
+  context.transactions.notify(`message:${target.id}`);
+}
+
+export function applyTimer(
+  context: MessagingContext,
+  origin: UpdateOrigin,
+  disappearSeconds: number | null,
+): void {
+  const { conversationId, position } = origin;
+  if (position < getConversationRow(context, conversationId).timerSequence) return;
+  updateConversation(context, conversationId, { disappearSeconds, timerSequence: position });
+}
