@@ -24,6 +24,11 @@ class AccountSuspended(AuthenticationFailed):
     default_detail = "The account is suspended."
 
 
+class AccountDeleted(AuthenticationFailed):
+    default_code = "account_deleted"
+    default_detail = "The account has been deleted."
+
+
 class InvalidCredentials(APIException):
     status_code = status.HTTP_401_UNAUTHORIZED
     default_code = "invalid_credentials"

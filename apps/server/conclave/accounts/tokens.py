@@ -11,7 +11,13 @@ from django.utils.crypto import constant_time_compare
 from rest_framework_simplejwt.exceptions import ExpiredTokenError, TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
-from conclave.accounts.exceptions import AccountSuspended, DeviceRevoked, TokenExpired, TokenInvalid
+from conclave.accounts.exceptions import (
+    AccountDeleted,
+    AccountSuspended,
+    DeviceRevoked,
+    TokenExpired,
+    TokenInvalid,
+)
 from conclave.devices.models import Device
 
 
@@ -50,6 +56,8 @@ def _authenticate_token(decode_token: Callable[..., Token], encoded_token: str) 
     except Device.DoesNotExist as error:
         raise TokenInvalid from error
 
+    if device.user.is_deleted:
+        raise AccountDeleted
     if device.revoked_at is not None:
         raise DeviceRevoked
     if not device.user.is_active:

@@ -18,7 +18,8 @@ def test_deletion_revokes_other_devices(api_client, create_client, user):
 
     api_client.delete("/account")
 
-    assert get_error_code(other_client.get("/account")) == "device_revoked"
+    assert get_error_code(other_client.get("/account")) == "account_deleted"
+    assert not user.devices.active().exists()
 
 
 def test_deletion_removes_the_profile(api_client, create_client, user):

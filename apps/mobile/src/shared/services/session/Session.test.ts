@@ -64,8 +64,8 @@ function waitForStatus(session: Session, status: string) {
   });
 }
 
-async function rejectSession(session: Session) {
-  server.setRoute('POST /auth/refresh', createErrorResponse(401, 'account_suspended'));
+async function rejectSession(session: Session, code = 'account_suspended') {
+  server.setRoute('POST /auth/refresh', createErrorResponse(401, code));
   await expect(session.getServices().tokens.refresh()).rejects.toThrow();
   await waitForStatus(session, 'signedOut');
 }
@@ -153,6 +153,14 @@ describe('a rejected session', () => {
 
     expect(session.getSnapshot()).toMatchObject({ reason: 'account_suspended' });
     expect(secrets.has(STORAGE_KEYS.session)).toBe(false);
+  });
+
+  it('wipes an account that was deleted on another phone', async () => {
+    const { session, lifecycle } = await launchSignedIn();
+
+    await rejectSession(session, 'account_deleted');
+
+    expect(lifecycle.wipe).toHaveBeenCalledTimes(1);
   });
 
   it('keeps the keys for the same account', async () => {

@@ -15,6 +15,8 @@ import type { AccountContext, SessionSnapshot, SignedInSnapshot, StoredSession }
 interface ActiveSession {
   stored: StoredSession;
   services: AccountServices;
+  isStarted: boolean;
+  pendingWipe?: Promise<void>;
 }
 
 /** Resolves when the server is unreachable, or has ended the session, as well as on success. */
@@ -24,6 +26,11 @@ async function allowOffline(request: Promise<void>): Promise<void> {
   } catch (error) {
     if (!isTransientError(error) && !isUnauthorizedError(error)) throw error;
   }
+}
+
+async function getSetupStatus(active: ActiveSession): Promise<SignedInSnapshot['status']> {
+  if (active.stored.account.is_membership_required) return 'membershipRequired';
+  return (await active.services.hasDeviceKeys()) ? 'ready' : 'keysRequired';
 }
 
 /** The state machine from first launch to a signed-in account. Transitions run one at a time. */
@@ -124,7 +131,7 @@ export class Session {
 
   private async activate(stored: StoredSession): Promise<void> {
     const services = await this.createServices(this.createContext(stored));
-    this.active = { stored, services };
+    this.active = { stored, services, isStarted: false };
     await this.publishAccount(this.active);
     services.syncAccount();
     const consent = await this.storage.getConsent();
@@ -137,7 +144,7 @@ export class Session {
     const tokens = new TokenManager(stored.tokens, {
       requestRefresh: createAuthApi(createHttpClient(serverUrl)).refreshTokens,
       onChange: (newTokens) => this.persist(stored, { tokens: newTokens }),
-      onRejection: ({ code }) => void this.transitions.run(() => this.close(stored, code)),
+      onRejection: ({ code }) => void this.handleRejection(stored, code),
     });
     return {
       ...this.storage.createAccountStores(storageId),
@@ -168,23 +175,23 @@ export class Session {
       await this.storage.setSession(Object.assign(stored, changes));
   }
 
-  private async publishAccount({ stored: { account }, services }: ActiveSession): Promise<void> {
-    const wasReady = this.snapshot.status === 'ready';
-    const status = wasReady ? 'ready' : await this.getSetupStatus(account, services);
-    if (status === 'ready' && !wasReady) await services.start();
-    this.setSnapshot({ status, account, services });
+  private async publishAccount(active: ActiveSession): Promise<void> {
+    const status = await getSetupStatus(active);
+    if (status === 'ready' && !active.isStarted) {
+      await active.services.start();
+      active.isStarted = true;
+    }
+    this.setSnapshot({ status, account: active.stored.account, services: active.services });
   }
 
-  private async getSetupStatus(
-    account: Account,
-    services: AccountServices,
-  ): Promise<SignedInSnapshot['status']> {
-    if (account.is_membership_required) return 'membershipRequired';
-    return (await services.hasDeviceKeys()) ? 'ready' : 'keysRequired';
+  private handleRejection(stored: StoredSession, code: string): Promise<void> {
+    // Nobody can sign in to a deleted account again, so its local data would otherwise stay.
+    if (code === 'account_deleted' && this.active?.stored === stored) return this.wipe(this.active);
+    return this.transitions.run(() => this.close(stored, code));
   }
 
   /** Deletes the tokens. Keys, history and the outbox stay for the same account's next sign-in. */
-  private async close(stored: StoredSession, reason: string | null): Promise<void> {
+  private async close(stored: StoredSession, reason: string): Promise<void> {
     if (this.active?.stored !== stored) return;
     const { services } = this.active;
     this.active = null;
@@ -193,8 +200,9 @@ export class Session {
     await services.stop();
   }
 
-  private wipe({ stored, services }: ActiveSession): Promise<void> {
-    return this.transitions.run(async () => {
+  private wipe(active: ActiveSession): Promise<void> {
+    const { stored, services } = active;
+    active.pendingWipe ??= this.transitions.run(async () => {
       // The revocation closes the socket, whose 401 may have closed the session already.
       const isOpen = this.active?.stored === stored;
       this.active = null;
@@ -208,6 +216,7 @@ export class Session {
         await this.publishSignedOut(null);
       }
     });
+    return active.pendingWipe;
   }
 
   private async publishSignedOut(reason: string | null): Promise<void> {
