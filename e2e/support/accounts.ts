@@ -82,8 +82,7 @@ export async function openAsUser(page: Page, { session, installationId }: TestUs
     }),
   });
   await page.goto('/');
-  const startFreshButton = page.getByRole('button', { name: 'Start fresh' });
-  await startFreshButton.or(page.getByRole('tab', { name: 'Chats' })).click();
+  await pressButton(page, 'Start fresh');
   await expectHome(page);
 }
 
