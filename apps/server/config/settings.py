@@ -172,7 +172,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "conclave.accounts.tasks.erase_deleted_accounts",
         "schedule": timedelta(hours=1),
     },
-    "sweep_meetings": {"task": "conclave.meetings.tasks.sweep_meetings", "schedule": 60},
+    "sweep-meetings": {
+        "task": "conclave.meetings.tasks.sweep_meetings",
+        "schedule": timedelta(minutes=1),
+    },
     "delete-abandoned-uploads": {
         "task": "conclave.uploads.tasks.delete_abandoned_uploads",
         "schedule": timedelta(hours=1),

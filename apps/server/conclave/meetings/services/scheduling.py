@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from conclave.accounts.exceptions import create_field_error
 from conclave.accounts.models import User
+from conclave.contacts.services import get_blocker_ids
 from conclave.meetings.exceptions import EncryptionLocked, MeetingAlreadyStarted
 from conclave.meetings.models import Meeting, Participant
 from conclave.meetings.selectors import get_following_occurrences, lock_hosted_meeting
@@ -141,7 +142,7 @@ def _validate_start(plan: MeetingPlan) -> None:
 
 def _get_invitees(host: User, plan: MeetingPlan) -> list[User]:
     users = User.objects.filter(id__in=plan.invitee_ids, status=User.Status.ACTIVE)
-    return list(users.exclude(id=host.id))
+    return list(users.exclude(id=host.id).exclude(id__in=get_blocker_ids(user_id=host.id)))
 
 
 def _update_admission_rules(meeting: Meeting, plan: MeetingPlan) -> None:

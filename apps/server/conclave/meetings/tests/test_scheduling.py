@@ -7,6 +7,7 @@ from icalendar import Calendar
 
 from conclave.accounts.tests.factories import UserFactory
 from conclave.common.tests.client import get_error_code, get_field_errors
+from conclave.contacts.models import Contact
 from conclave.meetings.models import Meeting
 from conclave.meetings.tests.factories import ParticipantFactory
 from conclave.meetings.tests.helpers import reload_row, update_row
@@ -123,6 +124,14 @@ def test_edit_applies_to_chosen_occurrences(api_client, include_following, expec
     edit_meeting(api_client, get_occurrences()[1], include_following=include_following, **new_start)
 
     assert format_starts("Europe/Paris") == expected_starts
+
+
+def test_user_who_blocked_host_is_not_invited(api_client, user):
+    block = Contact.objects.create(owner=UserFactory(), contact=user, blocked=True)
+
+    response = schedule_meeting(api_client, invitee_ids=[block.owner_id])
+
+    assert response.json()["invitees"] == []
 
 
 def test_removed_invitee_gets_cancellation(api_client, mailoutbox):
