@@ -2,6 +2,10 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { buildMediaPage } = require('../media-page/build');
+
+buildMediaPage();
+
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 // sqlite-wasm names its worker script without "./", which Metro looks up as a package.

@@ -2,10 +2,13 @@ import type { PlatformServices } from '@/platform';
 
 import { nobleCrypto } from './crypto';
 import { database } from './database';
+import { dateTimePicker } from './dateTimePicker';
 import { deviceInfo } from './deviceInfo';
 import { layoutDirection } from './layoutDirection';
 import { localAuthentication } from './localAuthentication';
 import { fileStore } from './fileStore';
+import { mediaAudio } from './mediaAudio';
+import { highSecurityMediaEngine, mediaEngine } from './mediaEngine';
 import { network } from './network';
 import { qrScanner } from './qrScanner';
 import { socket } from './socket';
@@ -15,11 +18,15 @@ import { webView } from './webView';
 export const previewPlatform: PlatformServices = {
   crypto: nobleCrypto,
   database,
+  dateTimePicker,
   deviceInfo,
   fileStore,
+  highSecurityMediaEngine,
   keyValueStore,
   layoutDirection,
   localAuthentication,
+  mediaAudio,
+  mediaEngine,
   network,
   qrScanner,
   secureStore,

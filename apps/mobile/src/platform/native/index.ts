@@ -1,11 +1,15 @@
 import type { PlatformServices } from '..';
 import { cryptoProvider } from './crypto';
 import { database } from './database';
+import { dateTimePicker } from './dateTimePicker';
 import { deviceInfo } from './deviceInfo';
 import { fileStore } from './fileStore';
+import { highSecurityMediaEngine } from './highSecurityMediaEngine';
 import { keyValueStore } from './keyValueStore';
 import { layoutDirection } from './layoutDirection';
 import { localAuthentication } from './localAuthentication';
+import { mediaAudio } from './mediaAudio';
+import { mediaEngine } from './mediaEngine';
 import { network } from './network';
 import { qrScanner } from './qrScanner';
 import { secureStore } from './secureStore';
@@ -15,11 +19,15 @@ import { webView } from './webView';
 export const nativePlatform: PlatformServices = {
   crypto: cryptoProvider,
   database,
+  dateTimePicker,
   deviceInfo,
   fileStore,
+  highSecurityMediaEngine,
   keyValueStore,
   layoutDirection,
   localAuthentication,
+  mediaAudio,
+  mediaEngine,
   network,
   qrScanner,
   secureStore,

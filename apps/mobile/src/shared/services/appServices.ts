@@ -1,6 +1,7 @@
 import type { PlatformServices } from '@/platform';
 
 import { createAccountServices } from './accountServices';
+import { MeetingService } from './meetings';
 import { AuthService } from './session/AuthService';
 import { Session } from './session/Session';
 import { SessionStorage } from './session/SessionStorage';
@@ -11,6 +12,7 @@ export interface AppServices {
   config: AppConfig;
   session: Session;
   auth: AuthService;
+  meetings: MeetingService;
 }
 
 export function createAppServices(platform: PlatformServices, config: AppConfig): AppServices {
@@ -21,5 +23,6 @@ export function createAppServices(platform: PlatformServices, config: AppConfig)
     config,
     session,
     auth: new AuthService(platform, config, storage, session),
+    meetings: new MeetingService(platform, config, session),
   };
 }

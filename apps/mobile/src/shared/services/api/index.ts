@@ -5,6 +5,7 @@ import { createBackupsApi, type BackupsApi } from './backups';
 import { createContactsApi, type ContactsApi } from './contacts';
 import { createKeysApi, type KeysApi } from './keys';
 import { createMessagingApi, type MessagingApi } from './messaging';
+import { createMeetingsApi, type MeetingsApi } from './meetings';
 import { createUploadsApi, type UploadsApi } from './uploads';
 import { createUsersApi, type UsersApi } from './users';
 
@@ -18,6 +19,7 @@ export interface Api {
   contacts: ContactsApi;
   keys: KeysApi;
   messaging: MessagingApi;
+  meetings: MeetingsApi;
   uploads: UploadsApi;
   users: UsersApi;
 }
@@ -29,6 +31,7 @@ export function createApi(http: AxiosInstance): Api {
     contacts: createContactsApi(http),
     keys: createKeysApi(http),
     messaging: createMessagingApi(http),
+    meetings: createMeetingsApi(http),
     uploads: createUploadsApi(http),
     users: createUsersApi(http),
   };

@@ -1,0 +1,39 @@
+import SystemPicker from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import type { DateTimePicker, DateTimePickerProps } from '../dateTimePicker';
+
+const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
+
+function Picker({
+  mode,
+  label,
+  value,
+  isDark,
+  accentColor,
+  onChange,
+  onDismiss,
+}: DateTimePickerProps): ReactNode {
+  const sharedProps = {
+    mode,
+    value,
+    onDismiss,
+    onValueChange: (_: unknown, date: Date) => onChange(date),
+  };
+  if (Platform.OS === 'android') return <SystemPicker {...sharedProps} />;
+  return (
+    <SystemPicker
+      {...sharedProps}
+      aria-label={label}
+      display={IOS_DISPLAYS[mode]}
+      themeVariant={isDark ? 'dark' : 'light'}
+      accentColor={accentColor}
+    />
+  );
+}
+
+export const dateTimePicker: DateTimePicker = {
+  presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
+  Picker,
+};

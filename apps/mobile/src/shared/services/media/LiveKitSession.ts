@@ -1,0 +1,259 @@
+import { EventEmitter } from 'eventemitter3';
+import {
+  ConnectionState,
+  DisconnectReason,
+  Room,
+  RoomEvent,
+  Track,
+  type E2EEOptions,
+} from 'livekit-client';
+
+import { createPublishDefaults } from './encodings';
+import { LocalMedia } from './LocalMedia';
+import type { MediaSession } from './MediaSession';
+import { describeParticipants } from './participants';
+import { QualityMonitor } from './QualityMonitor';
+import { TRACK_SOURCES, updateSubscriptions, type SubscriptionRules } from './subscriptions';
+import {
+  INITIAL_MEDIA_SNAPSHOT,
+  LOCAL_IDENTITY,
+  type DisconnectionReason,
+  type MediaCommand,
+  type MediaEvents,
+  type MediaSessionConfig,
+  type MediaSnapshot,
+  type QualityReport,
+  type VideoTile,
+} from './types';
+
+const QUALITY_SAMPLE_INTERVAL_MS = 2000;
+
+const CONNECTION_STATES: Record<ConnectionState, MediaSnapshot['connection']> = {
+  [ConnectionState.Disconnected]: 'disconnected',
+  [ConnectionState.Connecting]: 'connecting',
+  [ConnectionState.Connected]: 'connected',
+  [ConnectionState.Reconnecting]: 'reconnecting',
+  [ConnectionState.SignalReconnecting]: 'reconnecting',
+};
+
+const DISCONNECTION_REASONS: Partial<Record<DisconnectReason, DisconnectionReason>> = {
+  [DisconnectReason.PARTICIPANT_REMOVED]: 'removed',
+  [DisconnectReason.ROOM_DELETED]: 'room_deleted',
+  [DisconnectReason.DUPLICATE_IDENTITY]: 'duplicate_identity',
+};
+
+const STATE_EVENTS = [
+  RoomEvent.ActiveSpeakersChanged,
+  RoomEvent.ConnectionQualityChanged,
+  RoomEvent.ConnectionStateChanged,
+  RoomEvent.LocalTrackPublished,
+  RoomEvent.LocalTrackUnpublished,
+  RoomEvent.ParticipantConnected,
+  RoomEvent.ParticipantDisconnected,
+  RoomEvent.SignalConnected,
+  RoomEvent.TrackMuted,
+  RoomEvent.TrackPublished,
+  RoomEvent.TrackStreamStateChanged,
+  RoomEvent.TrackSubscribed,
+  RoomEvent.TrackUnmuted,
+  RoomEvent.TrackUnpublished,
+  RoomEvent.TrackUnsubscribed,
+] as const;
+
+export interface FrameCryptor {
+  roomOptions: E2EEOptions;
+  setKey(key: Uint8Array<ArrayBuffer>, keyIndex: number): Promise<void>;
+  dispose(): void;
+}
+
+export interface VideoView {
+  key: string;
+  tile: VideoTile;
+  track: Track;
+  isMirrored: boolean;
+}
+
+function logFailure(error: unknown): void {
+  console.warn('A background media operation failed', error);
+}
+
+/** Runs unchanged on Hermes over native WebRTC, and in the page of high-security rooms. */
+export class LiveKitSession implements MediaSession {
+  readonly events = new EventEmitter<MediaEvents>();
+  /** For the adapter that draws video and plays audio. */
+  readonly trackEvents = new EventEmitter<{ change: [] }>();
+  private readonly room: Room;
+  private readonly localMedia: LocalMedia;
+  private readonly rules: SubscriptionRules;
+  private readonly qualityTimer: ReturnType<typeof setInterval>;
+  private snapshot = INITIAL_MEDIA_SNAPSHOT;
+  private videoViews: VideoView[] = [];
+  private quality: QualityReport | null = null;
+  private isRefreshScheduled = false;
+  private isClosed = false;
+
+  constructor(
+    config: MediaSessionConfig,
+    private readonly cryptor?: FrameCryptor,
+  ) {
+    this.room = new Room({
+      encryption: cryptor?.roomOptions,
+      publishDefaults: createPublishDefaults(config),
+      stopLocalTrackOnUnpublish: false,
+    });
+    this.rules = {
+      tiles: [],
+      pixelRatio: config.pixelRatio,
+      agentTrackName: null,
+      encryption: cryptor ? 'awaiting_key' : 'none',
+    };
+    this.localMedia = new LocalMedia({
+      ...config,
+      participant: this.room.localParticipant,
+      isEncrypted: cryptor !== undefined,
+      canPublish: () => this.isConnected() && this.rules.encryption !== 'awaiting_key',
+      onChange: this.scheduleRefresh,
+      onRemoteMute: () => this.events.emit('mutedRemotely'),
+      onError: logFailure,
+    });
+    const monitor = new QualityMonitor(this.room, this.localMedia, config.maxQualityStep);
+    this.qualityTimer = setInterval(
+      () => this.sampleQuality(monitor).catch(logFailure),
+      QUALITY_SAMPLE_INTERVAL_MS,
+    );
+    this.addRoomListeners();
+  }
+
+  getSnapshot = (): MediaSnapshot => this.snapshot;
+
+  getVideoViews = (): VideoView[] => this.videoViews;
+
+  getAudioTracks(): Track[] {
+    return [...this.room.remoteParticipants.values()]
+      .flatMap((participant) => [...participant.audioTrackPublications.values()])
+      .flatMap((publication) => publication.track ?? []);
+  }
+
+  async execute(command: MediaCommand): Promise<void> {
+    if (this.isClosed) return;
+    await this.runCommand(command);
+    this.refresh();
+  }
+
+  async close(): Promise<void> {
+    if (this.isClosed) return;
+    this.isClosed = true;
+    clearInterval(this.qualityTimer);
+    this.events.removeAllListeners();
+    this.localMedia.stopTracks();
+    await this.room.disconnect();
+    this.cryptor?.dispose();
+  }
+
+  private async runCommand(command: MediaCommand): Promise<void> {
+    switch (command.type) {
+      case 'connect':
+        if (this.cryptor) await this.room.setE2EEEnabled(true);
+        await this.room.connect(command.url, command.token, { autoSubscribe: false });
+        return this.localMedia.publishTracks();
+      case 'setMicrophone':
+        return this.localMedia.setMicrophone(command.isEnabled);
+      case 'setCamera':
+        return this.localMedia.setCamera(command.isEnabled);
+      case 'flipCamera':
+        return this.localMedia.flipCamera();
+      case 'setScreenShare':
+        return command.isEnabled
+          ? this.localMedia.startScreenShare()
+          : this.localMedia.stopScreenShare();
+      case 'setTiles':
+        this.rules.tiles = command.tiles;
+        return;
+      case 'setAgentAudio':
+        this.rules.agentTrackName = command.trackName;
+        return;
+      case 'setFrameKey':
+        if (!this.cryptor) throw new Error('setFrameKey requires a session with a FrameCryptor');
+        await this.cryptor.setKey(Uint8Array.from(command.keyBytes), command.keyIndex);
+        this.rules.encryption = 'active';
+        this.refresh();
+        return this.localMedia.publishTracks();
+      case 'sendData':
+        return this.room.localParticipant.publishData(new TextEncoder().encode(command.text), {
+          reliable: true,
+        });
+    }
+  }
+
+  private addRoomListeners(): void {
+    for (const event of STATE_EVENTS) this.room.on(event, this.scheduleRefresh);
+    this.room.on(RoomEvent.DataReceived, (payload, sender) => {
+      const text = new TextDecoder().decode(payload);
+      if (sender) this.events.emit('data', { senderIdentity: sender.identity, text });
+    });
+    this.room.on(RoomEvent.LocalTrackUnpublished, ({ source }) => {
+      // While connected, this means that the host withdrew the permission to share.
+      if (source === Track.Source.ScreenShare && this.isConnected()) {
+        this.localMedia.stopScreenShare().catch(logFailure);
+      }
+    });
+    this.room.on(RoomEvent.Disconnected, (reason = DisconnectReason.UNKNOWN_REASON) => {
+      this.refresh();
+      this.events.emit('disconnected', DISCONNECTION_REASONS[reason] ?? 'lost');
+    });
+  }
+
+  private isConnected(): boolean {
+    return this.room.state === ConnectionState.Connected;
+  }
+
+  private async sampleQuality(monitor: QualityMonitor): Promise<void> {
+    this.quality = this.isConnected() ? await monitor.takeSample() : null;
+    this.refresh();
+  }
+
+  // The room emits events in the middle of its own updates, so they are read once it has finished.
+  private readonly scheduleRefresh = (): void => {
+    if (this.isRefreshScheduled) return;
+    this.isRefreshScheduled = true;
+    queueMicrotask(() => {
+      this.isRefreshScheduled = false;
+      this.refresh();
+    });
+  };
+
+  private refresh(): void {
+    this.localMedia.gateEncryptedTracks();
+    this.room.remoteParticipants.forEach((remote) => updateSubscriptions(remote, this.rules));
+    this.videoViews = this.rules.tiles.flatMap((tile) => this.createVideoView(tile) ?? []);
+    this.trackEvents.emit('change');
+
+    const speaker = this.room.activeSpeakers.find(({ isLocal, isAgent }) => !isLocal && !isAgent);
+    const snapshot: MediaSnapshot = {
+      connection: CONNECTION_STATES[this.room.state],
+      microphone: this.localMedia.getStatus('microphone'),
+      camera: this.localMedia.getStatus('camera'),
+      isSharingScreen: this.localMedia.isSharingScreen(),
+      participants: describeParticipants(this.room),
+      activeSpeakerIdentity: speaker?.identity ?? this.snapshot.activeSpeakerIdentity,
+      quality: this.quality,
+    };
+    if (JSON.stringify(snapshot) === JSON.stringify(this.snapshot)) return;
+    this.snapshot = snapshot;
+    this.events.emit('snapshot', snapshot);
+  }
+
+  private createVideoView(tile: VideoTile): VideoView | undefined {
+    const key = `${tile.identity}/${tile.source}`;
+    if (tile.identity === LOCAL_IDENTITY) {
+      const track = this.localMedia.getCameraTrack();
+      return track && { key, tile, track, isMirrored: this.localMedia.isFrontCamera };
+    }
+    const publication = this.room.remoteParticipants
+      .get(tile.identity)
+      ?.getTrackPublication(TRACK_SOURCES[tile.source]);
+    const track = publication?.isMuted ? undefined : publication?.track;
+    const isPlaying = track && track.streamState !== Track.StreamState.Paused;
+    return isPlaying ? { key, tile, track, isMirrored: false } : undefined;
+  }
+}

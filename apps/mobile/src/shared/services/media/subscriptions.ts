@@ -1,0 +1,49 @@
+import { Track, type RemoteParticipant, type RemoteTrackPublication } from 'livekit-client';
+
+import { SIMULCAST_LAYERS } from './encodings';
+import { getStepForTile } from './qualitySteps';
+import type { VideoSource, VideoTile } from './types';
+
+const LOWERED_VOLUME = 0.2;
+
+export const TRACK_SOURCES: Record<VideoSource, Track.Source> = {
+  camera: Track.Source.Camera,
+  screen: Track.Source.ScreenShare,
+};
+
+export interface SubscriptionRules {
+  tiles: VideoTile[];
+  pixelRatio: number;
+  agentTrackName: string | null;
+  encryption: 'none' | 'awaiting_key' | 'active';
+}
+
+/** Subscribes to all speech, and to video only where it has a tile, at that tile's size. */
+export function updateSubscriptions(
+  participant: RemoteParticipant,
+  rules: SubscriptionRules,
+): void {
+  for (const publication of participant.trackPublications.values()) {
+    const tile = rules.tiles.find(
+      ({ identity, source }) =>
+        identity === participant.identity && TRACK_SOURCES[source] === publication.source,
+    );
+    const isAudioSelected = !participant.isAgent || publication.trackName === rules.agentTrackName;
+    const isSelected = publication.kind === Track.Kind.Audio ? isAudioSelected : tile !== undefined;
+    const shouldSubscribe = isSelected && isPlayable(publication, rules);
+
+    if (publication.isDesired !== shouldSubscribe) publication.setSubscribed(shouldSubscribe);
+    if (shouldSubscribe && tile) {
+      const step = getStepForTile(tile.rectangle, rules.pixelRatio * (tile.zoom?.scale ?? 1));
+      publication.setVideoQuality(SIMULCAST_LAYERS[step]);
+    }
+  }
+
+  const volume = rules.agentTrackName === null || participant.isAgent ? 1 : LOWERED_VOLUME;
+  if ((participant.getVolume() ?? 1) !== volume) participant.setVolume(volume);
+}
+
+// livekit-client plays a track that the relay declares unencrypted, even in an encrypted room.
+function isPlayable(publication: RemoteTrackPublication, rules: SubscriptionRules): boolean {
+  return rules.encryption === (publication.isEncrypted ? 'active' : 'none');
+}
