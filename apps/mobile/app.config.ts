@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'org.conclave.app';
+const INVITE_LINK_HOSTS = process.env.INVITE_LINK_HOSTS?.match(/[^\s,]+/g) ?? [];
 
 const cameraPermission =
   'Conclave uses the camera for video meetings and calls, photos that you send, and scanning QR codes.';
@@ -24,6 +25,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: true },
   },
   android: {
@@ -59,6 +61,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: true }],
+    ['./plugins/withMeetings', { linkHosts: INVITE_LINK_HOSTS }],
   ],
 };
 
