@@ -1,6 +1,8 @@
 import type { CryptoProvider } from './crypto';
 import type { Database } from './database';
 import type { DateTimePicker } from './dateTimePicker';
+import type { AudioPlayerFactory } from './audioPlayer';
+import type { ContactsProvider } from './contacts';
 import type { DeviceInfo } from './deviceInfo';
 import type { FileStore } from './fileStore';
 import type { KeyValueStore } from './keyValueStore';
@@ -8,7 +10,9 @@ import type { LayoutDirection } from './layoutDirection';
 import type { LocalAuthentication } from './localAuthentication';
 import type { MediaAudio } from './mediaAudio';
 import type { HighSecurityMediaEngine, MediaEngine } from './mediaEngine';
+import type { MediaFiles } from './mediaFiles';
 import type { Network } from './network';
+import type { PushService } from './push';
 import type { QrScanner } from './qrScanner';
 import type { SecureStore } from './secureStore';
 import type { SocketFactory } from './socket';
@@ -19,6 +23,8 @@ export interface PlatformServices {
   crypto: CryptoProvider;
   database: Database;
   dateTimePicker: DateTimePicker;
+  audioPlayer: AudioPlayerFactory;
+  contacts: ContactsProvider;
   deviceInfo: DeviceInfo;
   fileStore: FileStore;
   highSecurityMediaEngine: HighSecurityMediaEngine;
@@ -27,7 +33,9 @@ export interface PlatformServices {
   localAuthentication: LocalAuthentication;
   mediaAudio: MediaAudio;
   mediaEngine: MediaEngine;
+  mediaFiles: MediaFiles;
   network: Network;
+  push: PushService;
   qrScanner: QrScanner;
   secureStore: SecureStore;
   socket: SocketFactory;

@@ -2,6 +2,8 @@ import type { PlatformServices } from '..';
 import { cryptoProvider } from './crypto';
 import { database } from './database';
 import { dateTimePicker } from './dateTimePicker';
+import { audioPlayer } from './audioPlayer';
+import { contacts } from './contacts';
 import { deviceInfo } from './deviceInfo';
 import { fileStore } from './fileStore';
 import { highSecurityMediaEngine } from './highSecurityMediaEngine';
@@ -10,7 +12,9 @@ import { layoutDirection } from './layoutDirection';
 import { localAuthentication } from './localAuthentication';
 import { mediaAudio } from './mediaAudio';
 import { mediaEngine } from './mediaEngine';
+import { mediaFiles } from './mediaFiles';
 import { network } from './network';
+import { push } from './push';
 import { qrScanner } from './qrScanner';
 import { secureStore } from './secureStore';
 import { socket } from './socket';
@@ -20,6 +24,8 @@ export const nativePlatform: PlatformServices = {
   crypto: cryptoProvider,
   database,
   dateTimePicker,
+  audioPlayer,
+  contacts,
   deviceInfo,
   fileStore,
   highSecurityMediaEngine,
@@ -28,7 +34,9 @@ export const nativePlatform: PlatformServices = {
   localAuthentication,
   mediaAudio,
   mediaEngine,
+  mediaFiles,
   network,
+  push,
   qrScanner,
   secureStore,
   socket,

@@ -1,0 +1,31 @@
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { shareAsync } from 'expo-sharing';
+import { createVideoPlayer } from 'expo-video';
+
+import type { MediaFiles } from '../mediaFiles';
+
+export const mediaFiles: MediaFiles = {
+  getSize: async (uri) => new File(uri).size,
+
+  deleteCachedFile(uri) {
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  async extractVideoFrame(videoUri) {
+    const player = createVideoPlayer(null);
+    try {
+      await player.replaceAsync(videoUri);
+      const [frame] = await player.generateThumbnailsAsync([0]);
+      if (!frame) throw new Error('generateThumbnailsAsync returned no frame for time 0');
+      const image = await ImageManipulator.manipulate(frame).renderAsync();
+      return (await image.saveAsync()).uri;
+    } finally {
+      player.release();
+    }
+  },
+
+  openShareSheet: (uri, { name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
+};
