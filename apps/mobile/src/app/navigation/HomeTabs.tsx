@@ -2,6 +2,8 @@ import { createBottomTabNavigator, type BottomTabScreenProps } from '@react-navi
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChatsScreen, useUnreadConversationCount } from '@/features/chats';
+import { useMessageNotifications } from '@/features/notifications';
 import { SettingsScreen } from '@/features/settings';
 import { Screen, TabHeader } from '@/shared/components';
 
@@ -20,12 +22,15 @@ function TitleOnlyTab({ route }: BottomTabScreenProps<HomeTabParamList>): ReactN
 }
 
 export function HomeTabs(): ReactNode {
+  const unreadCount = useUnreadConversationCount();
+  useMessageNotifications();
+
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tabs.Screen name="Chats" component={TitleOnlyTab} />
+      <Tabs.Screen name="Chats" component={ChatsScreen} options={{ tabBarBadge: unreadCount }} />
 
       <Tabs.Screen name="Meetings" component={TitleOnlyTab} />
 

@@ -1,4 +1,8 @@
 import { accountSetupScreens } from '@/features/auth';
+import { chatScreens } from '@/features/chats';
+import { contactScreens } from '@/features/contacts';
+import { groupScreens } from '@/features/groups';
+import { notificationScreens } from '@/features/notifications';
 import { settingsScreens } from '@/features/settings';
 
 import { HomeTabs } from './HomeTabs';
@@ -10,6 +14,10 @@ const homeScreens: ScreenTable<HomeParamList> = { Home: { component: HomeTabs, p
 export const accountScreens = {
   ...homeScreens,
   ...accountSetupScreens,
+  ...chatScreens,
+  ...contactScreens,
+  ...groupScreens,
+  ...notificationScreens,
   ...settingsScreens,
 };
 

@@ -7,6 +7,10 @@ import type {
 import type { ComponentType } from 'react';
 
 import type { AuthParamList } from '@/features/auth';
+import type { ChatsParamList } from '@/features/chats';
+import type { ContactsParamList } from '@/features/contacts';
+import type { GroupsParamList } from '@/features/groups';
+import type { NotificationsParamList } from '@/features/notifications';
 import type { SettingsParamList } from '@/features/settings';
 
 export type HomeTabParamList = {
@@ -19,7 +23,13 @@ export type HomeTabParamList = {
 export type HomeParamList = { Home: NavigatorScreenParams<HomeTabParamList> | undefined };
 
 /** The intersection of every feature's param list. */
-export type RootStackParamList = HomeParamList & AuthParamList & SettingsParamList;
+export type RootStackParamList = HomeParamList &
+  AuthParamList &
+  ChatsParamList &
+  ContactsParamList &
+  GroupsParamList &
+  NotificationsParamList &
+  SettingsParamList;
 
 export type ScreenName = keyof RootStackParamList;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<RootStackParamList, Name>;

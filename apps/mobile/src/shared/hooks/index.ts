@@ -1,9 +1,12 @@
 export { useApiForm, type ApiForm } from './useApiForm';
 export { useAppNavigation } from './useAppNavigation';
+export { useIsAudioSessionReserved, useReserveAudioSession } from './useAudioSession';
 export { useConfirm } from './useConfirm';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useHardwareBack } from './useHardwareBack';
+export { useIsAppActive } from './useIsAppActive';
 export { useIsOnline } from './useIsOnline';
+export { useContact, useConversation, useMessaging, useMessagingQuery } from './useMessaging';
 export { PlatformContext, usePlatform } from './usePlatform';
 export {
   AppServicesContext,
@@ -12,4 +15,7 @@ export {
   useAppServices,
   useSession,
 } from './useServices';
+export { useSettingsPrompt } from './useSettingsPrompt';
+export { useSheetSelection } from './useSheetSelection';
+export { useSnapshot } from './useSnapshot';
 export { useToast } from './useToast';

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useSignOut } from '@/features/auth';
+import { BlockedUsersRow } from '@/features/contacts';
+import { NotificationsRow } from '@/features/notifications';
 import {
   Avatar,
   Banner,
@@ -61,9 +63,11 @@ export function SettingsScreen(): ReactNode {
         <Divider variant="section" />
         <MeetingLanguageRows />
         <InterfaceLanguageRow />
+        <NotificationsRow />
         <AppearanceRow />
 
         <Divider variant="section" />
+        <BlockedUsersRow />
         <AppLockRow />
         <ListRow
           icon="document-text-outline"

@@ -1,0 +1,115 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionSheet,
+  Button,
+  EmptyState,
+  FLOATING_BUTTON_INSET,
+  SectionHeader,
+} from '@/shared/components';
+import { useAppNavigation, useSheetSelection } from '@/shared/hooks';
+import type {
+  Conversation,
+  ConversationFilter,
+  MessageSummary,
+} from '@/shared/services/messaging/models';
+
+import { useMessageSearch } from '../../hooks/useChatQueries';
+import { useConversationActions } from '../../hooks/useConversationActions';
+import { useConversationIds } from '../../hooks/useConversationIds';
+import type { ConversationSheetProps } from '../TimerSheet';
+import { ConversationRow } from './ConversationRow';
+import { NoSearchResults } from './NoSearchResults';
+import { SearchResultRow } from './SearchResultRow';
+
+type ListItem =
+  | { type: 'heading'; id: 'chats' | 'messages' }
+  | { type: 'conversation'; id: string }
+  | { type: 'message'; id: string; message: MessageSummary };
+
+function addHeading(id: 'chats' | 'messages', items: ListItem[]): ListItem[] {
+  return items.length > 0 ? [{ type: 'heading', id }, ...items] : [];
+}
+
+function RowMenu({ conversation, ...sheetProps }: ConversationSheetProps): ReactNode {
+  const actions = useConversationActions(conversation);
+  return <ActionSheet {...sheetProps} title={conversation.title} actions={actions} />;
+}
+
+function NoFilterResults({ filter }: { filter: ConversationFilter }): ReactNode {
+  const { t } = useTranslation('chats');
+  const navigation = useAppNavigation();
+  return filter === 'groups' ? (
+    <EmptyState
+      icon="people-outline"
+      title={t('list.noGroups')}
+      message={t('list.noGroupsMessage')}
+    >
+      <Button label={t('list.newGroup')} onPress={() => navigation.navigate('NewGroup')} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="checkmark-done-outline"
+      title={t('list.noUnread')}
+      message={t('list.noUnreadMessage')}
+    />
+  );
+}
+
+interface ConversationListProps {
+  filter: ConversationFilter;
+  /** When not empty, the list holds matching conversations and messages. */
+  search: string;
+}
+
+export function ConversationList({ filter, search }: ConversationListProps): ReactNode {
+  const { t } = useTranslation('chats');
+  const navigation = useAppNavigation();
+  const menu = useSheetSelection<Conversation>();
+  const { conversationIds, loadMore } = useConversationIds(search ? 'all' : filter, search);
+  const conversationItems = conversationIds.map((id): ListItem => ({ type: 'conversation', id }));
+  const messageItems = useMessageSearch(search).map((message): ListItem => ({
+    type: 'message',
+    id: message.id,
+    message,
+  }));
+  const items = search
+    ? [...addHeading('chats', conversationItems), ...addHeading('messages', messageItems)]
+    : conversationItems;
+
+  const renderItem = ({ item }: { item: ListItem }): ReactElement => {
+    switch (item.type) {
+      case 'heading':
+        return <SectionHeader title={t(`search.${item.id}`)} />;
+      case 'conversation':
+        return <ConversationRow conversationId={item.id} onLongPress={menu.open} />;
+      case 'message':
+        return (
+          <SearchResultRow
+            message={item.message}
+            onOpen={(target) => navigation.navigate('Conversation', target)}
+          />
+        );
+    }
+  };
+
+  if (items.length === 0) return search ? <NoSearchResults /> : <NoFilterResults filter={filter} />;
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={({ id }) => id}
+        getItemType={({ type }) => type}
+        renderItem={renderItem}
+        onEndReached={loadMore}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_INSET }}
+      />
+      {menu.item && <RowMenu conversation={menu.item} isOpen={menu.isOpen} onClose={menu.close} />}
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type NativeScrollEvent } from 'react-native';
+
+import { IconButton } from '@/shared/components';
+import { useMessaging } from '@/shared/hooks';
+import { useStyles } from '@/theme';
+
+import { useConversationView } from '../../hooks/useConversationView';
+import { useMessageWindow } from '../../hooks/useMessageWindow';
+import type { MessageLayout } from '../../utils/layoutMessages';
+import { MessageRow } from './MessageRow';
+import { NoticeChip } from './NoticeChip';
+import { createStyles } from './styles/MessageList.styles';
+
+const HIGHLIGHT_DURATION_MS = 1500;
+/** The list follows new messages while it is within this fraction of its height from the end. */
+const AUTOSCROLL_THRESHOLD = 0.25;
+
+function isScrolledToEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+  return distance <= layoutMeasurement.height * AUTOSCROLL_THRESHOLD;
+}
+
+interface MessageListProps {
+  isGroup: boolean;
+  canSend: boolean;
+  initialMessageId: string | undefined;
+}
+
+export const MessageList = memo(function MessageList({
+  isGroup,
+  canSend,
+  initialMessageId,
+}: MessageListProps): ReactNode {
+  const { t } = useTranslation('chats');
+  const styles = useStyles(createStyles);
+  const { queries } = useMessaging();
+  const { conversationId, listRef } = useConversationView();
+  const flashListRef = useRef<FlashListRef<MessageLayout>>(null);
+  const [firstUnreadId] = useState(() => queries.getFirstUnreadMessageId(conversationId));
+  const [highlightedId, setHighlightedId] = useState(initialMessageId);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { rows, anchorMessageId, hasOlder, hasNewer, loadOlder, loadNewer, moveWindow } =
+    useMessageWindow(conversationId, initialMessageId ?? firstUnreadId ?? undefined);
+  const anchorIndex = rows.findIndex(({ id }) => id === anchorMessageId);
+
+  const scrollToMessage = (messageId?: string): void => {
+    const index = rows.findIndex(({ id }) => id === messageId);
+    setHighlightedId(messageId);
+    if (index >= 0) {
+      void flashListRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    } else if (messageId === undefined && !hasNewer) {
+      flashListRef.current?.scrollToEnd({ animated: true });
+    } else {
+      moveWindow(messageId);
+    }
+  };
+  useImperativeHandle(listRef, () => ({ scrollToMessage }));
+
+  useEffect(() => {
+    if (highlightedId === undefined) return;
+    const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [highlightedId]);
+
+  const encryptionNotice = <NoticeChip icon="lock-closed" text={t('conversation.encrypted')} />;
+  if (rows.length === 0) return <View style={styles.container}>{encryptionNotice}</View>;
+
+  return (
+    <View role="list" style={styles.container}>
+      <FlashList
+        // A new window shares no scroll position with the previous one.
+        key={anchorMessageId}
+        ref={flashListRef}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => (
+          <MessageRow
+            messageId={item.id}
+            isFirstOfDay={item.isFirstOfDay}
+            isFirstOfCluster={item.isFirstOfCluster}
+            isFirstUnread={item.id === firstUnreadId}
+            isHighlighted={item.id === highlightedId}
+            isGroup={isGroup}
+            canSend={canSend}
+          />
+        )}
+        initialScrollIndex={anchorIndex >= 0 ? anchorIndex : undefined}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
+        }}
+        ListHeaderComponent={hasOlder ? null : encryptionNotice}
+        onStartReached={loadOlder}
+        onEndReached={loadNewer}
+        onScroll={({ nativeEvent }) => setIsAtEnd(isScrolledToEnd(nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      />
+      {(hasNewer || !isAtEnd) && (
+        <IconButton
+          icon="chevron-down"
+          label={t('conversation.scrollToLatest')}
+          color="textMuted"
+          backgroundColor="incomingBubble"
+          size={40}
+          iconSize={20}
+          onPress={scrollToMessage}
+          style={styles.scrollButton}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,54 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Text } from '@/shared/components';
+import { useToast } from '@/shared/hooks';
+import { useStyles } from '@/theme';
+
+import { splitLinks } from '../../utils/splitLinks';
+import { createStyles } from './styles/MessageText.styles';
+
+const COLLAPSED_TEXT_LENGTH = 1000;
+
+export function MessageText({ text }: { text: string }): ReactNode {
+  const { t } = useTranslation('chats');
+  const styles = useStyles(createStyles);
+  const { showError } = useToast();
+  // Holds the text instead of a boolean, because the list recycles this component.
+  const [expandedText, setExpandedText] = useState<string | null>(null);
+  const isCollapsed = text.length > COLLAPSED_TEXT_LENGTH && expandedText !== text;
+  const visibleText = isCollapsed ? `${text.slice(0, COLLAPSED_TEXT_LENGTH)} … ` : text;
+  const segments = useMemo(() => splitLinks(visibleText), [visibleText]);
+
+  if (!text) return null;
+  return (
+    <Text style={styles.text}>
+      {segments.map(({ text: segmentText, url }, index) =>
+        url ? (
+          <Text
+            key={index}
+            role="link"
+            color="secure"
+            onPress={() => Linking.openURL(url).catch(showError)}
+            style={styles.link}
+          >
+            {segmentText}
+          </Text>
+        ) : (
+          segmentText
+        ),
+      )}
+      {isCollapsed && (
+        <Text
+          role="button"
+          variant="bodyStrong"
+          color="primary"
+          onPress={() => setExpandedText(text)}
+        >
+          {t('message.readMore')}
+        </Text>
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation, useConversation, useMessaging, useToast } from '@/shared/hooks';
+import type { Message, SystemNotice } from '@/shared/services/messaging/models';
+
+import { useMembers, useMessageDescription } from '../../hooks/useChatQueries';
+import { NoticeChip } from './NoticeChip';
+
+function KeyChangeNotice({ message, text }: { message: Message; text: string }): ReactNode {
+  const { conversationId, senderId: userId } = message;
+  const { t } = useTranslation('chats');
+  const navigation = useAppNavigation();
+  const { groups } = useMessaging();
+  const { showError } = useToast();
+  const conversation = useConversation(conversationId);
+  const member = useMembers(conversationId).find(({ id }) => id === userId);
+  const action =
+    conversation?.isAdministrator && member?.isAwaitingApproval
+      ? {
+          label: t('notices.approve'),
+          onPress: () => groups.approveMemberKey(conversationId, userId).catch(showError),
+        }
+      : {
+          label: t('notices.verify'),
+          onPress: () => navigation.navigate('VerifyContact', { userId }),
+        };
+  return <NoticeChip icon="shield-outline" text={text} action={action} />;
+}
+
+interface SystemMessageProps {
+  message: Message;
+  notice: SystemNotice;
+}
+
+export function SystemMessage({ message, notice }: SystemMessageProps): ReactNode {
+  const { text } = useMessageDescription(message);
+  if (notice.type === 'keyChanged') return <KeyChangeNotice message={message} text={text} />;
+  return (
+    <NoticeChip icon={notice.type === 'timerChanged' ? 'timer-outline' : undefined} text={text} />
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing, type Theme } from '@/theme';
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    row: {
+      alignItems: 'center',
+      paddingHorizontal: spacing.lg,
+      paddingTop: 10,
+      paddingBottom: spacing.xs,
+    },
+    chip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      maxWidth: '100%',
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.sm,
+      backgroundColor: colors.incomingBubble,
+    },
+    warning: { backgroundColor: colors.warningTint },
+    text: { flexShrink: 1 },
+    action: { textDecorationLine: 'underline' },
+  });

@@ -1,0 +1,68 @@
+import { useCallback } from 'react';
+
+import { useAccountServices, useMessagingQuery } from '@/shared/hooks';
+import type { GroupMember, Message, MessageSummary } from '@/shared/services/messaging/models';
+
+import { describeContent, describeNotice, type MessageDescription } from '../utils/describeMessage';
+
+const MAX_SEARCH_RESULT_COUNT = 100;
+
+export function useMessage(messageId: string): Message | null {
+  return useMessagingQuery(
+    `message:${messageId}`,
+    useCallback(({ queries }) => queries.getMessage(messageId), [messageId]),
+  );
+}
+
+export function useMembers(conversationId: string): GroupMember[] {
+  return useMessagingQuery(
+    `members:${conversationId}`,
+    useCallback(({ queries }) => queries.listMembers(conversationId), [conversationId]),
+  );
+}
+
+export function useUnreadConversationCount(): number {
+  return useMessagingQuery(
+    'conversationList',
+    useCallback(({ queries }) => queries.countUnreadConversations(), []),
+  );
+}
+
+export function useHasConversations(): boolean {
+  return useMessagingQuery(
+    'conversationList',
+    useCallback(
+      ({ queries }) => queries.listConversationIds({ filter: 'all', limit: 1 }).length > 0,
+      [],
+    ),
+  );
+}
+
+export function useMessageSearch(text: string, conversationId?: string): MessageSummary[] {
+  return useMessagingQuery(
+    'conversationList',
+    useCallback(
+      ({ queries }) =>
+        text
+          ? queries.searchMessages({ text, conversationId, limit: MAX_SEARCH_RESULT_COUNT })
+          : [],
+      [text, conversationId],
+    ),
+  );
+}
+
+export function useMessageDescription({ content, senderId }: MessageSummary): MessageDescription {
+  const { userId: ownUserId } = useAccountServices();
+  return useMessagingQuery(
+    `contact:${senderId}`,
+    useCallback(
+      ({ queries }) => {
+        if (content.kind !== 'system') return describeContent(content);
+        const findName = (userId: string): string | undefined =>
+          queries.getContact(userId)?.displayName;
+        return { text: describeNotice(content.notice, { actorId: senderId, ownUserId, findName }) };
+      },
+      [content, senderId, ownUserId],
+    ),
+  );
+}

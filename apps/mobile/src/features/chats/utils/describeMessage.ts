@@ -1,0 +1,111 @@
+import i18next from 'i18next';
+
+import type { FileContent, MessageContent, SystemNotice } from '@/shared/services/messaging/models';
+import { formatTimecode, getFirstName } from '@/shared/utils';
+
+import { formatTimer } from './formatTimer';
+
+const MAX_LISTED_NAME_COUNT = 3;
+const MAX_SUMMARY_LENGTH = 300;
+
+export interface MessageDescription {
+  text: string;
+  icon?: 'image' | 'videocam' | 'document' | 'mic' | 'stats-chart' | 'ban-outline' | 'time-outline';
+}
+
+interface NoticeContext {
+  actorId: string;
+  ownUserId: string;
+  findName: (userId: string) => string | undefined;
+}
+
+export function isVideo({ attachment }: FileContent): boolean {
+  return attachment.mimeType.startsWith('video/');
+}
+
+/** The text that can be copied or edited. Empty when the content has none. */
+export function getEditableText(content: MessageContent): string {
+  if (content.kind === 'text') return content.text;
+  return content.kind === 'file' ? content.caption : '';
+}
+
+function summarizeText(text: string): string {
+  return text.slice(0, MAX_SUMMARY_LENGTH).replace(/\s+/g, ' ');
+}
+
+function describeFile(content: FileContent): MessageDescription {
+  const caption = summarizeText(content.caption);
+  if (!content.media) return { icon: 'document', text: caption || content.attachment.name };
+  return isVideo(content)
+    ? { icon: 'videocam', text: caption || i18next.t('chats:message.video') }
+    : { icon: 'image', text: caption || i18next.t('chats:message.photo') };
+}
+
+/** A one-line summary for previews, quotes and notifications. Notices use `describeNotice`. */
+export function describeContent(content: MessageContent): MessageDescription {
+  switch (content.kind) {
+    case 'text':
+      return { text: summarizeText(content.text) };
+    case 'file':
+      return describeFile(content);
+    case 'voice':
+      return {
+        icon: 'mic',
+        text: i18next.t('chats:message.voice', {
+          duration: formatTimecode(content.durationMs / 1000),
+        }),
+      };
+    case 'poll':
+      return {
+        icon: 'stats-chart',
+        text: i18next.t('chats:message.poll', { question: content.question }),
+      };
+    case 'deleted':
+      return { icon: 'ban-outline', text: i18next.t('chats:message.deleted') };
+    case 'undecryptable':
+      return { icon: 'time-outline', text: i18next.t('chats:message.undecryptable') };
+    case 'system':
+      return { text: '' };
+  }
+}
+
+export function describeNotice(
+  notice: SystemNotice,
+  { actorId, ownUserId, findName }: NoticeContext,
+): string {
+  const t = i18next.getFixedT(null, 'chats', 'notices');
+  const getName = (userId: string): string => findName(userId) ?? t('unknownPerson');
+  const actor = actorId === ownUserId ? i18next.t('you') : getName(actorId);
+  const listNames = (userIds: string[]): string => {
+    const names = userIds
+      .slice(0, MAX_LISTED_NAME_COUNT)
+      .map((userId) => (userId === ownUserId ? t('you') : getName(userId)))
+      .join(t('nameSeparator'));
+    const count = userIds.length - MAX_LISTED_NAME_COUNT;
+    return count > 0 ? t('namesAndOthers', { names, count }) : names;
+  };
+
+  switch (notice.type) {
+    case 'groupCreated':
+    case 'groupRenamed':
+      return t(notice.type, { actor, name: notice.name });
+    case 'membersAdded':
+    case 'membersRemoved':
+      return t(notice.type, { actor, names: listNames(notice.userIds) });
+    case 'memberLeft':
+      return t('memberLeft', { actor });
+    case 'administratorChanged':
+      return t(notice.isAdministrator ? 'promoted' : 'demoted', {
+        actor,
+        names: listNames([notice.userId]),
+      });
+    case 'memberKeyApproved':
+      return t('memberKeyApproved', { actor, names: listNames([notice.userId]) });
+    case 'timerChanged':
+      return notice.disappearSeconds === null
+        ? t('timerOff', { actor })
+        : t('timerSet', { actor, timer: formatTimer(notice.disappearSeconds) });
+    case 'keyChanged':
+      return t('keyChanged', { name: getFirstName(actor) });
+  }
+}

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const createStyles = () =>
+  StyleSheet.create({
+    heading: { alignItems: 'center', gap: 10 },
+    tags: { flexDirection: 'row', gap: spacing.sm },
+  });

@@ -1,0 +1,1 @@
+export { groupScreens, type GroupsParamList } from './navigation';

@@ -1,0 +1,61 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useEffect, useEffectEvent } from 'react';
+
+import {
+  describeContent,
+  useUnreadConversationCount,
+  visibleConversationIdAtom,
+} from '@/features/chats';
+import { useOpenConversation } from '@/features/contacts';
+import { useAccountServices, usePlatform } from '@/shared/hooks';
+import type { IncomingMessage } from '@/shared/services/messaging/models';
+
+import { messageNotificationsEnabledAtom, notificationPreviewAtom } from '../preferences';
+import { createMessageNotification } from '../utils/createMessageNotification';
+import {
+  useInitialNotificationPrompt,
+  useNotificationPermission,
+} from './useNotificationPermission';
+
+/** Keeps notifications and the app icon badge in step with unread messages while signed in. */
+export function useMessageNotifications(): void {
+  const { push } = usePlatform();
+  const { messaging, realtime } = useAccountServices();
+  const store = useStore();
+  const isEnabled = useAtomValue(messageNotificationsEnabledAtom);
+  const preview = useAtomValue(notificationPreviewAtom);
+  const unreadCount = useUnreadConversationCount();
+  const { isDenied } = useNotificationPermission();
+  const { openConversation } = useOpenConversation();
+
+  const notifyMessage = useEffectEvent((message: IncomingMessage) => {
+    const isVisible = store.get(visibleConversationIdAtom) === message.conversationId;
+    if (!isEnabled || isDenied || isVisible || message.isMuted) return;
+    void push.showNotification(
+      createMessageNotification(message, describeContent(message.content).text, preview),
+    );
+  });
+
+  const openNotification = useEffectEvent(({ conversationId }: Record<string, unknown>) => {
+    if (typeof conversationId === 'string') openConversation(conversationId);
+  });
+
+  useInitialNotificationPrompt();
+  useEffect(() => void push.setBadgeCount(unreadCount), [push, unreadCount]);
+  useEffect(() => {
+    const unsubscribers = [
+      messaging.onIncomingMessage((message) => notifyMessage(message)),
+      messaging.onMessagesDismissed((messageIds) =>
+        messageIds.forEach((id) => push.dismissNotification(id)),
+      ),
+      push.onOpen((data) => openNotification(data)),
+      // A push means that the server has something that the socket has not delivered.
+      push.onIncoming(() => realtime.checkConnection()),
+    ];
+    return () => {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      void push.dismissAllNotifications();
+      void push.setBadgeCount(0);
+    };
+  }, [messaging, push, realtime]);
+}

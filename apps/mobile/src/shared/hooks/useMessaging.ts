@@ -1,0 +1,36 @@
+import { useCallback } from 'react';
+
+import type { Contact, Conversation } from '../services/messaging/models';
+import type { ChangeScope, MessagingService } from '../services/messaging/types';
+import { useAccountServices } from './useServices';
+import { useSnapshot } from './useSnapshot';
+
+export function useMessaging(): MessagingService {
+  return useAccountServices().messaging;
+}
+
+/** Runs the memoised `read` again whenever `scope` is notified. */
+export function useMessagingQuery<Result>(
+  scope: ChangeScope,
+  read: (messaging: MessagingService) => Result,
+): Result {
+  const messaging = useMessaging();
+  return useSnapshot(
+    useCallback((listener) => messaging.subscribe(scope, listener), [messaging, scope]),
+    useCallback(() => read(messaging), [messaging, read]),
+  );
+}
+
+export function useConversation(conversationId: string): Conversation | null {
+  return useMessagingQuery(
+    `conversation:${conversationId}`,
+    useCallback(({ queries }) => queries.getConversation(conversationId), [conversationId]),
+  );
+}
+
+export function useContact(userId: string): Contact | null {
+  return useMessagingQuery(
+    `contact:${userId}`,
+    useCallback(({ queries }) => queries.getContact(userId), [userId]),
+  );
+}
