@@ -17,7 +17,7 @@ const POLL_INTERVALS_MS = [20, 50, 100];
 
 type ClientOptions = Omit<NodeClientOptions, 'serverUrl'>;
 
-interface Clients {
+export interface Clients {
   /** A connected client of a new, confirmed member of the seeded organisation. */
   create(displayName: string, options?: ClientOptions): Promise<NodeClient>;
   /** Another installation, signed in as `email` and waiting at Device keys. */

@@ -27,7 +27,7 @@ const MAX_INTERVAL_MS = 24 * 60 * 60 * 1000;
 // Each backup is a full snapshot, so a larger one is made less often: 30 minutes for each megabyte.
 const INTERVAL_MS_PER_BYTE = 1.8;
 
-export function isBackupDue(context: MessagingContext): boolean {
+function isBackupDue(context: MessagingContext): boolean {
   if (!context.keyStore.getStoredKeys().archiveKey) return false;
   const lastBackup = getSetting(context, 'lastBackup');
   if (!lastBackup) return true;

@@ -93,7 +93,7 @@ export function recordPrekeyUpload(
   });
 }
 
-async function replenishPrekeys(context: MessagingContext): Promise<void> {
+export async function replenishPrekeys(context: MessagingContext): Promise<void> {
   const remainingCount = await context.api.keys.countPrekeys();
   const isPublished =
     getOrCreateSignedPrekey(context).id === getSetting(context, 'publishedSignedPrekey')?.id;
