@@ -202,6 +202,20 @@ ANDROID_PACKAGE_NAME: str = env.str("ANDROID_PACKAGE_NAME", default="")
 ANDROID_CERTIFICATE_HASHES: list[str] = env.list("ANDROID_CERTIFICATE_HASHES", default=[])
 APP_DOWNLOAD_URL: str = env.str("APP_DOWNLOAD_URL", default="")
 
+# Speech
+
+SPEECH_TRANSCRIBER: str = env.str(
+    "SPEECH_TRANSCRIBER", default="conclave.speech.engines.sphinx.SphinxTranscriber"
+)
+SPEECH_TRANSLATOR: str = env.str(
+    "SPEECH_TRANSLATOR", default="conclave.speech.engines.apertium.ApertiumTranslator"
+)
+SPEECH_SYNTHESIZER: str = env.str(
+    "SPEECH_SYNTHESIZER", default="conclave.speech.engines.espeak.EspeakSynthesizer"
+)
+WHISPER_URL: str = env.str("WHISPER_URL", default="")
+TRANSLATION_MODELS_DIRECTORY: str = env.str("TRANSLATION_MODELS_DIRECTORY", default="")
+
 # Accounts
 
 AUTH_USER_MODEL = "accounts.User"

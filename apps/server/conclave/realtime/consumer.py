@@ -3,9 +3,9 @@ from contextlib import suppress
 from typing import Any
 
 from channels.consumer import get_handler_name
-from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 
+from conclave.common.threads import run_in_thread
 from conclave.realtime.authentication import SocketIdentity, authenticate_socket, update_last_seen
 from conclave.realtime.dispatch import dispatch_frame
 from conclave.realtime.events import CLOSE_CODE_UNAUTHENTICATED, READY, encode_frame
@@ -35,7 +35,7 @@ class SocketConsumer(AsyncWebsocketConsumer):
 
     async def dispatch(self, message: dict[str, Any]) -> None:
         # The base method also runs close_old_connections on a thread for each frame, which
-        # database_sync_to_async already does on the threads that use a connection.
+        # run_in_thread already does on the threads that use a connection.
         await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
@@ -48,7 +48,7 @@ class SocketConsumer(AsyncWebsocketConsumer):
         if not self.identity or not await self._authenticate():
             await self.close(CLOSE_CODE_UNAUTHENTICATED)
             return
-        await database_sync_to_async(update_last_seen, thread_sensitive=False)(self.identity)
+        await run_in_thread(update_last_seen, self.identity)
         await self.send(encode_frame(READY.create_frame({})))
         self.writer = asyncio.create_task(self._write_queued_frames())
 
@@ -63,7 +63,7 @@ class SocketConsumer(AsyncWebsocketConsumer):
 
     async def _authenticate(self) -> SocketIdentity | None:
         header = dict(self.scope["headers"]).get(b"authorization", b"").decode("latin-1")
-        return await database_sync_to_async(authenticate_socket, thread_sensitive=False)(header)
+        return await run_in_thread(authenticate_socket, header)
 
     async def _write_queued_frames(self) -> None:
         with suppress(OSError):

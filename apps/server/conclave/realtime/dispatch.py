@@ -4,11 +4,11 @@ import json
 import logging
 from typing import Any
 
-from channels.db import database_sync_to_async
 from django.http import Http404
 from drf_standardized_errors.formatter import flatten_errors
 from rest_framework import exceptions, status
 
+from conclave.common.threads import run_in_thread
 from conclave.realtime.events import ERROR, OK, Frame
 from conclave.realtime.handlers import EventHandler, event_handlers
 
@@ -77,9 +77,7 @@ async def _dispatch_event(principal: object, event_type: str, data: object) -> F
         raise UnknownEvent
     if not isinstance(principal, handler.principal_types):
         raise exceptions.PermissionDenied
-    # thread_sensitive=True would run the handlers of all sockets on one thread.
-    run_handler = database_sync_to_async(_run_handler, thread_sensitive=False)
-    return await run_handler(handler, principal, data)
+    return await run_in_thread(_run_handler, handler, principal, data)
 
 
 def _run_handler(handler: EventHandler, principal: object, data: object) -> Frame | None:

@@ -64,8 +64,9 @@ def complete_upload(*, attachment: Attachment) -> None:
 
 
 def delete_abandoned_uploads() -> None:
+    """Deletes idle uploads, complete or not, that no message refers to."""
     cutoff = timezone.now() - ABANDONED_UPLOAD_AGE
-    Attachment.objects.filter(completed_at=None, updated_at__lt=cutoff).delete()
+    Attachment.objects.filter(messages=None, updated_at__lt=cutoff).delete()
 
 
 def delete_stored_objects(*, prefix: str) -> None:

@@ -14,6 +14,7 @@ from conclave.accounts.authentication import get_user
 from conclave.common.validation import validate_input
 from conclave.uploads import services
 from conclave.uploads.models import PART_BYTES, Attachment
+from conclave.uploads.selectors import get_readable_attachments
 from conclave.uploads.serializers import UploadSerializer
 
 BINARY_CONTENT_TYPE = "application/octet-stream"
@@ -40,7 +41,7 @@ class UploadPartView(APIView):
         operation_id="download_part", responses={(200, BINARY_CONTENT_TYPE): OpenApiTypes.BINARY}
     )
     def get(self, request: Request, upload_id: UUID, part_number: int) -> HttpResponse:
-        attachment = get_object_or_404(Attachment.objects.exclude(completed_at=None), id=upload_id)
+        attachment = get_object_or_404(get_readable_attachments(get_user(request)), id=upload_id)
         part = get_object_or_404(attachment.parts, number=part_number)
         with default_storage.open(part.object_key) as file:
             content = file.read()
