@@ -1075,6 +1075,104 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/minutes:
+    get:
+      operationId: get_minutes
+      description: A view for members and guests. It finds the caller with `get_participant`.
+      parameters:
+      - in: query
+        name: lang
+        schema:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+          minLength: 1
+        description: Defaults to the caller's caption language.
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - guestToken: []
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Minutes'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/minutes/retry:
+    post:
+      operationId: retry_minutes
+      description: A view for members and guests. It finds the caller with `get_participant`.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - guestToken: []
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /meetings/{meeting_id}/mute-all:
     post:
       operationId: mute_all_participants
@@ -1206,6 +1304,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LiveMeeting'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/speech:
+    get:
+      operationId: get_speech_status
+      description: A view for members and guests. It finds the caller with `get_participant`.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - guestToken: []
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpeechStatus'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1358,6 +1481,22 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /speech/languages:
+    get:
+      operationId: get_language_coverage
+      tags:
+      - speech
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LanguageCoverage'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /sync:
@@ -1933,6 +2072,81 @@ components:
       - loss_pct
       - resolution
       - rtt_ms
+    Caption:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Shared by an utterance's interim and final captions.
+        meeting_id:
+          type: string
+          format: uuid
+        speaker_name:
+          type: string
+        text:
+          type: string
+        lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+          description: The spoken language, if the text could not be translated.
+        at_sec:
+          type: integer
+        is_final:
+          type: boolean
+      required:
+      - at_sec
+      - id
+      - is_final
+      - lang
+      - meeting_id
+      - speaker_name
+      - text
     ClientEvents:
       type: object
       properties:
@@ -2493,6 +2707,129 @@ components:
           - zh-Hant
           type: string
           x-spec-enum-id: 57b8cbda453140bc
+    LanguageCoverage:
+      type: object
+      properties:
+        spoken_languages:
+          type: array
+          items:
+            enum:
+            - ar
+            - az
+            - bg
+            - bn
+            - ca
+            - cs
+            - da
+            - de
+            - el
+            - en
+            - es
+            - et
+            - fa
+            - fi
+            - fr
+            - gl
+            - he
+            - hi
+            - hu
+            - id
+            - it
+            - ja
+            - ko
+            - lt
+            - lv
+            - ms
+            - nb
+            - nl
+            - pl
+            - pt
+            - ro
+            - ru
+            - sk
+            - sl
+            - sq
+            - sv
+            - th
+            - tl
+            - tr
+            - uk
+            - ur
+            - vi
+            - zh-Hans
+            - zh-Hant
+            type: string
+            x-spec-enum-id: 57b8cbda453140bc
+        caption_languages:
+          type: array
+          items:
+            enum:
+            - ar
+            - az
+            - bg
+            - bn
+            - ca
+            - cs
+            - da
+            - de
+            - el
+            - en
+            - es
+            - et
+            - fa
+            - fi
+            - fr
+            - gl
+            - he
+            - hi
+            - hu
+            - id
+            - it
+            - ja
+            - ko
+            - lt
+            - lv
+            - ms
+            - nb
+            - nl
+            - pl
+            - pt
+            - ro
+            - ru
+            - sk
+            - sl
+            - sq
+            - sv
+            - th
+            - tl
+            - tr
+            - uk
+            - ur
+            - vi
+            - zh-Hans
+            - zh-Hant
+            type: string
+            x-spec-enum-id: 57b8cbda453140bc
+        interpretation_languages:
+          type: array
+          items:
+            enum:
+            - en
+            - fr
+            - es
+            - de
+            - it
+            - pt
+            - nl
+            - pl
+            - ru
+            - zh-Hans
+            type: string
+            x-spec-enum-id: 4592eef26937e484
+      required:
+      - caption_languages
+      - interpretation_languages
+      - spoken_languages
     ListedDevice:
       type: object
       properties:
@@ -3027,6 +3364,276 @@ components:
       - sent_at
       - sequence
       - state
+    Minutes:
+      type: object
+      properties:
+        status:
+          enum:
+          - generating
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 10c2e095f6c7769c
+        title:
+          type: string
+        started_at:
+          type: string
+          format: date-time
+        ended_at:
+          type: string
+          format: date-time
+        attendee_count:
+          type: integer
+        languages:
+          type: array
+          items:
+            enum:
+            - ar
+            - az
+            - bg
+            - bn
+            - ca
+            - cs
+            - da
+            - de
+            - el
+            - en
+            - es
+            - et
+            - fa
+            - fi
+            - fr
+            - gl
+            - he
+            - hi
+            - hu
+            - id
+            - it
+            - ja
+            - ko
+            - lt
+            - lv
+            - ms
+            - nb
+            - nl
+            - pl
+            - pt
+            - ro
+            - ru
+            - sk
+            - sl
+            - sq
+            - sv
+            - th
+            - tl
+            - tr
+            - uk
+            - ur
+            - vi
+            - zh-Hans
+            - zh-Hant
+            type: string
+            x-spec-enum-id: 57b8cbda453140bc
+        lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/MinutesPoint'
+      required:
+      - attendee_count
+      - ended_at
+      - lang
+      - languages
+      - points
+      - started_at
+      - status
+      - title
+    MinutesPoint:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+        section:
+          enum:
+          - decision
+          - action
+          - discussion
+          type: string
+          x-spec-enum-id: eda7de2a4577aa3b
+          readOnly: true
+        speaker_name:
+          type: string
+          description: Not stored, so that deleting an account also removes its name
+            from minutes.
+          readOnly: true
+        at_sec:
+          type: integer
+          readOnly: true
+        flagged:
+          type: boolean
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        text_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+          readOnly: true
+        original_text:
+          type: string
+          readOnly: true
+        original_lang:
+          enum:
+          - ar
+          - az
+          - bg
+          - bn
+          - ca
+          - cs
+          - da
+          - de
+          - el
+          - en
+          - es
+          - et
+          - fa
+          - fi
+          - fr
+          - gl
+          - he
+          - hi
+          - hu
+          - id
+          - it
+          - ja
+          - ko
+          - lt
+          - lv
+          - ms
+          - nb
+          - nl
+          - pl
+          - pt
+          - ro
+          - ru
+          - sk
+          - sl
+          - sq
+          - sv
+          - th
+          - tl
+          - tr
+          - uk
+          - ur
+          - vi
+          - zh-Hans
+          - zh-Hant
+          type: string
+          x-spec-enum-id: 57b8cbda453140bc
+          readOnly: true
+      required:
+      - at_sec
+      - flagged
+      - id
+      - original_lang
+      - original_text
+      - section
+      - speaker_name
+      - text
+      - text_lang
     Occurrence:
       type: object
       properties:
@@ -4109,6 +4716,10 @@ components:
           $ref: '#/components/schemas/Presence'
         ready:
           type: object
+        speech.caption:
+          $ref: '#/components/schemas/Caption'
+        speech.status_change:
+          $ref: '#/components/schemas/MeetingId'
         sync.status:
           $ref: '#/components/schemas/SyncStatus'
       required:
@@ -4129,6 +4740,8 @@ components:
       - ok
       - presence
       - ready
+      - speech.caption
+      - speech.status_change
       - sync.status
     Session:
       type: object
@@ -4186,6 +4799,31 @@ components:
       - code
       - detail
       - status
+    SpeechStatus:
+      type: object
+      properties:
+        transcription:
+          enum:
+          - starting
+          - available
+          - unavailable
+          type: string
+          x-spec-enum-id: 2111fc6f1abf0c32
+        interpretation:
+          enum:
+          - starting
+          - available
+          - unavailable
+          type: string
+          x-spec-enum-id: 2111fc6f1abf0c32
+        interpretation_track:
+          type: string
+          nullable: true
+          description: The name of the relay's audio track for the caller.
+      required:
+      - interpretation
+      - interpretation_track
+      - transcription
     SyncStatus:
       type: object
       properties:

@@ -72,7 +72,11 @@ export function createRelayCommand(config: StackConfig): Command {
 
 /** Returns the long-running programs that the API server needs beside it. */
 export function createBackgroundCommands(config: StackConfig): Command[] {
-  return [createRelayCommand(config), createWorkerCommand(config), { ...createManageCommand(config, 'run_meeting_agent'), name: 'agent' }];
+  return [
+    createRelayCommand(config),
+    createWorkerCommand(config),
+    { ...createManageCommand(config, 'run_meeting_agent'), name: 'agent' },
+  ];
 }
 
 export function createExpoCommand(options: Omit<Command, 'executable'>): Command {

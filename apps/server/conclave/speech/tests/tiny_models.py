@@ -9,7 +9,7 @@ import sentencepiece
 WIDTH = 32
 WHISPER_VOCABULARY_SIZE = 51_865
 WHISPER_TEXT_TOKEN_COUNT = 50_257
-MARIAN_FLOAT32, MARIAN_INT8 = 0x404, 0x101
+MARIAN_FLOAT32, MARIAN_INT8, MARIAN_QUANTISED = 0x404, 0x101, 0x4101
 
 
 def generate_weights(shape):
@@ -73,8 +73,11 @@ def create_vocabulary(word):
 
 def create_marian_model():
     config = f"dim-emb: {WIDTH}\nenc-depth: 0\ndec-depth: 0\ntransformer-heads: 1\n\0".encode()
+    scale = struct.pack("<f", 127)
+    embeddings = np.random.default_rng(1).bytes(100 * WIDTH) + scale
     items = [
-        (b"Wemb\0", MARIAN_FLOAT32, (100, WIDTH), generate_weights((100, WIDTH))),
+        (b"Wemb\0", MARIAN_QUANTISED, (100, WIDTH), embeddings),
+        (b"none_QuantMultA\0", MARIAN_FLOAT32, (1, 1), scale),
         (b"decoder_ff_logit_out_b\0", MARIAN_FLOAT32, (1, 100), generate_weights((1, 100))),
         (b"special:model.yml\0", MARIAN_INT8, (1, len(config)), config),
     ]

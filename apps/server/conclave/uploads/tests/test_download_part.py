@@ -1,5 +1,6 @@
 import random
 
+from conclave.messaging.models import Membership
 from conclave.uploads.models import PART_BYTES
 from conclave.uploads.tests.factories import AttachmentFactory
 
@@ -23,5 +24,19 @@ def test_incomplete_upload_is_not_found(api_client, put_part, attachment):
     put_part(attachment, b"data")
 
     response = api_client.get(f"/uploads/{attachment.id}/parts/1")
+
+    assert response.status_code == 404
+
+
+def test_member_of_the_conversation_can_download(api_client, sent_attachment, user):
+    Membership.objects.create(conversation=sent_attachment.messages.get().conversation, user=user)
+
+    response = api_client.get(f"/uploads/{sent_attachment.id}/parts/1")
+
+    assert response.getvalue() == b"data"
+
+
+def test_user_outside_the_conversation_cannot_download(api_client, sent_attachment):
+    response = api_client.get(f"/uploads/{sent_attachment.id}/parts/1")
 
     assert response.status_code == 404

@@ -42,3 +42,9 @@ def test_recent_upload_is_kept(attachment, run_sweep):
     run_sweep(days_later=6)
 
     assert Attachment.objects.exists()
+
+
+def test_upload_that_a_message_refers_to_is_kept(sent_attachment, run_sweep):
+    run_sweep(days_later=8)
+
+    assert Attachment.objects.exists()
