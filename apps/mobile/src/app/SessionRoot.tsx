@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { ConsentScreen } from '@/features/auth';
+import { MeetingOverlay } from '@/features/meetings';
 import { AppLockGate, useAppliedLanguage } from '@/features/settings';
 import { ErrorState, Screen } from '@/shared/components';
 import { useAppServices, useSession } from '@/shared/hooks';
@@ -43,6 +44,7 @@ export function SessionRoot(): ReactNode {
         <AppLockGate>
           <NavigationRoot linking={linking}>
             <RootNavigator status={snapshot.status} />
+            <MeetingOverlay />
           </NavigationRoot>
         </AppLockGate>
       );

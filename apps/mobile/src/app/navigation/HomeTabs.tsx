@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChatsScreen, useUnreadConversationCount } from '@/features/chats';
 import { useMessageNotifications } from '@/features/notifications';
+import { MeetingsScreen } from '@/features/meetings';
 import { SettingsScreen } from '@/features/settings';
 import { Screen, TabHeader } from '@/shared/components';
 
@@ -32,7 +33,7 @@ export function HomeTabs(): ReactNode {
     >
       <Tabs.Screen name="Chats" component={ChatsScreen} options={{ tabBarBadge: unreadCount }} />
 
-      <Tabs.Screen name="Meetings" component={TitleOnlyTab} />
+      <Tabs.Screen name="Meetings" component={MeetingsScreen} />
 
       <Tabs.Screen name="Calls" component={TitleOnlyTab} />
 

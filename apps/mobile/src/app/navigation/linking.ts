@@ -1,4 +1,6 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+
+import { rewriteInvitePath } from '@/features/meetings';
 
 import { accountScreens, publicScreens } from './screens';
 import type { RootStackParamList } from './types';
@@ -8,6 +10,7 @@ const screenPaths = Object.entries({ ...accountScreens, ...publicScreens }).flat
 );
 
 export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ['conclave://'],
+  prefixes: ['conclave://', 'https://'],
+  getStateFromPath: (path, options) => getStateFromPath(rewriteInvitePath(path), options),
   config: { initialRouteName: 'Home', screens: Object.fromEntries(screenPaths) },
 };

@@ -3,6 +3,7 @@ import { chatScreens } from '@/features/chats';
 import { contactScreens } from '@/features/contacts';
 import { groupScreens } from '@/features/groups';
 import { notificationScreens } from '@/features/notifications';
+import { guestMeetingScreens, meetingScreens } from '@/features/meetings';
 import { settingsScreens } from '@/features/settings';
 
 import { HomeTabs } from './HomeTabs';
@@ -19,7 +20,8 @@ export const accountScreens = {
   ...groupScreens,
   ...notificationScreens,
   ...settingsScreens,
+  ...meetingScreens,
 };
 
 /** Screens that guests can open too. */
-export const publicScreens = {};
+export const publicScreens = { ...guestMeetingScreens };

@@ -11,6 +11,7 @@ import type { ChatsParamList } from '@/features/chats';
 import type { ContactsParamList } from '@/features/contacts';
 import type { GroupsParamList } from '@/features/groups';
 import type { NotificationsParamList } from '@/features/notifications';
+import type { MeetingsParamList } from '@/features/meetings';
 import type { SettingsParamList } from '@/features/settings';
 
 export type HomeTabParamList = {
@@ -29,6 +30,7 @@ export type RootStackParamList = HomeParamList &
   ContactsParamList &
   GroupsParamList &
   NotificationsParamList &
+  MeetingsParamList &
   SettingsParamList;
 
 export type ScreenName = keyof RootStackParamList;

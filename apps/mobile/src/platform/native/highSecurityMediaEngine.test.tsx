@@ -6,7 +6,9 @@ import { WebView } from 'react-native-webview';
 import { highSecurityMediaEngine } from './highSecurityMediaEngine';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('../../../media-page/bundle.generated', () => ({ mediaPageHtml: '<html>' }), { virtual: true });
+jest.mock('../../../media-page/bundle.generated', () => ({ mediaPageHtml: '<html>' }), {
+  virtual: true,
+});
 
 function renderSurface() {
   const { session, Surface } = highSecurityMediaEngine.createSession();
@@ -16,7 +18,10 @@ function renderSurface() {
 }
 
 it('loads the bundled page in a secure context', () => {
-  expect(renderSurface().props.source).toEqual({ html: '<html>', baseUrl: expect.stringMatching(/^https:/) });
+  expect(renderSurface().props.source).toEqual({
+    html: '<html>',
+    baseUrl: expect.stringMatching(/^https:/),
+  });
 });
 
 it('refuses to navigate away from the page', () => {
@@ -38,12 +43,15 @@ it('delivers the text of a command to the page as data', () => {
   expect(JSON.parse(receiveRequest.mock.lastCall[0]).command).toEqual(command);
 });
 
-it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('reports a crash from %s', (handlerName) => {
-  const { session, props } = renderSurface();
-  const onDisconnected = jest.fn();
-  session.events.on('disconnected', onDisconnected);
+it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'reports a crash from %s',
+  (handlerName) => {
+    const { session, props } = renderSurface();
+    const onDisconnected = jest.fn();
+    session.events.on('disconnected', onDisconnected);
 
-  props[handlerName]();
+    props[handlerName]();
 
-  expect(onDisconnected).toHaveBeenCalledWith('crashed');
-});
+    expect(onDisconnected).toHaveBeenCalledWith('crashed');
+  },
+);

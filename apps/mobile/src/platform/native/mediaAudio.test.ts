@@ -7,7 +7,13 @@ import { mediaAudio } from './mediaAudio';
 jest.mock('react-native-background-actions', () => ({ start: jest.fn(), stop: jest.fn() }));
 jest.mock('@livekit/react-native', () => ({
   AndroidAudioTypePresets: {},
-  AudioSession: { configureAudio: jest.fn(), getAudioOutputs: jest.fn(), selectAudioOutput: jest.fn(), startAudioSession: jest.fn(), stopAudioSession: jest.fn() },
+  AudioSession: {
+    configureAudio: jest.fn(),
+    getAudioOutputs: jest.fn(),
+    selectAudioOutput: jest.fn(),
+    startAudioSession: jest.fn(),
+    stopAudioSession: jest.fn(),
+  },
   setupIOSAudioManagement: jest.fn(),
 }));
 
@@ -19,25 +25,38 @@ beforeEach(() => {
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
 });
 
-it.each([[true, ['mediaPlayback', 'microphone']], [false, ['mediaPlayback']]])('with microphone permission %s, runs a %j service on Android only', async (canRecord, expectedTypes) => {
-  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(canRecord);
+it.each([
+  [true, ['mediaPlayback', 'microphone']],
+  [false, ['mediaPlayback']],
+])(
+  'with microphone permission %s, runs a %j service on Android only',
+  async (canRecord, expectedTypes) => {
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(canRecord);
 
-  await mediaAudio.startSession(NOTIFICATION);
+    await mediaAudio.startSession(NOTIFICATION);
 
-  const startedTypes = jest.mocked(BackgroundService.start).mock.calls.map(([, options]) => options.foregroundServiceType);
-  expect(startedTypes).toEqual(Platform.OS === 'android' ? [expectedTypes] : []);
-});
+    const startedTypes = jest
+      .mocked(BackgroundService.start)
+      .mock.calls.map(([, options]) => options.foregroundServiceType);
+    expect(startedTypes).toEqual(Platform.OS === 'android' ? [expectedTypes] : []);
+  },
+);
 
 it('stops a session that is still starting only after it has started', async () => {
   await Promise.all([mediaAudio.startSession(NOTIFICATION), mediaAudio.stopSession()]);
 
-  expect(audioSession.stopAudioSession.mock.invocationCallOrder[0]).toBeGreaterThan(audioSession.startAudioSession.mock.invocationCallOrder[0]!);
+  expect(audioSession.stopAudioSession.mock.invocationCallOrder[0]).toBeGreaterThan(
+    audioSession.startAudioSession.mock.invocationCallOrder[0]!,
+  );
 });
 
-it.each(['speaker', 'force_speaker'])('selects the speaker by the output name %s', async (output) => {
-  audioSession.getAudioOutputs.mockResolvedValue(['default', output]);
+it.each(['speaker', 'force_speaker'])(
+  'selects the speaker by the output name %s',
+  async (output) => {
+    audioSession.getAudioOutputs.mockResolvedValue(['default', output]);
 
-  await mediaAudio.selectRoute('speaker');
+    await mediaAudio.selectRoute('speaker');
 
-  expect(audioSession.selectAudioOutput).toHaveBeenCalledWith(output);
-});
+    expect(audioSession.selectAudioOutput).toHaveBeenCalledWith(output);
+  },
+);

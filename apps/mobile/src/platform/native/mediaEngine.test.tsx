@@ -10,7 +10,10 @@ import { LiveKitSession } from '@/shared/services/media/LiveKitSession';
 import { mediaEngine } from './mediaEngine';
 
 jest.mock('@/shared/services/media/LiveKitSession', () => ({ LiveKitSession: jest.fn() }));
-jest.mock('@livekit/react-native-webrtc', () => ({ RTCView: 'RTCView', ScreenCapturePickerView: 'ScreenCapturePickerView' }));
+jest.mock('@livekit/react-native-webrtc', () => ({
+  RTCView: 'RTCView',
+  ScreenCapturePickerView: 'ScreenCapturePickerView',
+}));
 jest.mock('@livekit/react-native', () => ({
   registerGlobals: jest.fn(),
   RNE2EEManager: jest.fn(),
@@ -26,7 +29,16 @@ const VIDEO_VIEWS = [
   },
 ];
 
-jest.mocked(LiveKitSession).mockImplementation(() => ({ events: new EventEmitter(), trackEvents: new EventEmitter(), getVideoViews: () => VIDEO_VIEWS }) as never);
+jest
+  .mocked(LiveKitSession)
+  .mockImplementation(
+    () =>
+      ({
+        events: new EventEmitter(),
+        trackEvents: new EventEmitter(),
+        getVideoViews: () => VIDEO_VIEWS,
+      }) as never,
+  );
 
 it('leaves the audio session to meetings and the system call screen', () => {
   expect(registerGlobals).toHaveBeenCalledWith({ autoConfigureAudioSession: false });
@@ -37,7 +49,11 @@ it('draws a floating self-view mirrored and above other video', () => {
 
   render(<Surface />);
 
-  expect(screen.UNSAFE_getByType(RTCView).props).toMatchObject({ streamURL: 'stream-1', mirror: true, zOrder: 1 });
+  expect(screen.UNSAFE_getByType(RTCView).props).toMatchObject({
+    streamURL: 'stream-1',
+    mirror: true,
+    zOrder: 1,
+  });
 });
 
 it('gives the frame key of an encrypted session to the native key provider', async () => {
@@ -46,7 +62,10 @@ it('gives the frame key of an encrypted session to the native key provider', asy
 
   await jest.mocked(LiveKitSession).mock.lastCall?.[1]?.setKey(key, 0);
 
-  expect(jest.mocked(RNKeyProvider).mock.results[0]?.value.setSharedKey).toHaveBeenCalledWith(key, 0);
+  expect(jest.mocked(RNKeyProvider).mock.results[0]?.value.setSharedKey).toHaveBeenCalledWith(
+    key,
+    0,
+  );
 });
 
 it('opens the broadcast picker once per screen share, on iOS only', () => {

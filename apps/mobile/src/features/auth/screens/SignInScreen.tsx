@@ -24,7 +24,7 @@ import { useSignIn } from '../hooks/useSignIn';
 import { signInSchema } from '../utils/schemas';
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'meetings']);
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const snapshot = useSession();
@@ -53,6 +53,12 @@ export function SignInScreen(): ReactNode {
         variant="secondary"
         label={t('createAccount.title')}
         onPress={() => openWithInput('CreateAccount')}
+      />
+      <Button
+        variant="link"
+        size="small"
+        label={t('meetings:join.title')}
+        onPress={() => navigation.navigate('JoinMeeting')}
       />
       <Button
         variant="text"

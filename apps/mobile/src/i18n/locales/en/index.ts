@@ -6,4 +6,5 @@ export { default as contacts } from './contacts.json';
 export { default as groups } from './groups.json';
 export { default as legal } from './legal.json';
 export { default as notifications } from './notifications.json';
+export { default as meetings } from './meetings.json';
 export { default as settings } from './settings.json';

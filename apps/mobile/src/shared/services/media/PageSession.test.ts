@@ -4,7 +4,10 @@ import { PageSession } from './PageSession';
 function createSession() {
   const session = new PageSession({ maxQualityStep: '720p', pixelRatio: 3, isRightToLeft: false });
   const requests: PageRequest[] = [];
-  const postFromPage = (message: PageMessage) => session.receiveMessage(JSON.stringify(message), (request) => requests.push(JSON.parse(request)));
+  const postFromPage = (message: PageMessage) =>
+    session.receiveMessage(JSON.stringify(message), (request) =>
+      requests.push(JSON.parse(request)),
+    );
   return { session, requests, postFromPage };
 }
 

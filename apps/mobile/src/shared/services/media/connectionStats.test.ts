@@ -5,7 +5,10 @@ function indexStats(...entries: Omit<StatsEntry, 'id'>[]) {
 }
 
 it('reads bandwidth and delay from the candidate pair in use', () => {
-  const stats = indexStats({ type: 'candidate-pair', currentRoundTripTime: 9 }, { type: 'candidate-pair', currentRoundTripTime: 0.042, availableOutgoingBitrate: 1_500_000 });
+  const stats = indexStats(
+    { type: 'candidate-pair', currentRoundTripTime: 9 },
+    { type: 'candidate-pair', currentRoundTripTime: 0.042, availableOutgoingBitrate: 1_500_000 },
+  );
 
   expect(summariseStats(stats, new Map())).toMatchObject({ uplinkKbps: 1500, rttMs: 42 });
 });
@@ -21,5 +24,7 @@ it('ignores the frame size of a stream that has stopped', () => {
   const stopped = { type: 'inbound-rtp', framesDecoded: 10, frameWidth: 1920, frameHeight: 1080 };
   const portrait = { type: 'inbound-rtp', framesDecoded: 10, frameWidth: 360, frameHeight: 640 };
 
-  expect(summariseStats(indexStats(stopped, portrait), indexStats(stopped)).receivedLineCount).toBe(360);
+  expect(summariseStats(indexStats(stopped, portrait), indexStats(stopped)).receivedLineCount).toBe(
+    360,
+  );
 });

@@ -13,7 +13,14 @@ function repeatSample(bandwidthKbps: number, count: number): number[] {
   return Array(count).fill(bandwidthKbps);
 }
 
-it.each([[3000, '1080p'], [2999, '720p'], [1200, '720p'], [1199, '360p'], [300, '360p'], [299, 'audio_only']])('settles at %i kbps on %s', (bandwidthKbps, expectedStep) => {
+it.each([
+  [3000, '1080p'],
+  [2999, '720p'],
+  [1200, '720p'],
+  [1199, '360p'],
+  [300, '360p'],
+  [299, 'audio_only'],
+])('settles at %i kbps on %s', (bandwidthKbps, expectedStep) => {
   expect(getSteps('1080p', repeatSample(bandwidthKbps, 5)).at(-1)).toBe(expectedStep);
 });
 
@@ -25,7 +32,10 @@ it('keeps its step while the estimate is still rising', () => {
   expect(getSteps('1080p', [300, 500, 800, 1300, 2000]).at(-1)).toBe('1080p');
 });
 
-it.each([[1250, '360p'], [1500, '720p']])('from 360p, one sample of %i kbps gives %s', (bandwidthKbps, expectedStep) => {
+it.each([
+  [1250, '360p'],
+  [1500, '720p'],
+])('from 360p, one sample of %i kbps gives %s', (bandwidthKbps, expectedStep) => {
   expect(getSteps('360p', [bandwidthKbps])).toEqual([expectedStep]);
 });
 
@@ -36,11 +46,17 @@ it('never exceeds the step that the device supports', () => {
 it('probes the next step less often after each failed probe', () => {
   const steps = getSteps('audio_only', repeatSample(250, 70));
 
-  const probeIndexes = steps.flatMap((step, index) => (step === '360p' && steps[index - 1] !== step ? [index] : []));
+  const probeIndexes = steps.flatMap((step, index) =>
+    step === '360p' && steps[index - 1] !== step ? [index] : [],
+  );
 
   expect(probeIndexes).toEqual([7, 26, 61]);
 });
 
-it.each([[374, 650, '1080p'], [183, 320, '720p'], [108, 144, '360p']])('requests for a %i by %i tile %s', (width, height, expectedStep) => {
+it.each([
+  [374, 650, '1080p'],
+  [183, 320, '720p'],
+  [108, 144, '360p'],
+])('requests for a %i by %i tile %s', (width, height, expectedStep) => {
   expect(getStepForTile({ width, height }, 3)).toBe(expectedStep);
 });

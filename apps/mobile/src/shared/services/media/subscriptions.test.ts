@@ -3,12 +3,36 @@ import type { RemoteParticipant } from 'livekit-client';
 import { updateSubscriptions, type SubscriptionRules } from './subscriptions';
 
 const CAMERA = { kind: 'video', source: 'camera' };
-const TILE = { identity: 'remote', source: 'camera', rectangle: { x: 0, y: 0, width: 100, height: 100 } } as const;
+const TILE = {
+  identity: 'remote',
+  source: 'camera',
+  rectangle: { x: 0, y: 0, width: 100, height: 100 },
+} as const;
 
 function isSubscribed(track: object, rules: Partial<SubscriptionRules>, isAgent = false) {
-  const publication = { kind: 'audio', source: 'microphone', isEncrypted: false, isDesired: false, setSubscribed: jest.fn(), setVideoQuality: jest.fn(), ...track };
-  const participant = { identity: 'remote', isAgent, trackPublications: new Map([['track', publication]]), getVolume: jest.fn(), setVolume: jest.fn() };
-  updateSubscriptions(participant as unknown as RemoteParticipant, { tiles: [], pixelRatio: 3, agentTrackName: null, encryption: 'none', ...rules });
+  const publication = {
+    kind: 'audio',
+    source: 'microphone',
+    isEncrypted: false,
+    isDesired: false,
+    setSubscribed: jest.fn(),
+    setVideoQuality: jest.fn(),
+    ...track,
+  };
+  const participant = {
+    identity: 'remote',
+    isAgent,
+    trackPublications: new Map([['track', publication]]),
+    getVolume: jest.fn(),
+    setVolume: jest.fn(),
+  };
+  updateSubscriptions(participant as unknown as RemoteParticipant, {
+    tiles: [],
+    pixelRatio: 3,
+    agentTrackName: null,
+    encryption: 'none',
+    ...rules,
+  });
   return publication.setSubscribed.mock.lastCall?.[0] ?? publication.isDesired;
 }
 
@@ -23,9 +47,12 @@ it.each([
   ['awaiting_key', false, false],
   ['active', true, true],
   ['active', false, false],
-] as const)('with encryption %s and isEncrypted %s, subscribes: %s', (encryption, isEncrypted, expected) => {
-  expect(isSubscribed({ isEncrypted }, { encryption })).toBe(expected);
-});
+] as const)(
+  'with encryption %s and isEncrypted %s, subscribes: %s',
+  (encryption, isEncrypted, expected) => {
+    expect(isSubscribed({ isEncrypted }, { encryption })).toBe(expected);
+  },
+);
 
 it("subscribes only to the selected one of the agent's tracks", () => {
   expect(isSubscribed({ trackName: 'fr' }, { agentTrackName: 'fr' }, true)).toBe(true);

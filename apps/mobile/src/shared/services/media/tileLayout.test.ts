@@ -6,11 +6,18 @@ import type { Rectangle } from './types';
 const PHONE_AREA = { width: 374, height: 620 };
 
 function doOverlap(first: Rectangle, second: Rectangle) {
-  return first.x < second.x + second.width && second.x < first.x + first.width && first.y < second.y + second.height && second.y < first.y + first.height;
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
 }
 
 it('fills the area with one tile', () => {
-  expect(computeTileLayout(PHONE_AREA, { kind: 'grid', tileCount: 1 })).toEqual([{ x: 0, y: 0, ...PHONE_AREA }]);
+  expect(computeTileLayout(PHONE_AREA, { kind: 'grid', tileCount: 1 })).toEqual([
+    { x: 0, y: 0, ...PHONE_AREA },
+  ]);
 });
 
 it('centres an incomplete last row', () => {
@@ -21,16 +28,21 @@ it('centres an incomplete last row', () => {
 
 it('keeps grid tiles inside the area and apart', () => {
   const length = fc.integer({ min: 100, max: 1400 });
-  const property = fc.property(length, length, fc.integer({ min: 1, max: 6 }), (width, height, tileCount) => {
-    const tiles = computeTileLayout({ width, height }, { kind: 'grid', tileCount });
+  const property = fc.property(
+    length,
+    length,
+    fc.integer({ min: 1, max: 6 }),
+    (width, height, tileCount) => {
+      const tiles = computeTileLayout({ width, height }, { kind: 'grid', tileCount });
 
-    expect(tiles).toHaveLength(tileCount);
-    for (const tile of tiles) {
-      expect(Math.round(tile.x + tile.width)).toBeLessThanOrEqual(width);
-      expect(Math.round(tile.y + tile.height)).toBeLessThanOrEqual(height);
-      expect(tiles.filter((other) => doOverlap(tile, other))).toEqual([tile]);
-    }
-  });
+      expect(tiles).toHaveLength(tileCount);
+      for (const tile of tiles) {
+        expect(Math.round(tile.x + tile.width)).toBeLessThanOrEqual(width);
+        expect(Math.round(tile.y + tile.height)).toBeLessThanOrEqual(height);
+        expect(tiles.filter((other) => doOverlap(tile, other))).toEqual([tile]);
+      }
+    },
+  );
 
   fc.assert(property, { seed: 1 });
 });

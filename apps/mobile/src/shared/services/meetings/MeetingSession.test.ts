@@ -1,8 +1,20 @@
-import { createMeetingFixture, createTestAttendance, createTestAttendee, createTestMeeting, createTestParticipant, LATER_TIMESTAMP, RELAY_CREDENTIALS } from '../../../../testing/meetings';
+import {
+  createMeetingFixture,
+  createTestAttendance,
+  createTestAttendee,
+  createTestMeeting,
+  createTestParticipant,
+  LATER_TIMESTAMP,
+  RELAY_CREDENTIALS,
+} from '../../../../testing/meetings';
 import { ApiError } from '../api';
 import { RECONNECT_TIMEOUT_MS } from './RelayConnector';
 
-const WAITING_ATTENDANCE = createTestAttendance({ participant: createTestParticipant({ state: 'awaiting_approval' }), meeting: null, relay: null });
+const WAITING_ATTENDANCE = createTestAttendance({
+  participant: createTestParticipant({ state: 'awaiting_approval' }),
+  meeting: null,
+  relay: null,
+});
 const NETWORK_ERROR = new ApiError({ code: 'network_error' });
 
 beforeEach(() => jest.useFakeTimers());
@@ -41,7 +53,10 @@ it('withdraws from the waiting room on leaving', async () => {
   expect(http.delete).toHaveBeenCalledWith('/meetings/meeting-1/attendance');
 });
 
-it.each([['denied', 'participant_denied'], ['removed', 'participant_removed']] as const)('closes when the participant is %s', async (state, reason) => {
+it.each([
+  ['denied', 'participant_denied'],
+  ['removed', 'participant_removed'],
+] as const)('closes when the participant is %s', async (state, reason) => {
   const { session, socket } = await joinMeeting();
 
   socket.emit('meeting.participant', createTestParticipant({ state }));
@@ -70,13 +85,17 @@ it('refuses a meeting that this phone last joined with encryption', async () => 
   const { meetings, keyValueStore } = createMeetingFixture();
   keyValueStore.get.mockResolvedValue(JSON.stringify(['meeting-1']));
 
-  await expect(meetings.lookUpMeeting({ meetingId: 'meeting-1' })).rejects.toMatchObject({ code: 'encryption_changed' });
+  await expect(meetings.lookUpMeeting({ meetingId: 'meeting-1' })).rejects.toMatchObject({
+    code: 'encryption_changed',
+  });
 });
 
 it('refuses a link to a server without HTTPS', async () => {
   const address = { server: 'http://meet.example', inviteToken: 'abc' };
 
-  await expect(createMeetingFixture().meetings.lookUpMeeting(address)).rejects.toMatchObject({ code: 'server_insecure' });
+  await expect(createMeetingFixture().meetings.lookUpMeeting(address)).rejects.toMatchObject({
+    code: 'server_insecure',
+  });
 });
 
 it('reconnects once the server is reachable again', async () => {

@@ -8,21 +8,31 @@ import { signAdmissionList } from './admissionList';
 import { ROOM_KEY_SECRET, RoomKeyManager } from './RoomKeyManager';
 
 const MEETING_ID = randomUUID();
-const [HOST, INVITEE, OTHER_INVITEE, OUTSIDER] = [randomUUID(), randomUUID(), randomUUID(), randomUUID()];
+const [HOST, INVITEE, OTHER_INVITEE, OUTSIDER] = [
+  randomUUID(),
+  randomUUID(),
+  randomUUID(),
+  randomUUID(),
+];
 
 /** Phones in one room. The test plays the server, which decides what each of them is told. */
 class TestRoom {
   readonly phones = new Map<string, { manager: RoomKeyManager; keys: string[] }>();
   readonly replacedKeyHashes = new Map<string, string>();
   private readonly secretHandlers = new Map<string, (secret: ReceivedSecret<never>) => void>();
-  meeting = { host_id: HOST, admission_statement: this.signList(HOST, [HOST, INVITEE, OTHER_INVITEE]) };
+  meeting = {
+    host_id: HOST,
+    admission_statement: this.signList(HOST, [HOST, INVITEE, OTHER_INVITEE]),
+  };
 
   createSecrets(userId: string): SecretService {
     const getKeyHash = (id: string) => this.replacedKeyHashes.get(id) ?? `hash-${id}`;
     return {
       sendSecret: async (_type, recipients, value) => {
         const secret = { value, senderId: userId, senderKeyHash: getKeyHash(userId) };
-        for (const recipient of recipients.filter(({ userId: id, keyHash }) => !keyHash || keyHash === getKeyHash(id))) {
+        for (const recipient of recipients.filter(
+          ({ userId: id, keyHash }) => !keyHash || keyHash === getKeyHash(id),
+        )) {
           this.secretHandlers.get(recipient.userId)?.(secret as ReceivedSecret<never>);
         }
       },
@@ -32,24 +42,35 @@ class TestRoom {
       },
       fetchKeyHashes: async (ids) => new Map(ids.map((id) => [id, getKeyHash(id)])),
       signStatement: (label, fields) => JSON.stringify([userId, label, fields]),
-      verifyStatement: async (signerId, label, fields, signature) => signature === JSON.stringify([signerId, label, fields]),
+      verifyStatement: async (signerId, label, fields, signature) =>
+        signature === JSON.stringify([signerId, label, fields]),
     };
   }
 
   signList(signerId: string, userIds: string[], { version = 0, meetingId = MEETING_ID } = {}) {
     const keyHashes = Object.fromEntries(userIds.map((id) => [id, `hash-${id}`]));
-    return signAdmissionList(this.createSecrets(signerId), meetingId, { signerId, version, keyHashes });
+    return signAdmissionList(this.createSecrets(signerId), meetingId, {
+      signerId,
+      version,
+      keyHashes,
+    });
   }
 
   async join(...userIds: string[]) {
     for (const userId of userIds) {
       const keys: string[] = [];
       const execute = async (command: MediaCommand) => {
-        if (command.type === 'setFrameKey') keys.push(Buffer.from(command.keyBytes).toString('base64'));
+        if (command.type === 'setFrameKey')
+          keys.push(Buffer.from(command.keyBytes).toString('base64'));
       };
       const manager = new RoomKeyManager({
-        meetingId: MEETING_ID, userId, crypto: nodeCrypto, secrets: this.createSecrets(userId), media: { execute },
-        publishStatement: async (admission_statement) => (this.meeting = { ...this.meeting, admission_statement }),
+        meetingId: MEETING_ID,
+        userId,
+        crypto: nodeCrypto,
+        secrets: this.createSecrets(userId),
+        media: { execute },
+        publishStatement: async (admission_statement) =>
+          (this.meeting = { ...this.meeting, admission_statement }),
       });
       this.phones.set(userId, { manager, keys });
       await this.broadcast();
@@ -65,15 +86,28 @@ class TestRoom {
   async broadcast(changes: Partial<TestRoom['meeting']> = {}) {
     this.meeting = { ...this.meeting, ...changes };
     for (const [localId, { manager }] of this.phones) {
-      const attendees = [...this.phones.keys()].map((userId) => ({ userId, sessionId: userId, isLocal: userId === localId }));
+      const attendees = [...this.phones.keys()].map((userId) => ({
+        userId,
+        sessionId: userId,
+        isLocal: userId === localId,
+      }));
       manager.updateRoom(this.meeting, attendees);
     }
     await setImmediate();
   }
 
   async sendKey(senderId: string, recipientId: string, sessionIds: string[]) {
-    const value = { meetingId: MEETING_ID, epoch: 9, sessionIds, key: Buffer.alloc(32).toString('base64') };
-    await this.createSecrets(senderId).sendSecret(ROOM_KEY_SECRET, [{ userId: recipientId }], value);
+    const value = {
+      meetingId: MEETING_ID,
+      epoch: 9,
+      sessionIds,
+      key: Buffer.alloc(32).toString('base64'),
+    };
+    await this.createSecrets(senderId).sendSecret(
+      ROOM_KEY_SECRET,
+      [{ userId: recipientId }],
+      value,
+    );
     await setImmediate();
   }
 
@@ -176,7 +210,10 @@ it('refuses the list of an unlisted account that the server names as host', asyn
 
 it.each([
   ['is malformed', () => '{'],
-  ['was signed for another meeting', (room: TestRoom) => room.signList(HOST, [INVITEE], { meetingId: randomUUID() })],
+  [
+    'was signed for another meeting',
+    (room: TestRoom) => room.signList(HOST, [INVITEE], { meetingId: randomUUID() }),
+  ],
 ])('makes no key from a list that %s', async (_description, createStatement) => {
   const room = new TestRoom();
   room.meeting.admission_statement = createStatement(room);

@@ -180,7 +180,9 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
   private async unlistChangedKeys(holders: KeyHolder[]): Promise<void> {
     const unchecked = holders.filter(({ sessionId }) => !this.checkedSessionIds.has(sessionId));
     if (unchecked.length === 0) return;
-    const keyHashes = await this.options.secrets.fetchKeyHashes(unchecked.map(({ userId }) => userId));
+    const keyHashes = await this.options.secrets.fetchKeyHashes(
+      unchecked.map(({ userId }) => userId),
+    );
     for (const { userId, sessionId, keyHash } of unchecked) {
       if (keyHashes.get(userId) !== keyHash) await this.publishList({ removedId: userId });
       this.checkedSessionIds.add(sessionId);

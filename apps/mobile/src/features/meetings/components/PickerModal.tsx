@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+
+import { Button, Header, Screen } from '@/shared/components';
+
+interface PickerModalProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A full-screen picker, for lists that are searched. */
+export function PickerModal({ title, onClose, children }: PickerModalProps): ReactNode {
+  const { t } = useTranslation();
+  const doneButton = <Button variant="link" label={t('actions.done')} onPress={onClose} />;
+  return (
+    <Modal
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <Screen header={<Header title={title} onBack={onClose} actions={doneButton} />}>
+        {children}
+      </Screen>
+    </Modal>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewStyle } from 'react-native';
+
+import { Avatar, Icon, Text } from '@/shared/components';
+import { useStyles } from '@/theme';
+
+import type { StageTile } from '../hooks/useStageLayout';
+import { getAttendeeRole, joinDetails } from '../utils/formatMeeting';
+import { createStyles } from './styles/Tile.styles';
+
+const COMPACT_TILE_WIDTH = 130;
+const MAX_AVATAR_SIZE = 112;
+
+export function getTileStyle({ video }: StageTile): ViewStyle {
+  const { x, y, width, height } = video.rectangle;
+  return { position: 'absolute', start: x, top: y, width, height };
+}
+
+/** What a tile shows while it has no video. */
+export function TilePlaceholder({ tile }: { tile: StageTile }): ReactNode {
+  const styles = useStyles(createStyles);
+  const { width, height } = tile.video.rectangle;
+  const avatarSize = Math.min(MAX_AVATAR_SIZE, Math.min(width, height) * 0.42);
+  return (
+    <View style={styles.placeholder}>
+      {tile.source === 'camera' && <Avatar name={tile.attendee.name} size={avatarSize} />}
+    </View>
+  );
+}
+
+interface TileLabelsProps {
+  tile: StageTile;
+  isHighlighted?: boolean;
+}
+
+export function TileLabels({
+  tile: { attendee, source, video },
+  isHighlighted,
+}: TileLabelsProps): ReactNode {
+  const { t } = useTranslation(['meetings', 'common']);
+  const styles = useStyles(createStyles);
+  const personName = attendee.isLocal ? t('common:you') : attendee.name;
+  const name = source === 'screen' ? t('stage.screen', { name: personName }) : personName;
+  const role = getAttendeeRole(attendee);
+  const label = joinDetails(
+    name,
+    role,
+    !attendee.isMicrophoneOn && t('participants.muted'),
+    attendee.isHandRaised && t('participants.handRaised'),
+    attendee.hasWeakConnection && t('participants.weakConnection'),
+  );
+  const textProps = {
+    variant: 'captionStrong',
+    color: 'onFill',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+  } as const;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.labels, isHighlighted && styles.highlighted]}
+    >
+      {attendee.isHandRaised && (
+        <View style={styles.hand}>
+          <Icon name="hand-left" size={16} color="warning" />
+        </View>
+      )}
+      <View style={styles.nameTag}>
+        {!attendee.isMicrophoneOn && <Icon name="mic-off-outline" size={14} color="onFill" />}
+        {isHighlighted && <Icon name="volume-high" size={14} color="success" />}
+        {attendee.hasWeakConnection && <Icon name="cellular-outline" size={14} color="warning" />}
+        <Text {...textProps} style={styles.name}>
+          {name}
+        </Text>
+        {role && video.rectangle.width > COMPACT_TILE_WIDTH && (
+          <Text {...textProps} style={styles.role}>{`· ${role}`}</Text>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing } from '@/theme';
+
+export const createStyles = () =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: sizes.control,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xs,
+    },
+    texts: { flex: 1 },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    title: { flexShrink: 1 },
+    trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    menuSlot: { width: sizes.touchTarget, marginEnd: -spacing.md },
+  });

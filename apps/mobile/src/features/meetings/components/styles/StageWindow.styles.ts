@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, type Theme } from '@/theme';
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    window: { position: 'absolute' },
+    minimised: { borderRadius: radii.lg, boxShadow: `0 4px 16px ${colors.shadow}` },
+    hidden: { opacity: 0, width: 0, height: 0, pointerEvents: 'none' },
+    // Video lies above the tiles' placeholders (0) and below their labels (2).
+    surface: { ...StyleSheet.absoluteFill, zIndex: 1, pointerEvents: 'none' },
+    returnButton: {
+      ...StyleSheet.absoluteFill,
+      zIndex: 3,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radii.lg,
+    },
+  });

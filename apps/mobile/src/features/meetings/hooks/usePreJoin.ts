@@ -1,0 +1,116 @@
+import { useAtom } from 'jotai';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
+import { z } from 'zod';
+
+import type { MediaHandle } from '@/platform/mediaEngine';
+import {
+  useApiForm,
+  useAppNavigation,
+  useAppServices,
+  useSession,
+  useToast,
+  type ApiForm,
+} from '@/shared/hooks';
+import { ApiError } from '@/shared/services/api';
+import { LOCAL_IDENTITY, type VideoTile } from '@/shared/services/media';
+import type { MeetingAddress, MeetingPreview } from '@/shared/services/meetings';
+import { LANGUAGE_CODES } from '@/shared/utils';
+import { MAX_GUEST_NAME_LENGTH } from '@/shared/utils/meetingLimits';
+import { createNameSchema } from '@/shared/utils/schemas';
+
+import { guestNameAtom } from '../state';
+
+const REFUSAL_CODES = [
+  'e2ee_requires_account',
+  'guests_not_allowed',
+  'meeting_cancelled',
+  'meeting_ended',
+  'meeting_full',
+  'meeting_not_found',
+  'participant_removed',
+  'relay_unavailable',
+];
+const JOIN_ROUTE_NAMES = ['JoinMeeting', 'PreJoin', 'MeetingRoom', 'MeetingChat'];
+
+const joinSchema = z.object({
+  guest_name: createNameSchema(MAX_GUEST_NAME_LENGTH),
+  caption_lang: z.enum(LANGUAGE_CODES),
+  spoken_lang: z.enum(LANGUAGE_CODES),
+});
+
+/** Opens the camera and microphone. The meeting takes them over, or they close with the screen. */
+export function usePreviewMedia(): {
+  media: MediaHandle;
+  onLayout: (event: LayoutChangeEvent) => void;
+} {
+  const { platform, meetings } = useAppServices();
+  const { showError } = useToast();
+  const [media] = useState(() => platform.mediaEngine.createSession({ isEncrypted: false }));
+
+  useEffect(() => {
+    media.session.execute({ type: 'setMicrophone', isEnabled: true }).catch(showError);
+    media.session.execute({ type: 'setCamera', isEnabled: true }).catch(showError);
+    return () => {
+      if (meetings.getSnapshot()?.context.media !== media) media.session.close().catch(showError);
+    };
+  }, [media, meetings, showError]);
+
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const rectangle = { x: 0, y: 0, width: layout.width, height: layout.height };
+    const tiles: VideoTile[] = [{ identity: LOCAL_IDENTITY, source: 'camera', rectangle }];
+    media.session.execute({ type: 'setTiles', tiles }).catch(showError);
+  }
+  return { media, onLayout };
+}
+
+interface JoinTarget {
+  address: MeetingAddress;
+  preview: MeetingPreview;
+  previewMedia: MediaHandle;
+}
+
+/** An error with a screen of its own goes to `onRefusal`. Any other stays in the form. */
+export function useJoinForm(
+  target: JoinTarget,
+  onRefusal: (error: Error) => void,
+): ApiForm<z.infer<typeof joinSchema>> {
+  const { t, i18n } = useTranslation('meetings');
+  const { meetings } = useAppServices();
+  const navigation = useAppNavigation();
+  const accountSession = useSession();
+  const account = 'account' in accountSession ? accountSession.account : null;
+  const [guestName, setGuestName] = useAtom(guestNameAtom);
+  const phoneLanguage = LANGUAGE_CODES.find((code) => i18n.language.startsWith(code)) ?? 'en';
+
+  return useApiForm({
+    schema: joinSchema,
+    defaultValues: {
+      guest_name: account?.display_name ?? guestName,
+      caption_lang: account?.caption_language ?? phoneLanguage,
+      spoken_lang: account?.spoken_language ?? phoneLanguage,
+    },
+    onSubmit: async (profile) => {
+      const notification = { title: t('room.notificationTitle'), body: t('room.notificationBody') };
+      if (!account) setGuestName(profile.guest_name);
+      try {
+        await meetings.joinMeeting({ ...target, profile, notification });
+      } catch (error) {
+        if (error instanceof ApiError && REFUSAL_CODES.includes(error.code))
+          return onRefusal(error);
+        throw error;
+      }
+      // The user can close the screen while the request is in flight.
+      if (!navigation.isFocused()) return meetings.leaveMeeting();
+      navigation.dispatch(({ routes }) => {
+        const keptRoutes = routes.filter(({ name }) => !JOIN_ROUTE_NAMES.includes(name));
+        const payload = {
+          index: keptRoutes.length,
+          routes: [...keptRoutes, { name: 'MeetingRoom' }],
+        };
+        return { type: 'RESET', payload };
+      });
+    },
+  });
+}

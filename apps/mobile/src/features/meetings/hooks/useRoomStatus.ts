@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/shared/hooks';
+import { getDisplayedStep } from '@/shared/services/media';
+import type { MeetingSession, OpenMeetingSnapshot } from '@/shared/services/meetings';
+import { formatTimecode } from '@/shared/utils';
+
+import { getEnabledAiFlags, joinDetails } from '../utils/formatMeeting';
+
+/** Returns the elapsed time and the quality step, such as "24:08 · 1080p". */
+export function useRoomStatusText({ status, meeting, media }: OpenMeetingSnapshot): string {
+  const { t } = useTranslation('meetings');
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  if (status !== 'connected') return t(`status.${status}`);
+  return joinDetails(
+    meeting?.started_at && formatTimecode((nowMs - Date.parse(meeting.started_at)) / 1000),
+    media.quality && t(`quality.${getDisplayedStep(media.quality)}`),
+  );
+}
+
+/** Tells the user about changes that others make, also while the meeting is minimised. */
+export function useRoomAnnouncements(session: MeetingSession): void {
+  const { t } = useTranslation('meetings');
+  const { showToast } = useToast();
+
+  useEffect(() => {
+    const { events } = session.context.media.session;
+    const announceMute = (): void => showToast(t('announcements.muted'));
+    events.on('mutedRemotely', announceMute);
+
+    let previous = session.getSnapshot();
+    const unsubscribe = session.subscribe(() => {
+      const before = previous;
+      const after = session.getSnapshot();
+      previous = after;
+      if (before.status === 'closed' || after.status === 'closed' || !after.meeting) return;
+      const previousFlags = getEnabledAiFlags(before.meeting ?? session.context.preview);
+      const newFlag = getEnabledAiFlags(after.meeting).find(
+        (flag) => !previousFlags.includes(flag),
+      );
+      if (newFlag && !after.isHost)
+        showToast(t('ai.enabled', { features: t(`ai.names.${newFlag}`) }));
+      if (before.meeting && after.isHost && !before.isHost) showToast(t('announcements.host'));
+    });
+    return () => {
+      events.off('mutedRemotely', announceMute);
+      unsubscribe();
+    };
+  }, [session, showToast, t]);
+}

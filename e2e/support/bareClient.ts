@@ -1,0 +1,89 @@
+import { createHmac, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+import type * as LiveKit from 'livekit-client';
+
+import type { OpenPhone } from './fixtures';
+import { recordPeerConnections } from './media';
+import { stackConfig } from './stack';
+
+declare const LivekitClient: typeof LiveKit;
+
+/** Opens a page with only livekit-client, which follows none of the app's rules. */
+export async function openBareClient(openPhone: OpenPhone) {
+  const page = await openPhone();
+  await recordPeerConnections(page);
+  await page.goto(`${stackConfig.serverUrl}/health`);
+  await page.addScriptTag({ path: require.resolve('livekit-client') });
+  return page;
+}
+
+/** Returns the token of a hidden subscriber, as the operator of the relay could make it. */
+export function createOperatorToken(roomName: string) {
+  const encodeJson = (value: object) => Buffer.from(JSON.stringify(value)).toString('base64url');
+  const claims = {
+    iss: stackConfig.relay.apiKey,
+    sub: randomUUID(),
+    exp: Math.floor(Date.now() / 1000) + 600,
+    video: { room: roomName, roomJoin: true, hidden: true },
+  };
+  const body = `${encodeJson({ alg: 'HS256', typ: 'JWT' })}.${encodeJson(claims)}`;
+  return `${body}.${createHmac('sha256', stackConfig.relay.apiSecret).update(body).digest('base64url')}`;
+}
+
+/** Subscribes to and plays every track. Given `roomKey`, it tries that key at every key index. */
+export function connectBareClient(page: Page, token: string, roomKey?: number[]) {
+  const workerSource = readFileSync(require.resolve('livekit-client/e2ee-worker'), 'utf8');
+  return page.evaluate(
+    async (options) => {
+      const { BaseKeyProvider, createKeyMaterialFromBuffer, Room, RoomEvent } = LivekitClient;
+      class KeyProvider extends BaseKeyProvider {
+        async fillKeyRing(keyBytes: number[]) {
+          const key = await createKeyMaterialFromBuffer(Uint8Array.from(keyBytes).buffer);
+          for (let index = 0; index < 16; index++) this.onSetEncryptionKey(key, undefined, index);
+        }
+      }
+      const keyProvider = new KeyProvider({
+        sharedKey: true,
+        keySize: 256,
+        ratchetWindowSize: 0,
+        failureTolerance: -1,
+      });
+      const worker = new Worker(URL.createObjectURL(new Blob([options.workerSource])));
+      const room = new Room(options.roomKey ? { encryption: { keyProvider, worker } } : {});
+      if (options.roomKey) await keyProvider.fillKeyRing(options.roomKey);
+      room.on(RoomEvent.TrackSubscribed, (track) => document.body.append(track.attach()));
+      await room.connect(options.url, options.token);
+    },
+    { url: stackConfig.relay.url, token, roomKey, workerSource },
+  );
+}
+
+/** Returns the first video keyframe, exactly as the relay forwards it. */
+export async function captureKeyframe(page: Page, token: string) {
+  const bytes = await page.evaluate(
+    (options) =>
+      new Promise<number[]>((resolve, reject) => {
+        const workerSource = `onrtctransform = ({ transformer }) => transformer.readable.pipeTo(
+          new WritableStream({
+            write: (frame) => frame.type === 'key' && postMessage([...new Uint8Array(frame.data)]),
+          }),
+        );`;
+        const worker = new Worker(URL.createObjectURL(new Blob([workerSource])));
+        worker.onmessage = ({ data }) => resolve(data);
+        // Chromium ignores a transform that is set later than the track event.
+        window.RTCPeerConnection = class extends RTCPeerConnection {
+          constructor(configuration?: RTCConfiguration) {
+            super(configuration);
+            this.addEventListener('track', ({ receiver }) => {
+              receiver.transform ??= new RTCRtpScriptTransform(worker);
+            });
+          }
+        };
+        new LivekitClient.Room().connect(options.url, options.token).catch(reject);
+      }),
+    { url: stackConfig.relay.url, token },
+  );
+  return Buffer.from(bytes);
+}

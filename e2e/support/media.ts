@@ -1,0 +1,88 @@
+import { expect, type Page } from '@playwright/test';
+
+export type InboundStats = Awaited<ReturnType<typeof readInboundStats>>;
+
+/** Call before the page loads. It lets `readInboundStats` find the connections of every frame. */
+export async function recordPeerConnections(page: Page) {
+  await page.addInitScript(`
+    window.peerConnections = [];
+    window.RTCPeerConnection = class extends RTCPeerConnection {
+      constructor(...args) {
+        super(...args);
+        peerConnections.push(this);
+      }
+    };`);
+}
+
+/** Returns the browser's own WebRTC counters, summed over the streams that the page receives. */
+export async function readInboundStats(page: Page) {
+  const script = `Promise.all(
+    (window.peerConnections ?? [])
+      .filter((connection) => connection.connectionState !== 'closed')
+      .map(async (connection) => [...(await connection.getStats()).values()]),
+  )`;
+  const reports = await Promise.all(
+    page.frames().map((frame) => frame.evaluate<RTCInboundRtpStreamStats[][]>(script)),
+  );
+  const streams = reports.flat(2).filter((entry) => entry.type === 'inbound-rtp');
+  const sumField = (field: 'framesDecoded' | 'totalAudioEnergy' | 'packetsReceived') =>
+    streams.reduce((sum, stream) => sum + (stream[field] ?? 0), 0);
+  return {
+    framesDecoded: sumField('framesDecoded'),
+    audioEnergy: sumField('totalAudioEnergy'),
+    packetsReceived: sumField('packetsReceived'),
+    frameHeight: Math.max(0, ...streams.map((stream) => stream.frameHeight ?? 0)),
+  };
+}
+
+export async function expectIncrease(
+  page: Page,
+  counter: keyof InboundStats,
+  amount: number,
+  timeout?: number,
+) {
+  const readCounter = async () => (await readInboundStats(page))[counter];
+  // A reconnection restarts the counters, so the increase counts from the lowest reading.
+  let lowestValue = await readCounter();
+  const readIncrease = async () => {
+    const value = await readCounter();
+    lowestValue = Math.min(lowestValue, value);
+    return value - lowestValue;
+  };
+  await expect.poll(readIncrease, { message: counter, timeout }).toBeGreaterThan(amount);
+}
+
+export function expectVideo(page: Page, timeout?: number) {
+  return expectIncrease(page, 'framesDecoded', 10, timeout);
+}
+
+/** Chromium's synthetic microphone beeps about once a second. */
+export function expectAudio(page: Page) {
+  return expectIncrease(page, 'audioEnergy', 0.001);
+}
+
+export async function expectAudioAndVideo(...pages: Page[]) {
+  await Promise.all(pages.flatMap((page) => [expectVideo(page), expectAudio(page)]));
+}
+
+/** Call before joining: Chromium shapes only the sockets that are opened afterwards. */
+export async function createNetworkShaper(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  async function shapeNetwork({
+    uplinkKbps = 50_000,
+    downlinkKbps = 50_000,
+    isOffline = false,
+  } = {}) {
+    await session.send('Network.emulateNetworkConditions', {
+      offline: isOffline,
+      packetLoss: isOffline ? 100 : 0,
+      latency: 10,
+      uploadThroughput: uplinkKbps * 125,
+      downloadThroughput: downlinkKbps * 125,
+      packetQueueLength: 50,
+    });
+  }
+  await session.send('Network.enable');
+  await shapeNetwork();
+  return shapeNetwork;
+}
