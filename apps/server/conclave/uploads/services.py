@@ -2,7 +2,7 @@ import uuid
 from contextlib import suppress
 from datetime import timedelta
 
-from django.core.files.base import ContentFile
+from django.core.files import File
 from django.core.files.storage import default_storage
 from django.db import transaction
 from django.utils import timezone
@@ -25,12 +25,12 @@ def create_upload(*, owner: User, size_bytes: int) -> Attachment:
     return Attachment.objects.create(owner=owner, size_bytes=size_bytes)
 
 
-def store_part(*, attachment: Attachment, part_number: int, content: bytes) -> None:
+def store_part(*, attachment: Attachment, part_number: int, content: File) -> None:
     """Stores a part, or replaces it when the client retries."""
-    _validate_part(attachment, part_number, len(content))
+    _validate_part(attachment, part_number, content.size)
     # Each attempt has its own object, so an interrupted retry cannot damage an acknowledged part.
     object_key = default_storage.save(
-        f"{attachment.object_key}/{part_number}-{uuid.uuid4().hex}", ContentFile(content)
+        f"{attachment.object_key}/{part_number}-{uuid.uuid4().hex}", content
     )
     with transaction.atomic():
         # The update also locks the row against another attempt and against completion.

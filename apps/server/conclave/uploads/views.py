@@ -1,7 +1,6 @@
 from uuid import UUID
 
-from django.core.files.storage import default_storage
-from django.http import HttpResponse
+from django.http import StreamingHttpResponse
 from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -11,6 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from conclave.accounts.authentication import get_user
+from conclave.common.streaming import spool_body, stream_object
 from conclave.common.validation import validate_input
 from conclave.uploads import services
 from conclave.uploads.models import PART_BYTES, Attachment
@@ -40,12 +40,16 @@ class UploadPartView(APIView):
     @extend_schema(
         operation_id="download_part", responses={(200, BINARY_CONTENT_TYPE): OpenApiTypes.BINARY}
     )
-    def get(self, request: Request, upload_id: UUID, part_number: int) -> HttpResponse:
+    def get(self, request: Request, upload_id: UUID, part_number: int) -> StreamingHttpResponse:
         attachment = get_object_or_404(get_readable_attachments(get_user(request)), id=upload_id)
         part = get_object_or_404(attachment.parts, number=part_number)
-        with default_storage.open(part.object_key) as file:
-            content = file.read()
-        return HttpResponse(content, BINARY_CONTENT_TYPE, headers={"Cache-Control": "no-store"})
+        headers = {
+            "Cache-Control": "no-store",
+            "Content-Length": attachment.get_part_size(part_number),
+        }
+        return StreamingHttpResponse(
+            stream_object(part.object_key), content_type=BINARY_CONTENT_TYPE, headers=headers
+        )
 
     @extend_schema(
         operation_id="upload_part",
@@ -53,11 +57,9 @@ class UploadPartView(APIView):
         responses={204: None},
     )
     def put(self, request: Request, upload_id: UUID, part_number: int) -> Response:
-        services.store_part(
-            attachment=get_own_upload(request, upload_id),
-            part_number=part_number,
-            content=request.read(PART_BYTES + 1),
-        )
+        attachment = get_own_upload(request, upload_id)
+        with spool_body(request, max_bytes=PART_BYTES + 1) as content:
+            services.store_part(attachment=attachment, part_number=part_number, content=content)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

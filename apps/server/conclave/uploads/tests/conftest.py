@@ -1,4 +1,5 @@
 import pytest
+from django.core.files.base import ContentFile
 
 from conclave.devices.tests.factories import DeviceFactory
 from conclave.messaging.models import Conversation
@@ -25,7 +26,7 @@ def sent_attachment(db):
     """Another user's completed upload, to which a message refers."""
     sender_device = DeviceFactory()
     attachment = AttachmentFactory(owner=sender_device.user)
-    store_part(attachment=attachment, part_number=1, content=b"data")
+    store_part(attachment=attachment, part_number=1, content=ContentFile(b"data"))
     complete_upload(attachment=attachment)
     attachment.messages.create(
         conversation=Conversation.objects.create(type="group"),

@@ -1,8 +1,13 @@
 import random
 
+import pytest
+
 from conclave.messaging.models import Membership
 from conclave.uploads.models import PART_BYTES
 from conclave.uploads.tests.factories import AttachmentFactory
+
+# The synchronous test client has to buffer the asynchronous response.
+pytestmark = pytest.mark.filterwarnings("ignore:StreamingHttpResponse must consume")
 
 
 def test_parts_are_returned_as_uploaded(storage, api_client, put_part, user):
@@ -13,7 +18,7 @@ def test_parts_are_returned_as_uploaded(storage, api_client, put_part, user):
     api_client.post(f"/uploads/{attachment.id}/complete")
 
     parts = {
-        part_number: api_client.get(f"/uploads/{attachment.id}/parts/{part_number}").getvalue()
+        part_number: b"".join(api_client.get(f"/uploads/{attachment.id}/parts/{part_number}"))
         for part_number in expected_parts
     }
 
@@ -33,7 +38,7 @@ def test_member_of_the_conversation_can_download(api_client, sent_attachment, us
 
     response = api_client.get(f"/uploads/{sent_attachment.id}/parts/1")
 
-    assert response.getvalue() == b"data"
+    assert b"".join(response) == b"data"
 
 
 def test_user_outside_the_conversation_cannot_download(api_client, sent_attachment):

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from django.core.files.base import ContentFile
 from django.utils import timezone
 
 from conclave.uploads.models import Attachment
@@ -23,7 +24,7 @@ def run_sweep(django_capture_on_commit_callbacks, time_machine):
 
 
 def test_abandoned_upload_is_deleted_with_its_parts(storage, attachment, run_sweep):
-    store_part(attachment=attachment, part_number=1, content=b"data")
+    store_part(attachment=attachment, part_number=1, content=ContentFile(b"data"))
     object_key = attachment.parts.get().object_key
 
     run_sweep(days_later=8)
