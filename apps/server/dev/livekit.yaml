@@ -15,8 +15,9 @@ rtc:
   enable_loopback_candidate: true
   ips:
     includes: ["${HOST}/32"]
-  # Without an entry here the relay sends clients to public STUN hosts.
-  stun_servers: ["${HOST}:${RELAY_UDP_PORT}"]
+  # Without an entry here the relay sends clients to public STUN hosts. A local network needs no
+  # answer. It must not be udp_port: WebRTC drops media from a STUN address and falls back to TCP.
+  stun_servers: ["${HOST}:${RELAY_TCP_PORT}"]
   congestion_control:
     enabled: true
     allow_pause: true
