@@ -1,4 +1,5 @@
 import { accountSetupScreens } from '@/features/auth';
+import { backupScreens } from '@/features/backup';
 import { chatScreens } from '@/features/chats';
 import { contactScreens } from '@/features/contacts';
 import { groupScreens } from '@/features/groups';
@@ -15,6 +16,7 @@ const homeScreens: ScreenTable<HomeParamList> = { Home: { component: HomeTabs, p
 export const accountScreens = {
   ...homeScreens,
   ...accountSetupScreens,
+  ...backupScreens,
   ...chatScreens,
   ...contactScreens,
   ...groupScreens,

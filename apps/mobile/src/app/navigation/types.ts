@@ -7,6 +7,7 @@ import type {
 import type { ComponentType } from 'react';
 
 import type { AuthParamList } from '@/features/auth';
+import type { BackupParamList } from '@/features/backup';
 import type { ChatsParamList } from '@/features/chats';
 import type { ContactsParamList } from '@/features/contacts';
 import type { GroupsParamList } from '@/features/groups';
@@ -26,6 +27,7 @@ export type HomeParamList = { Home: NavigatorScreenParams<HomeTabParamList> | un
 /** The intersection of every feature's param list. */
 export type RootStackParamList = HomeParamList &
   AuthParamList &
+  BackupParamList &
   ChatsParamList &
   ContactsParamList &
   GroupsParamList &

@@ -1,49 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBackups } from '@/features/backup';
 import { translateError } from '@/i18n';
-import { Banner, Button, FormScreen, IconTile, OfflineBanner } from '@/shared/components';
-import { useIsOnline } from '@/shared/hooks';
+import { Banner, Button, SkeletonList } from '@/shared/components';
 
-import { AuthHeading } from '../components/AuthHeading';
-import { KeySetupOption } from '../components/KeySetupOption';
-import { LeaveActions } from '../components/LeaveActions';
-import { useStartFresh } from '../hooks/useStartFresh';
+import { KeySetupForm } from '../components/KeySetupForm';
+import { KeySetupLayout } from '../components/KeySetupLayout';
+import { useKeyStatus } from '../hooks/useKeyStatus';
 
 export function DeviceKeysScreen(): ReactNode {
-  const { t } = useTranslation('auth');
-  const isOnline = useIsOnline();
-  const startFresh = useStartFresh();
+  const { t } = useTranslation();
+  const keyStatus = useKeyStatus();
+  const backups = useBackups();
 
-  const footer = (
-    <>
-      {startFresh.isError && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={translateError(startFresh.error)}
-        />
-      )}
-      <Button
-        label={t('deviceKeys.startFresh')}
-        isLoading={startFresh.isPending}
-        onPress={startFresh.mutate}
-      />
-      <LeaveActions />
-    </>
-  );
+  if (keyStatus.data && backups.data) return <KeySetupForm {...keyStatus.data} />;
+  const error = keyStatus.error ?? backups.error;
+  const retryQueries = (): Promise<unknown> =>
+    Promise.all([keyStatus.refetch(), backups.refetch()]);
   return (
-    <FormScreen header={<OfflineBanner isOffline={!isOnline} />} footer={footer}>
-      <AuthHeading
-        graphic={<IconTile icon="key-outline" size={64} />}
-        title={t('deviceKeys.title')}
-        message={t('deviceKeys.message')}
-      />
-      <KeySetupOption
-        title={t('deviceKeys.startFresh')}
-        description={t('deviceKeys.firstDevice')}
-        isSelected
-      />
-    </FormScreen>
+    <KeySetupLayout action={error && <Button label={t('actions.retry')} onPress={retryQueries} />}>
+      {error ? (
+        <Banner tone="danger" icon="alert-circle-outline" message={translateError(error)} />
+      ) : (
+        <SkeletonList rowCount={2} variant="card" />
+      )}
+    </KeySetupLayout>
   );
 }

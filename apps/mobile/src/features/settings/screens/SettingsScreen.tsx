@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useSignOut } from '@/features/auth';
+import { OwnDevicesRow, RecoveryBackupRow } from '@/features/backup';
 import { BlockedUsersRow } from '@/features/contacts';
 import { NotificationsRow } from '@/features/notifications';
 import {
@@ -67,6 +68,8 @@ export function SettingsScreen(): ReactNode {
         <AppearanceRow />
 
         <Divider variant="section" />
+        <RecoveryBackupRow />
+        <OwnDevicesRow />
         <BlockedUsersRow />
         <AppLockRow />
         <ListRow

@@ -3,7 +3,7 @@ import nacl from 'tweetnacl';
 import type { CryptoProvider } from '@/platform/crypto';
 
 import { concatBytes, encodeBase64, type TupleField } from './encoding';
-import { ED25519_SIGNATURE_BYTES, hashTuple, KEY_BYTES } from './primitives';
+import { ED25519_SIGNATURE_BYTES, hashTuple, isSignatureValid, KEY_BYTES } from './primitives';
 
 export const ACCOUNT_KEY_BYTES = KEY_BYTES + 2592;
 export const ACCOUNT_SIGNATURE_BYTES = ED25519_SIGNATURE_BYTES + 4627;
@@ -108,8 +108,13 @@ export function verifyAccountSignature(
   const digest = hashTuple(crypto, [...fields, accountKey]);
   const [ed25519Key, mlDsaKey] = splitKey(accountKey);
   return (
-    crypto.ed25519.verify(ed25519Key, digest, signature.subarray(0, ED25519_SIGNATURE_BYTES)) &&
-    crypto.mlDsa87.verify(mlDsaKey, digest, signature.subarray(ED25519_SIGNATURE_BYTES))
+    isSignatureValid(
+      crypto.ed25519,
+      ed25519Key,
+      digest,
+      signature.subarray(0, ED25519_SIGNATURE_BYTES),
+    ) &&
+    isSignatureValid(crypto.mlDsa87, mlDsaKey, digest, signature.subarray(ED25519_SIGNATURE_BYTES))
   );
 }
 

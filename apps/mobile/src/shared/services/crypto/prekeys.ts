@@ -1,7 +1,13 @@
 import type { CryptoProvider } from '@/platform/crypto';
 
 import { signEd25519, splitKey, type DeviceKeyPair } from './identity';
-import { hashTuple, KEM_PRIVATE_KEY_BYTES, KEY_BYTES, ProtocolError } from './primitives';
+import {
+  hashTuple,
+  isSignatureValid,
+  KEM_PRIVATE_KEY_BYTES,
+  KEY_BYTES,
+  ProtocolError,
+} from './primitives';
 
 /** An X25519 key and an ML-KEM-1024 key, which prekeys and ratchet steps always use together. */
 export interface HybridPrivateKey {
@@ -79,7 +85,7 @@ export function assertPrekeySigned(
   prekey: PublicPrekey,
 ): void {
   const digest = hashPrekey(crypto, type, prekey.id, prekey);
-  if (!crypto.ed25519.verify(splitKey(identityKey)[0], digest, prekey.signature)) {
+  if (!isSignatureValid(crypto.ed25519, splitKey(identityKey)[0], digest, prekey.signature)) {
     throw new ProtocolError(`The signature of ${type} prekey ${prekey.id} does not verify`);
   }
 }

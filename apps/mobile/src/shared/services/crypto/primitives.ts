@@ -1,4 +1,4 @@
-import type { CryptoProvider } from '@/platform/crypto';
+import type { CryptoProvider, SignatureScheme } from '@/platform/crypto';
 
 import { concatBytes, encodeTuple, TupleReader, type TupleField } from './encoding';
 
@@ -45,6 +45,15 @@ export function catchProtocolError<Result>(operation: () => Result): Result | nu
     if (error instanceof ProtocolError) return null;
     throw error;
   }
+}
+
+/** False also for a key or signature that the provider refuses to parse. */
+export function isSignatureValid(
+  scheme: SignatureScheme,
+  ...args: Parameters<SignatureScheme['verify']>
+): boolean {
+  const verifySignature = (): boolean => scheme.verify(...args);
+  return catchProtocolError(() => processUntrustedInput('signature', verifySignature)) ?? false;
 }
 
 export function encodeVersioned(fields: readonly TupleField[]): Uint8Array {

@@ -16,6 +16,7 @@ import {
   encodeVersioned,
   encryptBytes,
   hashTuple,
+  isSignatureValid,
   KEY_BYTES,
   processUntrustedInput,
   ProtocolError,
@@ -117,7 +118,7 @@ export function decryptGroupMessage(
 ): { senderKey: ReceivedSenderKey; plaintext: Uint8Array } {
   // Every member holds the chain key, so only the signature identifies the sender.
   const digest = hashGroupMessage(crypto, context, message);
-  if (!crypto.ed25519.verify(senderKey.signingPublicKey, digest, message.signature)) {
+  if (!isSignatureValid(crypto.ed25519, senderKey.signingPublicKey, digest, message.signature)) {
     throw new ProtocolError(`The signature of group message ${message.index} does not verify`);
   }
   const { messageKey, ...state } =

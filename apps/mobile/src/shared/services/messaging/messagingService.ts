@@ -26,14 +26,15 @@ export function createMessagingService(context: MessagingContext): MessagingServ
   const { events, jobs, realtime } = context;
   const activity = new Activity(context);
   const secrets = new Secrets(context);
-  const inbox: Inbox = new Inbox(context, () => mailbox.drain());
+  const drainMailbox = (): Promise<void> => mailbox.drain();
+  const inbox = new Inbox(context, drainMailbox);
   const mailbox = new Mailbox(
     context,
     secrets,
     new SessionRepair(context, secrets, (id) => inbox.catchUp(id)),
   );
-  const outbox = new Outbox(context, inbox);
-  const devices = new OwnDevices(context, () => mailbox.drain());
+  const outbox = new Outbox(context, inbox, drainMailbox);
+  const devices = new OwnDevices(context, drainMailbox);
   let cleanups: Unsubscribe[] = [];
 
   function scheduleSync(): void {
@@ -61,7 +62,12 @@ export function createMessagingService(context: MessagingContext): MessagingServ
 
   function deleteExpiredData(): void {
     secrets.deleteExpiredSecrets();
-    deleteExpiredMessages(context);
+    try {
+      deleteExpiredMessages(context);
+    } catch (error) {
+      // An uncaught error in a timer ends the app. The next sweep tries again.
+      console.warn('The sweep of expired messages failed.', error);
+    }
   }
 
   function subscribeToEvents(): Unsubscribe[] {

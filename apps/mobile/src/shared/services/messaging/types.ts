@@ -212,7 +212,6 @@ export interface SecretService {
 export interface KeyStatus {
   /** The account has published a key before, so `startFresh` replaces it and needs a warning. */
   hasAccountKey: boolean;
-  hasBackup: boolean;
   /** This phone still holds the current account key, from before it was signed out. */
   canResume: boolean;
 }

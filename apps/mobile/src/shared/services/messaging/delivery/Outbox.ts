@@ -4,6 +4,7 @@ import { encodeBase64 } from '../../crypto/encoding';
 import { ProtocolError } from '../../crypto/primitives';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
+import { getCurrentIdentities } from '../keys/identities';
 import type { AttachmentInfo } from '../models';
 import { getHeaderKind, type MessagePayload } from '../payloads';
 import { getConversationRow, type ConversationRow } from '../store/conversations';
@@ -45,6 +46,7 @@ export class Outbox {
   constructor(
     private readonly context: MessagingContext,
     private readonly inbox: Inbox,
+    private readonly drainMailbox: () => Promise<void>,
   ) {
     for (const id of context.offlineQueue.listIds()) {
       const entry = findOutboxEntry(context, id);
@@ -150,6 +152,8 @@ export class Outbox {
       try {
         const ciphertext = encryptEntry(context, conversation, entry);
         if (ciphertext) return await this.transmit(conversation, entry, ciphertext);
+        // After a rotation on another device, the own list verifies only with the key that it sent.
+        if (getCurrentIdentities(context, [context.userId]).size === 0) await this.drainMailbox();
         await prepareRecipients(context, conversation);
       } catch (error) {
         if (!hasErrorCode(error, 'stale_recipients')) throw error;

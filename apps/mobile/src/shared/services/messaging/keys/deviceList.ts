@@ -145,14 +145,10 @@ export function createKeySetup(context: MessagingContext): KeySetup {
   return {
     hasKeys: () => keyStore.hasKeys(),
     async fetchKeyStatus() {
-      const [remote, backups] = await Promise.all([
-        fetchOwnIdentity(context),
-        api.backups.listBackups(),
-      ]);
+      const remote = await fetchOwnIdentity(context);
       const { accountSeed } = keyStore.getStoredKeys();
       return {
         hasAccountKey: remote !== undefined,
-        hasBackup: backups.some((backup) => backup.superseded_at === null),
         canResume:
           accountSeed !== undefined &&
           hasAccountKey(remote, deriveAccountKeyPair(crypto, accountSeed)),

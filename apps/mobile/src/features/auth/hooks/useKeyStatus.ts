@@ -1,0 +1,9 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useAccountServices } from '@/shared/hooks';
+import type { KeyStatus } from '@/shared/services/messaging/types';
+
+export function useKeyStatus(): UseQueryResult<KeyStatus> {
+  const { messaging } = useAccountServices();
+  return useQuery({ queryKey: ['keyStatus'], queryFn: () => messaging.keys.fetchKeyStatus() });
+}
