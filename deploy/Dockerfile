@@ -8,6 +8,12 @@ RUN poetry install --only main --no-interaction --compile
 
 FROM python:3.11-slim-bookworm
 ENV PATH=/app/.venv/bin:$PATH PYTHONUNBUFFERED=1
+# The default translation and speech synthesis engines.
+RUN apt-get update \
+    && apt-get install --yes --no-install-recommends \
+        apertium apertium-cat-ita apertium-en-gl apertium-eng-cat apertium-eng-spa \
+        apertium-es-pt apertium-fra-cat espeak-ng \
+    && rm -rf /var/lib/apt/lists/*
 RUN useradd --system --create-home conclave
 WORKDIR /app
 COPY --from=packages /app/.venv .venv

@@ -79,6 +79,10 @@ services:
     <<: *application
     command: celery --app=config beat --schedule=/tmp/celery-schedule
 
+  agent:
+    <<: *application
+    command: python manage.py run_meeting_agent
+
   relay:
     <<: *service
     image: livekit/livekit-server:v1.14.0
