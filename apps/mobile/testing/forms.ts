@@ -1,9 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+export { pressButton } from './pressButton';
+
 export function fillField(label: string | RegExp, text: string) {
   return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }

@@ -18,6 +18,8 @@ SERIES = [
     ("average_rtt_ms", "Round-trip time (ms)", "#4A8F94"),
     ("average_loss_pct", "Packet loss (%)", "#D9553A"),
 ]
+# Legible on both the light and the dark theme.
+TICK_COLOUR = "#857E79"
 CHART_OPTIONS = json.dumps(
     {
         "animation": False,
@@ -25,8 +27,11 @@ CHART_OPTIONS = json.dumps(
         "interaction": {"mode": "index", "intersect": False},
         "plugins": {"legend": {"display": False}},
         "scales": {
-            "x": {"grid": {"display": False}, "ticks": {"maxTicksLimit": 7, "maxRotation": 0}},
-            "y": {"beginAtZero": True, "ticks": {"maxTicksLimit": 5}},
+            "x": {
+                "grid": {"display": False},
+                "ticks": {"color": TICK_COLOUR, "maxTicksLimit": 7, "maxRotation": 0},
+            },
+            "y": {"beginAtZero": True, "ticks": {"color": TICK_COLOUR, "maxTicksLimit": 5}},
         },
     }
 )

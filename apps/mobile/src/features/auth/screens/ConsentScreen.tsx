@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { translateError } from '@/i18n';
 import { Banner, Button, FormScreen, IconTile, Logo, Text } from '@/shared/components';
@@ -16,10 +16,14 @@ const HIGHLIGHTS = [
   { name: 'meet', icon: 'videocam-outline' },
 ] as const;
 
+// On a shorter screen the highlights would push Decline out of view.
+const MIN_HEIGHT_FOR_HIGHLIGHTS = 800;
+
 export function ConsentScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
   const { session } = useAppServices();
+  const { height, fontScale } = useWindowDimensions();
   const [hasDeclined, setHasDeclined] = useState(false);
   const acceptance = useMutation({ mutationFn: () => session.acceptTerms() });
 
@@ -45,19 +49,21 @@ export function ConsentScreen(): ReactNode {
           {t('consent.title')}
         </Text>
       </View>
-      <View style={styles.highlights}>
-        {HIGHLIGHTS.map(({ name, icon }) => (
-          <View key={name} style={styles.highlight}>
-            <IconTile icon={icon} />
-            <View style={styles.highlightText}>
-              <Text variant="bodyStrong">{t(`consent.${name}Title`)}</Text>
-              <Text variant="small" color="textMuted">
-                {t(`consent.${name}Message`)}
-              </Text>
+      {height / fontScale >= MIN_HEIGHT_FOR_HIGHLIGHTS && (
+        <View style={styles.highlights}>
+          {HIGHLIGHTS.map(({ name, icon }) => (
+            <View key={name} style={styles.highlight}>
+              <IconTile icon={icon} />
+              <View style={styles.highlightText}>
+                <Text variant="bodyStrong">{t(`consent.${name}Title`)}</Text>
+                <Text variant="small" color="textMuted">
+                  {t(`consent.${name}Message`)}
+                </Text>
+              </View>
             </View>
-          </View>
-        ))}
-      </View>
+          ))}
+        </View>
+      )}
       <LegalDocuments />
     </FormScreen>
   );

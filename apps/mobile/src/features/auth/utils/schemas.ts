@@ -1,23 +1,9 @@
 import { z } from 'zod';
 
-import { translateError } from '@/i18n';
-import { countGraphemes } from '@/shared/utils';
+import { createNameSchema, withMessage } from '@/shared/utils/schemas';
 
 const MIN_PASSWORD_LENGTH = 12;
 const MAX_PASSWORD_LENGTH = 256;
-
-/** The text is looked up at validation time, so that it follows the interface language. */
-function withMessage(code: string, limit?: number): { error: () => string } {
-  return { error: () => translateError({ code, params: { limit } }) };
-}
-
-function createNameSchema(maxLength: number, requiredCode = 'name_required'): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, withMessage(requiredCode))
-    .refine((name) => countGraphemes(name) <= maxLength, withMessage('text_too_long', maxLength));
-}
 
 const emailSchema = z
   .string()
