@@ -1,4 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
 
 import { rewriteInvitePath } from '@/features/meetings';
 
@@ -11,6 +12,8 @@ const screenPaths = Object.entries({ ...accountScreens, ...publicScreens }).flat
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['conclave://', 'https://'],
+  // Unlike the default, this includes a link that arrived while Consent was on screen.
+  getInitialURL: getLinkingURL,
   getStateFromPath: (path, options) => getStateFromPath(rewriteInvitePath(path), options),
   config: { initialRouteName: 'Home', screens: Object.fromEntries(screenPaths) },
 };
