@@ -3067,6 +3067,9 @@ components:
         has_attended:
           type: boolean
           readOnly: true
+        has_minutes:
+          type: boolean
+          readOnly: true
       required:
       - ai_allowed
       - ai_captions
@@ -3080,6 +3083,7 @@ components:
       - ended_at
       - guests_allowed
       - has_attended
+      - has_minutes
       - host_id
       - host_name
       - id
@@ -4820,9 +4824,61 @@ components:
           type: string
           nullable: true
           description: The name of the relay's audio track for the caller.
+        interpreted_languages:
+          type: array
+          items:
+            enum:
+            - ar
+            - az
+            - bg
+            - bn
+            - ca
+            - cs
+            - da
+            - de
+            - el
+            - en
+            - es
+            - et
+            - fa
+            - fi
+            - fr
+            - gl
+            - he
+            - hi
+            - hu
+            - id
+            - it
+            - ja
+            - ko
+            - lt
+            - lv
+            - ms
+            - nb
+            - nl
+            - pl
+            - pt
+            - ro
+            - ru
+            - sk
+            - sl
+            - sq
+            - sv
+            - th
+            - tl
+            - tr
+            - uk
+            - ur
+            - vi
+            - zh-Hans
+            - zh-Hant
+            type: string
+            x-spec-enum-id: 57b8cbda453140bc
+          description: The spoken languages that the track interprets.
       required:
       - interpretation
       - interpretation_track
+      - interpreted_languages
       - transcription
     SyncStatus:
       type: object

@@ -25,6 +25,7 @@ def get_visible_meetings(user: User) -> MeetingQuerySet:
             connected_count=Count("participants", filter=Q(participants__relay_session_id__gt="")),
             attendee_count=Count("participants__joined_at"),
             has_attended=Exists(attendances.filter(meeting=OuterRef("id"))),
+            has_minutes=Exists(Meeting.objects.filter(id=OuterRef("id"), minutes__isnull=False)),
         )
     )
 

@@ -19,6 +19,10 @@ class SpeechStatusSerializer(serializers.Serializer):
     interpretation_track = serializers.CharField(
         allow_null=True, help_text="The name of the relay's audio track for the caller."
     )
+    interpreted_languages = serializers.ListField(
+        child=serializers.ChoiceField(LANGUAGE_CHOICES),
+        help_text="The spoken languages that the track interprets.",
+    )
 
 
 class CaptionSerializer(serializers.Serializer):

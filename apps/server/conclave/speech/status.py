@@ -3,7 +3,8 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from conclave.meetings.models import Participant
+from conclave.meetings.models import Meeting, Participant
+from conclave.speech.engines.registry import get_transcriber, get_translator
 from conclave.speech.models import AgentLease, FeatureStatus
 
 AGENT_START_TIMEOUT = timedelta(seconds=10)
@@ -14,6 +15,7 @@ class SpeechStatus:
     transcription: str
     interpretation: str
     interpretation_track: str | None
+    interpreted_languages: list[str]
 
 
 def get_interpretation_track_name(listener: Participant) -> str:
@@ -26,13 +28,27 @@ def get_interpretation_track_name(listener: Participant) -> str:
 
 
 def get_speech_status(participant: Participant) -> SpeechStatus:
-    meeting = participant.meeting
-    track_name = get_interpretation_track_name(participant) if participant.interpret_lang else None
+    target_language = participant.interpret_lang
+    return SpeechStatus(
+        *_get_feature_statuses(participant.meeting),
+        interpretation_track=get_interpretation_track_name(participant)
+        if target_language
+        else None,
+        interpreted_languages=[
+            language
+            for language in get_transcriber().get_languages()
+            if get_translator().can_translate(language, target_language)
+        ],
+    )
+
+
+def _get_feature_statuses(meeting: Meeting) -> tuple[str, str]:
+    """Returns the status of transcription and of interpretation, which depends on it."""
     lease = AgentLease.objects.active().filter(meeting=meeting).first()
     if lease is None:
         is_overdue = timezone.now() - meeting.updated_at > AGENT_START_TIMEOUT
         status = FeatureStatus.UNAVAILABLE if is_overdue else FeatureStatus.STARTING
-        return SpeechStatus(status, status, track_name)
+        return status, status
     if lease.transcription_status != FeatureStatus.AVAILABLE:
-        return SpeechStatus(lease.transcription_status, lease.transcription_status, track_name)
-    return SpeechStatus(lease.transcription_status, lease.interpretation_status, track_name)
+        return lease.transcription_status, lease.transcription_status
+    return lease.transcription_status, lease.interpretation_status

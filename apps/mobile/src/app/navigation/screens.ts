@@ -5,6 +5,7 @@ import { contactScreens } from '@/features/contacts';
 import { groupScreens } from '@/features/groups';
 import { notificationScreens } from '@/features/notifications';
 import { guestMeetingScreens, meetingScreens } from '@/features/meetings';
+import { minutesScreens } from '@/features/minutes';
 import { settingsScreens } from '@/features/settings';
 
 import { HomeTabs } from './HomeTabs';
@@ -26,4 +27,4 @@ export const accountScreens = {
 };
 
 /** Screens that guests can open too. */
-export const publicScreens = { ...guestMeetingScreens };
+export const publicScreens = { ...guestMeetingScreens, ...minutesScreens };

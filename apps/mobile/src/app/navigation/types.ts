@@ -13,6 +13,7 @@ import type { ContactsParamList } from '@/features/contacts';
 import type { GroupsParamList } from '@/features/groups';
 import type { NotificationsParamList } from '@/features/notifications';
 import type { MeetingsParamList } from '@/features/meetings';
+import type { MinutesParamList } from '@/features/minutes';
 import type { SettingsParamList } from '@/features/settings';
 
 export type HomeTabParamList = {
@@ -33,6 +34,7 @@ export type RootStackParamList = HomeParamList &
   GroupsParamList &
   NotificationsParamList &
   MeetingsParamList &
+  MinutesParamList &
   SettingsParamList;
 
 export type ScreenName = keyof RootStackParamList;

@@ -5,6 +5,7 @@ import { JoinMeetingScreen } from './screens/JoinMeetingScreen';
 import { MeetingChatScreen } from './screens/MeetingChatScreen';
 import { MeetingDetailsScreen } from './screens/MeetingDetailsScreen';
 import { MeetingRoomScreen } from './screens/MeetingRoomScreen';
+import { MeetingTranscriptScreen } from './screens/MeetingTranscriptScreen';
 import { PreJoinScreen } from './screens/PreJoinScreen';
 import { ScheduleMeetingScreen } from './screens/ScheduleMeetingScreen';
 
@@ -19,6 +20,7 @@ type GuestParamList = {
   PreJoin: MeetingAddress;
   MeetingRoom: undefined;
   MeetingChat: undefined;
+  MeetingTranscript: { readingLanguage: string };
 };
 
 export type MeetingsParamList = AccountParamList & GuestParamList;
@@ -43,4 +45,5 @@ export const guestMeetingScreens: ScreenTable<GuestParamList> = {
     options: { animation: 'none', gestureEnabled: false },
   },
   MeetingChat: { component: MeetingChatScreen, isAlwaysDark: true },
+  MeetingTranscript: { component: MeetingTranscriptScreen, isAlwaysDark: true },
 };

@@ -9,3 +9,5 @@ export const stageViewAtom = atom<StageView>('grid');
 
 /** Keeps a guest's name for a retry or a rejoin. */
 export const guestNameAtom = atom('');
+
+export const areCaptionsHiddenAtom = atom(false);

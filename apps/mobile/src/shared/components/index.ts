@@ -32,6 +32,7 @@ export * from './SelectField';
 export * from './SelectionMark';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './SpokenText';
 export * from './SubmitButton';
 export * from './SwitchRow';
 export * from './Tag';

@@ -17,13 +17,14 @@ class MeetingSerializer(MeetingStateSerializer):
     connected_count = serializers.IntegerField(read_only=True)
     attendee_count = serializers.IntegerField(read_only=True)
     has_attended = serializers.BooleanField(read_only=True)
+    has_minutes = serializers.BooleanField(read_only=True)
 
     class Meta:
         model = Meeting
         fields = [
             *MeetingStateSerializer.Meta.fields,
             *("time_zone", "recurrence", "ended_at", "is_cancelled"),
-            *("connected_count", "attendee_count", "has_attended"),
+            *("connected_count", "attendee_count", "has_attended", "has_minutes"),
         ]
         read_only_fields = fields
 

@@ -5,6 +5,7 @@ import { useAppNavigation, useAppServices, useHardwareBack } from '@/shared/hook
 import type { ClosedMeetingSnapshot, MeetingSession } from '@/shared/services/meetings';
 
 import { MeetingOutcome } from './MeetingOutcome';
+import { MinutesButton } from './MinutesButton';
 
 interface ClosedRoomProps {
   session: MeetingSession;
@@ -27,6 +28,10 @@ export function ClosedRoom({ session, snapshot }: ClosedRoomProps): ReactNode {
         dismissSession();
       }}
       onClose={dismissSession}
-    />
+    >
+      {snapshot.reason === 'meeting_ended' && snapshot.meeting?.ai_minutes && (
+        <MinutesButton meetingId={preview.id} />
+      )}
+    </MeetingOutcome>
   );
 }

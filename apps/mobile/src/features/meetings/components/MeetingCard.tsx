@@ -24,7 +24,7 @@ interface MeetingCardProps {
 }
 
 export function MeetingCard({ meeting, nowMs }: MeetingCardProps): ReactNode {
-  const { t } = useTranslation('meetings');
+  const { t } = useTranslation(['meetings', 'minutes']);
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const isHost = useAccount().id === meeting.host_id;
@@ -32,6 +32,7 @@ export function MeetingCard({ meeting, nowMs }: MeetingCardProps): ReactNode {
   const isLive = state === 'live';
   const isJoinable =
     isLive || (state === 'scheduled' && Date.parse(meeting.start_at) - nowMs < JOIN_LEAD_TIME_MS);
+  const hasMinutes = meeting.has_minutes && meeting.has_attended;
   const summary =
     state === 'ended'
       ? joinDetails(formatDay(meeting.started_at ?? meeting.start_at), formatAttendance(meeting))
@@ -64,7 +65,7 @@ export function MeetingCard({ meeting, nowMs }: MeetingCardProps): ReactNode {
           </Text>
           <MeetingTags meeting={meeting} />
         </View>
-        {!isJoinable && <Icon name="chevron-forward" size={18} color="textMuted" />}
+        {!isJoinable && !hasMinutes && <Icon name="chevron-forward" size={18} color="textMuted" />}
       </Touchable>
       {isJoinable && (
         <Button
@@ -72,6 +73,15 @@ export function MeetingCard({ meeting, nowMs }: MeetingCardProps): ReactNode {
           label={t('list.join')}
           accessibilityLabel={t('list.joinTitle', { title })}
           onPress={() => navigation.navigate('PreJoin', { meetingId })}
+        />
+      )}
+      {hasMinutes && (
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('minutes:title')}
+          accessibilityLabel={t('minutes:openTitle', { title })}
+          onPress={() => navigation.navigate('Minutes', { meetingId })}
         />
       )}
     </Card>

@@ -60,7 +60,7 @@ export function MeetingOutcome({
         {children}
         {canRetry && <Button label={t('common:actions.retry')} onPress={onRetry} />}
         <Button
-          variant={canRetry ? 'neutral' : 'primary'}
+          variant={canRetry || children ? 'neutral' : 'primary'}
           label={t('common:actions.done')}
           onPress={onClose}
         />

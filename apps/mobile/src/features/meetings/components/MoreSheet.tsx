@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/shared/components';
 import { useConfirm, useToast } from '@/shared/hooks';
 
+import { useSpeechActions } from '../hooks/useSpeechActions';
 import { stageViewAtom } from '../state';
 import type { RoomSectionProps, RoomSheetProps } from './Room';
 
@@ -20,6 +21,7 @@ export function MoreSheet({
   const confirm = useConfirm();
   const [view, setView] = useAtom(stageViewAtom);
   const { self, media, meeting, isHost } = snapshot;
+  const speechActions = useSpeechActions(meeting, onOpenSheet);
 
   async function toggleScreenShare(): Promise<void> {
     const isEncrypted = session.context.preview.e2ee;
@@ -59,6 +61,7 @@ export function MoreSheet({
           icon: view === 'grid' ? 'person-outline' : 'grid-outline',
           onPress: () => setView(view === 'grid' ? 'speaker' : 'grid'),
         },
+        ...speechActions,
         { label: t('invite.title'), icon: 'link-outline', onPress: () => onOpenSheet('invite') },
         {
           label: t('connection.title'),

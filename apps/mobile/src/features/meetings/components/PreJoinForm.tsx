@@ -14,17 +14,16 @@ import {
 } from '@/shared/components';
 import { useAppServices, useIsOnline } from '@/shared/hooks';
 import type { MeetingAddress, MeetingPreview } from '@/shared/services/meetings';
-import { getLanguageName, LANGUAGE_CODES } from '@/shared/utils';
 import { sizes, useStyles } from '@/theme';
 
 import { useJoinForm, usePreviewMedia } from '../hooks/usePreJoin';
+import { useLanguageCoverage } from '../hooks/useSpeech';
+import { getLanguageOptions } from '../utils/languageOptions';
 import { CaptureButton, FlipCameraButton } from './CaptureButton';
 import { CaptureNotice } from './CaptureNotice';
 import { FormOptionField } from './FormOptionField';
 import { PrivacyNote } from './PrivacyNote';
 import { createStyles } from './styles/PreJoinForm.styles';
-
-const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((value) => ({ value, label: getLanguageName(value) }));
 
 interface PreJoinFormProps {
   address: MeetingAddress;
@@ -37,6 +36,7 @@ export function PreJoinForm({ address, preview, onRefusal }: PreJoinFormProps): 
   const styles = useStyles(createStyles);
   const isGuest = useAppServices().meetings.isGuest(address);
   const isOnline = useIsOnline();
+  const coverage = useLanguageCoverage(address);
   const { media, onLayout } = usePreviewMedia();
   const form = useJoinForm({ address, preview, previewMedia: media }, onRefusal);
   const name = useWatch({ control: form.control, name: 'guest_name' });
@@ -85,7 +85,7 @@ export function PreJoinForm({ address, preview, onRefusal }: PreJoinFormProps): 
           control={form.control}
           name="caption_lang"
           label={t('preJoin.captionLanguage')}
-          options={LANGUAGE_OPTIONS}
+          options={getLanguageOptions('caption_lang', coverage)}
         />
       )}
       <PrivacyNote meeting={preview} />

@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,8 @@ import { useStyles } from '@/theme';
 
 import type { RoomProps } from '../hooks/useMeetingSession';
 import { useReportStageFrame } from '../hooks/useReportStageFrame';
+import { areCaptionsHiddenAtom } from '../state';
+import { LANGUAGE_FIELDS, type LanguageField } from '../utils/languageOptions';
 import { AudioRouteSheet } from './AudioRouteSheet';
 import { ConnectionSheet } from './ConnectionSheet';
 import { InvitePanel } from './InvitePanel';
@@ -17,9 +20,13 @@ import { ParticipantsSheet } from './ParticipantsSheet';
 import { RoomHeader } from './RoomHeader';
 import { RoomNotices } from './RoomNotices';
 import { RoomToolbar } from './RoomToolbar';
+import { CaptionsPanel } from './speech/CaptionsPanel';
+import { LanguageSheet } from './speech/LanguageSheet';
+import { SpeechNotice } from './speech/SpeechNotice';
 import { createStyles } from './styles/Room.styles';
 
-export type RoomSheetName = 'participants' | 'more' | 'invite' | 'audio' | 'connection' | 'leave';
+export type RoomSheetName =
+  'participants' | 'more' | 'invite' | 'audio' | 'connection' | 'leave' | LanguageField;
 
 export interface RoomSectionProps extends RoomProps {
   onOpenSheet: (name: RoomSheetName) => void;
@@ -33,6 +40,7 @@ export function Room({ session, snapshot }: RoomProps): ReactNode {
   const insets = useSafeAreaInsets();
   const reportStageFrame = useReportStageFrame();
   const [openSheet, setOpenSheet] = useState<RoomSheetName | null>(null);
+  const areCaptionsHidden = useAtomValue(areCaptionsHiddenAtom);
 
   const sectionProps = { session, snapshot, onOpenSheet: setOpenSheet };
   const getSheetState = (name: RoomSheetName): Pick<SheetProps, 'isOpen' | 'onClose'> => ({
@@ -45,6 +53,8 @@ export function Room({ session, snapshot }: RoomProps): ReactNode {
     <View style={[styles.room, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <RoomHeader {...sectionProps} />
       <View style={styles.stageArea} onLayout={reportStageFrame} />
+      {snapshot.meeting?.ai_captions && !areCaptionsHidden && <CaptionsPanel {...sectionProps} />}
+      <SpeechNotice {...sectionProps} />
       <RoomNotices {...sectionProps} />
       <RoomToolbar {...sectionProps} />
 
@@ -53,6 +63,9 @@ export function Room({ session, snapshot }: RoomProps): ReactNode {
       <LeaveSheet {...sectionProps} {...getSheetState('leave')} />
       <ConnectionSheet quality={snapshot.media.quality} {...getSheetState('connection')} />
       <AudioRouteSheet {...getSheetState('audio')} />
+      {LANGUAGE_FIELDS.map((field) => (
+        <LanguageSheet key={field} field={field} {...sectionProps} {...getSheetState(field)} />
+      ))}
       <Sheet title={t('invite.title')} isPadded {...getSheetState('invite')}>
         {snapshot.meeting && <InvitePanel meeting={snapshot.meeting} />}
       </Sheet>

@@ -83,6 +83,14 @@ function DetailsContent({ details }: { details: MeetingDetails }): ReactNode {
           }
         />
         <ListRow icon="person-outline" title={t('hostedBy', { name: meeting.host_name })} />
+        {meeting.has_minutes && meeting.has_attended && (
+          <ListRow
+            icon="document-text-outline"
+            title={t('minutes:open')}
+            hasChevron
+            onPress={() => navigation.navigate('Minutes', { meetingId })}
+          />
+        )}
         {meeting.state === 'ended' ? (
           <ListRow
             icon="checkmark-done-outline"

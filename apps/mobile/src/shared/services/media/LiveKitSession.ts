@@ -105,6 +105,7 @@ export class LiveKitSession implements MediaSession {
       tiles: [],
       pixelRatio: config.pixelRatio,
       agentTrackName: null,
+      loweredIdentities: [],
       encryption: cryptor ? 'awaiting_key' : 'none',
     };
     this.localMedia = new LocalMedia({
@@ -171,6 +172,7 @@ export class LiveKitSession implements MediaSession {
         return;
       case 'setAgentAudio':
         this.rules.agentTrackName = command.trackName;
+        this.rules.loweredIdentities = command.loweredIdentities;
         return;
       case 'setFrameKey':
         if (!this.cryptor) throw new Error('setFrameKey requires a session with a FrameCryptor');

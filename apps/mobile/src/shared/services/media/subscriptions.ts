@@ -15,6 +15,7 @@ export interface SubscriptionRules {
   tiles: VideoTile[];
   pixelRatio: number;
   agentTrackName: string | null;
+  loweredIdentities: string[];
   encryption: 'none' | 'awaiting_key' | 'active';
 }
 
@@ -39,7 +40,7 @@ export function updateSubscriptions(
     }
   }
 
-  const volume = rules.agentTrackName === null || participant.isAgent ? 1 : LOWERED_VOLUME;
+  const volume = rules.loweredIdentities.includes(participant.identity) ? LOWERED_VOLUME : 1;
   if ((participant.getVolume() ?? 1) !== volume) participant.setVolume(volume);
 }
 

@@ -92,7 +92,7 @@ export type MediaCommand =
   | { type: 'setTiles'; tiles: VideoTile[] }
   | { type: 'setFrameKey'; keyBytes: number[]; keyIndex: number }
   /** Plays the meeting agent's audio track of this name over lowered speakers. */
-  | { type: 'setAgentAudio'; trackName: string | null }
+  | { type: 'setAgentAudio'; trackName: string | null; loweredIdentities: string[] }
   | { type: 'sendData'; text: string };
 
 export type DisconnectionReason =

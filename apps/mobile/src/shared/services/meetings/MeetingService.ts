@@ -147,7 +147,7 @@ export class MeetingService extends SnapshotStore<MeetingSession | null> {
     return 'services' in snapshot ? snapshot.services.serverUrl : this.config.defaultServerUrl;
   }
 
-  private getServerUrl({ server = this.getOwnServerUrl() }: MeetingAddress): string {
+  getServerUrl({ server = this.getOwnServerUrl() }: MeetingAddress): string {
     if (server.startsWith('https://') || this.config.allowInsecureServers) return server;
     throw new ApiError({ code: 'server_insecure', status: 400 });
   }

@@ -4,9 +4,11 @@ import type { MediaHandle } from '@/platform/mediaEngine';
 
 import type { Schemas } from '../api';
 import { createMeetingsApi, type MeetingsApi } from '../api/meetings';
+import { createSpeechApi } from '../api/speech';
 import { watchQuality, type DisconnectionReason } from '../media';
 import type { RealtimeClient } from '../realtime';
 import { MeetingChat, type MeetingChatMessage } from './MeetingChat';
+import { MeetingSpeech } from './MeetingSpeech';
 import { getRefusalReason, RelayConnector } from './RelayConnector';
 import type { RoomKeyManager } from './RoomKeyManager';
 import { isWaiting, Roster } from './Roster';
@@ -51,6 +53,7 @@ export interface MeetingContext {
 /** One stay in a meeting, from the waiting room until it closes. */
 export class MeetingSession extends SnapshotStore<MeetingSnapshot> {
   readonly chat: MeetingChat;
+  readonly speech: MeetingSpeech;
   private readonly meetingId: string;
   private readonly api: MeetingsApi;
   private readonly roster: Roster;
@@ -80,6 +83,12 @@ export class MeetingSession extends SnapshotStore<MeetingSnapshot> {
       cipher: context.keyManager?.chatCipher,
       getSender: (identity) => this.getChatSender(identity),
     });
+    this.speech = new MeetingSpeech({
+      api: createSpeechApi(context.http),
+      media,
+      roster: this.roster,
+      onError: this.closeIfRefused,
+    });
     this.connector = new RelayConnector({
       media,
       fetchCredentials: async () => (await this.reloadRoster(this.api.requestConnection)).relay,
@@ -96,6 +105,9 @@ export class MeetingSession extends SnapshotStore<MeetingSnapshot> {
       realtime.on('meeting.end', ({ id }) => id === this.meetingId && this.synchronise()),
       realtime.onStatusChange((status) => status === 'connected' && this.synchronise()),
       realtime.onHeartbeat(this.synchronise),
+      realtime.on('speech.caption', this.speech.applyCaption),
+      realtime.on('speech.status_change', this.speech.refreshStatus),
+      realtime.onHeartbeat(this.speech.refreshStatus),
     ];
     keyManager?.subscribe(this.publishSnapshot);
     media.session.events.on('snapshot', this.publishSnapshot);
@@ -214,6 +226,7 @@ export class MeetingSession extends SnapshotStore<MeetingSnapshot> {
       waitingParticipants,
     });
 
+    this.speech.applyRosterChange();
     if (meeting) keyManager?.updateRoom(meeting, media.connection === 'connected' ? attendees : []);
     if (isWaiting(previousSnapshot.self) && !isWaiting(self)) void this.connector.connect();
   };

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const createStyles = () =>
+  StyleSheet.create({
+    content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+    languages: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: spacing.sm,
+      marginTop: spacing.sm,
+    },
+    sectionHeader: { paddingHorizontal: 0 },
+    points: { gap: spacing.sm },
+    disclaimer: { marginTop: spacing.xl },
+  });

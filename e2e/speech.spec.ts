@@ -1,0 +1,102 @@
+import { listRelayIdentities } from './support/bareClient';
+import { expect, test } from './support/fixtures';
+import { readAudioEnergyByTrack } from './support/media';
+import { chooseMoreOption, getButton } from './support/meetings';
+import {
+  ACTION,
+  chooseLanguage,
+  getCaptions,
+  openMinutes,
+  REMARK,
+  speakText,
+  speakTextInNoise,
+  startBilingualMeeting,
+  UNCLEAR_LABEL,
+} from './support/speech';
+
+test(
+  'minutes exist in English and French, with speaker and time',
+  { tag: '@acceptance-07' },
+  async ({ openPhone }) => {
+    const { host, guest, meeting, api, enableAi } = await startBilingualMeeting(openPhone);
+    await enableAi({ ai_minutes: true });
+    await speakText(host, ACTION);
+    await speakText(guest, REMARK);
+
+    await api.endMeeting(meeting.id);
+
+    // Each pattern runs to the end of the card, so it also asserts that the point is not flagged.
+    await expect(await openMinutes(host)).toHaveText([
+      /Amara Okafor\d+:\d\d.*police station.*\.$/,
+      /Élodie Marchand\d+:\d\d.*water level.*\.$/,
+    ]);
+    await expect(await openMinutes(guest)).toHaveText([
+      /Amara Okafor\d+:\d\d.*demain/,
+      /Élodie Marchand\d+:\d\d.*eau/,
+    ]);
+  },
+);
+
+test('noisy speech is flagged in the minutes', async ({ openPhone }) => {
+  const { host, meeting, api, enableAi } = await startBilingualMeeting(openPhone);
+  await enableAi({ ai_minutes: true });
+  await speakTextInNoise(host, `${REMARK} ${ACTION}`);
+
+  await api.endMeeting(meeting.id);
+
+  await expect((await openMinutes(host)).first()).toContainText(UNCLEAR_LABEL);
+});
+
+test('overlapping speech is flagged in the minutes', async ({ openPhone }) => {
+  const { host, guest, meeting, api, enableAi } = await startBilingualMeeting(openPhone);
+  await enableAi({ ai_minutes: true });
+  await Promise.all([speakText(host, ACTION), speakText(guest, REMARK)]);
+
+  await api.endMeeting(meeting.id);
+
+  await expect(await openMinutes(host)).toContainText([UNCLEAR_LABEL, UNCLEAR_LABEL]);
+});
+
+test('captions follow the reading language from Pre-join onwards', async ({ openPhone }) => {
+  const { host, guest, enableAi } = await startBilingualMeeting(openPhone, 'Português');
+  await enableAi({ ai_captions: true });
+  await speakText(host, REMARK);
+  await expect(getCaptions(guest)).toContainText('água');
+
+  await getButton(guest, 'Caption language: Português').click();
+  await chooseLanguage(guest, 'Français');
+  await speakText(host, ACTION);
+
+  await expect(getCaptions(guest)).toContainText('demain');
+  await expect(getCaptions(host)).toContainText('tomorrow');
+});
+
+test('a French listener hears an interpretation that the speaker does not', async ({
+  openPhone,
+}) => {
+  const { host, guest, enableAi } = await startBilingualMeeting(openPhone);
+  await enableAi({ ai_interpretation: true });
+  for (const page of [host, guest]) {
+    await chooseMoreOption(page, 'Interpretation');
+    await chooseLanguage(page, 'Français');
+    await expect.poll(() => readAudioEnergyByTrack(page)).toHaveLength(2);
+  }
+  const countAudibleTracks = async (page: typeof host) =>
+    (await readAudioEnergyByTrack(page)).filter((energy) => energy > 0.001).length;
+
+  await speakText(host, ACTION);
+
+  await expect.poll(() => countAudibleTracks(guest)).toBe(2);
+  expect(await countAudibleTracks(host)).toBe(0);
+});
+
+test('the agent is in the room only while AI is on', async ({ openPhone }) => {
+  const { meeting, api, enableAi } = await startBilingualMeeting(openPhone);
+  expect(await listRelayIdentities(meeting.id)).toHaveLength(2);
+
+  await enableAi({ ai_captions: true });
+  expect(await listRelayIdentities(meeting.id)).toContain('meeting-agent');
+
+  await api.updateSettings(meeting.id, { ai_captions: false });
+  await expect.poll(() => listRelayIdentities(meeting.id)).toHaveLength(2);
+});
