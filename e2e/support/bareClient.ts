@@ -4,6 +4,8 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import type * as LiveKit from 'livekit-client';
 
+import { createHttpClient } from '@/shared/services/api';
+
 import type { OpenPhone } from './fixtures';
 import { recordPeerConnections } from './media';
 import { stackConfig } from './stack';
@@ -19,17 +21,30 @@ export async function openBareClient(openPhone: OpenPhone) {
   return page;
 }
 
-/** Returns the token of a hidden subscriber, as the operator of the relay could make it. */
-export function createOperatorToken(roomName: string) {
+function signRelayToken(grants: object) {
   const encodeJson = (value: object) => Buffer.from(JSON.stringify(value)).toString('base64url');
   const claims = {
     iss: stackConfig.relay.apiKey,
     sub: randomUUID(),
     exp: Math.floor(Date.now() / 1000) + 600,
-    video: { room: roomName, roomJoin: true, hidden: true },
+    video: grants,
   };
   const body = `${encodeJson({ alg: 'HS256', typ: 'JWT' })}.${encodeJson(claims)}`;
   return `${body}.${createHmac('sha256', stackConfig.relay.apiSecret).update(body).digest('base64url')}`;
+}
+
+/** Returns the token of a hidden subscriber, as the operator of the relay could make it. */
+export function createOperatorToken(roomName: string) {
+  return signRelayToken({ room: roomName, roomJoin: true, hidden: true });
+}
+
+export async function listRelayIdentities(room: string) {
+  const http = createHttpClient(
+    stackConfig.relay.apiUrl,
+    signRelayToken({ room, roomAdmin: true }),
+  );
+  const { data } = await http.post('/twirp/livekit.RoomService/ListParticipants', { room });
+  return data.participants.map(({ identity }: { identity: string }) => identity);
 }
 
 /** Subscribes to and plays every track. Given `roomKey`, it tries that key at every key index. */

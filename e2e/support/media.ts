@@ -14,8 +14,7 @@ export async function recordPeerConnections(page: Page) {
     };`);
 }
 
-/** Returns the browser's own WebRTC counters, summed over the streams that the page receives. */
-export async function readInboundStats(page: Page) {
+async function readInboundStreams(page: Page) {
   const script = `Promise.all(
     (window.peerConnections ?? [])
       .filter((connection) => connection.connectionState !== 'closed')
@@ -24,7 +23,17 @@ export async function readInboundStats(page: Page) {
   const reports = await Promise.all(
     page.frames().map((frame) => frame.evaluate<RTCInboundRtpStreamStats[][]>(script)),
   );
-  const streams = reports.flat(2).filter((entry) => entry.type === 'inbound-rtp');
+  return reports.flat(2).filter((entry) => entry.type === 'inbound-rtp');
+}
+
+export async function readAudioEnergyByTrack(page: Page) {
+  const streams = (await readInboundStreams(page)).filter(({ kind }) => kind === 'audio');
+  return streams.map((stream) => stream.totalAudioEnergy ?? 0);
+}
+
+/** Returns the browser's own WebRTC counters, summed over the streams that the page receives. */
+export async function readInboundStats(page: Page) {
+  const streams = await readInboundStreams(page);
   const sumField = (field: 'framesDecoded' | 'totalAudioEnergy' | 'packetsReceived') =>
     streams.reduce((sum, stream) => sum + (stream[field] ?? 0), 0);
   return {

@@ -43,7 +43,7 @@ export function MeetingDetailsScreen({ route }: ScreenProps<'MeetingDetails'>): 
 }
 
 function DetailsContent({ details }: { details: MeetingDetails }): ReactNode {
-  const { t } = useTranslation(['meetings', 'common']);
+  const { t } = useTranslation(['meetings', 'common', 'minutes']);
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();

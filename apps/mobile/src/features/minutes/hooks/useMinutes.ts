@@ -32,7 +32,7 @@ export function useMinutes(meetingId: string, lang?: Minutes['lang']): UseQueryR
   });
 }
 
-export function useRetryMinutes(meetingId: string): UseMutationResult<void, Error, void> {
+export function useRetryMinutes(meetingId: string): UseMutationResult<void, unknown, void> {
   const services = useAppServices();
   const queryClient = useQueryClient();
   const { showError } = useToast();

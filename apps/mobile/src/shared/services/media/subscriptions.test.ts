@@ -30,6 +30,7 @@ function isSubscribed(track: object, rules: Partial<SubscriptionRules>, isAgent 
     tiles: [],
     pixelRatio: 3,
     agentTrackName: null,
+    loweredIdentities: [],
     encryption: 'none',
     ...rules,
   });

@@ -1,4 +1,5 @@
 import asyncio
+import logging
 import signal
 from argparse import ArgumentParser
 from concurrent.futures import ThreadPoolExecutor
@@ -22,6 +23,8 @@ class Command(BaseCommand):
         )
 
     def handle(self, *args: Any, max_meetings: int, **options: Any) -> None:
+        # libwebrtc logs routine negotiation as errors. Real failures arrive as exceptions.
+        logging.getLogger("livekit").setLevel(logging.CRITICAL)
         asyncio.run(_run_until_terminated(max_meetings))
 
 
