@@ -61,6 +61,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: true }],
+    './plugins/withDatabaseBackupExclusion',
     ['./plugins/withMeetings', { linkHosts: INVITE_LINK_HOSTS }],
   ],
 };

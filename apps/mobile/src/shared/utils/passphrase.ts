@@ -7,10 +7,14 @@ export const GENERATED_LENGTH = 24;
 
 const GENERATED_PATTERN = new RegExp(`^[${GENERATED_ALPHABET}]{${GENERATED_LENGTH}}$`);
 
-/** Ignores stray spaces. A generated passphrase also ignores letter case and its separators. */
+/** Ignores stray spaces. A generated passphrase also ignores case, separators and look-alikes. */
 export function normalisePassphrase(input: string): string {
   const passphrase = input.normalize('NFKC').trim().replace(/\s+/g, ' ');
-  const compactForm = passphrase.replace(/[ \u2010-\u2015-]/g, '').toLowerCase();
+  const compactForm = passphrase
+    .replace(/[ \u2010-\u2015-]/g, '')
+    .toLowerCase()
+    .replace(/[il]/g, '1')
+    .replaceAll('o', '0');
   return GENERATED_PATTERN.test(compactForm) ? compactForm : passphrase;
 }
 

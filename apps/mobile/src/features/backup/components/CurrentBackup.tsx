@@ -75,7 +75,7 @@ export function CurrentBackup({ backup }: { backup: BackupInfo | undefined }): R
         title={t('turnOff.action')}
         isDestructive
         isDisabled={isDeleting}
-        onPress={() => deleteBackup(backup.id)}
+        onPress={() => void deleteBackup(backup.id)}
       />
     </>
   );

@@ -1,15 +1,32 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
-import { Button, IconTile, ListRow, Tag } from '@/shared/components';
+import { IconButton, IconTile, ListRow, Tag } from '@/shared/components';
 import type { OwnDevice } from '@/shared/services/messaging/types';
 import { formatDay, formatDayAndTime } from '@/shared/utils';
+import { useTheme } from '@/theme';
 
 import { useRevokeDevice } from '../hooks/useDevices';
 
-export function DeviceRow({ device }: { device: OwnDevice }): ReactNode {
+function RevokeButton({ device }: { device: OwnDevice }): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
+  const { colors } = useTheme();
   const { revokeDevice, isRevoking } = useRevokeDevice(device);
+  if (isRevoking)
+    return <ActivityIndicator color={colors.danger} aria-label={t('common:loading')} />;
+  return (
+    <IconButton
+      icon="trash-outline"
+      color="danger"
+      label={t('devices.removeLabel', { name: device.name })}
+      onPress={revokeDevice}
+    />
+  );
+}
+
+export function DeviceRow({ device }: { device: OwnDevice }): ReactNode {
+  const { t } = useTranslation('backup');
   const { name, isCurrent, hasKeys } = device;
   const added = t('devices.added', { day: formatDay(device.addedAt) });
   const activity = hasKeys
@@ -20,20 +37,7 @@ export function DeviceRow({ device }: { device: OwnDevice }): ReactNode {
       leading={<IconTile icon="phone-portrait-outline" tone={hasKeys ? 'secure' : 'warning'} />}
       title={name}
       subtitle={isCurrent ? added : `${added}\n${activity}`}
-      trailing={
-        isCurrent ? (
-          <Tag label={t('devices.current')} />
-        ) : (
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('common:actions.remove')}
-            accessibilityLabel={t('devices.removeLabel', { name })}
-            isLoading={isRevoking}
-            onPress={revokeDevice}
-          />
-        )
-      }
+      trailing={isCurrent ? <Tag label={t('devices.current')} /> : <RevokeButton device={device} />}
     />
   );
 }

@@ -54,6 +54,10 @@ it('accepts a generated passphrase in upper case with spaces', () => {
   );
 });
 
+it('accepts O for 0 and l for 1 in a generated passphrase', () => {
+  expect(normalisePassphrase('hsrv-se6f-mcg3-zemg-plhO-jqyc')).toBe('hsrvse6fmcg3zemgp1h0jqyc');
+});
+
 it('keeps the letter case of a chosen passphrase, but not its Unicode form or stray spaces', () => {
   expect(normalisePassphrase(' Cafe\u0301  by the Weir ')).toBe('Café by the Weir');
 });

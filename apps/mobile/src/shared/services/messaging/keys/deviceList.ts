@@ -141,7 +141,7 @@ export async function enrolDevice(
 }
 
 export function createKeySetup(context: MessagingContext): KeySetup {
-  const { api, crypto, jobs, keyStore } = context;
+  const { crypto, jobs, keyStore } = context;
   return {
     hasKeys: () => keyStore.hasKeys(),
     async fetchKeyStatus() {
