@@ -79,11 +79,11 @@ test('a lost acknowledgement causes an identical resend and one message on each 
   expect(listTexts(sender, conversationId)).toEqual(['once', 'next']);
 });
 
-test('setting the clock back a day does not reorder messages', async ({ clients, clock }) => {
+test('setting the clock back a day does not reorder messages', async ({ clients }) => {
   const { sender, recipient, conversationId } = await createPair(clients);
   await sendText(sender, conversationId, 'A');
 
-  clock.advance(-24 * 60 * 60 * 1000);
+  clients.advanceClock(-24 * 60 * 60 * 1000);
   await sendText(sender, conversationId, 'B');
 
   for (const client of [sender, recipient]) {

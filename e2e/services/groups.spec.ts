@@ -103,14 +103,14 @@ test('a newcomer gets the name and timer, and cannot decrypt earlier messages', 
   expect(await canDecrypt(newcomer, earlierId)).toBe(false);
 });
 
-test('a sender key is replaced after seven days', async ({ clients, clock }) => {
+test('a sender key is replaced after seven days', async ({ clients }) => {
   const { administrator, member, groupId } = await createGroup(clients);
   const messageIds = [
     await sendText(administrator, groupId, 'one'),
     await sendText(administrator, groupId, 'two'),
   ];
 
-  clock.advance(7 * 24 * 60 * 60 * 1000);
+  clients.advanceClock(7 * 24 * 60 * 60 * 1000);
   messageIds.push(await sendText(administrator, groupId, 'three'));
 
   const [first, second, third] = (await Promise.all(messageIds.map(fetchStoredMessage))).map(

@@ -75,7 +75,6 @@ test('a forwarded file stays when the original is deleted for everyone', async (
 
 test('an expired message leaves no text in quotes, search or the database file', async ({
   clients,
-  clock,
 }) => {
   const { sender, recipient, conversationId } = await createPair(clients);
   await sender.messaging.conversations.setTimer(conversationId, 3600);
@@ -91,7 +90,7 @@ test('an expired message leaves no text in quotes, search or the database file',
   await expectMessage(sender, messageId, { state: 'read' });
   expect(await readDatabaseFiles(sender)).toContain('kingfisher');
 
-  clock.advance(61 * MINUTE_MS);
+  clients.advanceClock(61 * MINUTE_MS);
 
   for (const client of [sender, recipient]) {
     await expectTexts(client, conversationId, ['Noted']);
@@ -101,16 +100,13 @@ test('an expired message leaves no text in quotes, search or the database file',
   }
 });
 
-test('a message that arrives after the last-read one expired is unread', async ({
-  clients,
-  clock,
-}) => {
+test('a message that arrives after the last-read one expired is unread', async ({ clients }) => {
   const { sender, recipient, conversationId } = await createPair(clients);
   await sender.messaging.conversations.setTimer(conversationId, 3600);
   await sendText(sender, conversationId, 'old');
   await expectTexts(recipient, conversationId, ['old']);
   recipient.messaging.conversations.markRead(conversationId);
-  clock.advance(61 * MINUTE_MS);
+  clients.advanceClock(61 * MINUTE_MS);
   await expectTexts(recipient, conversationId, []);
 
   const messageId = await sendText(sender, conversationId, 'new');

@@ -18,41 +18,38 @@ const POLL_INTERVALS_MS = [20, 50, 100];
 type ClientOptions = Omit<NodeClientOptions, 'serverUrl'>;
 
 export interface Clients {
+  /** Shifts `Date.now()` for every Node client. The server keeps the real time. */
+  advanceClock(durationMs: number): void;
   /** A connected client of a new, confirmed member of the seeded organisation. */
   create(displayName: string, options?: ClientOptions): Promise<NodeClient>;
   /** Another installation, signed in as `email` and waiting at Device keys. */
   signIn(email: string, options?: ClientOptions): Promise<NodeClient>;
 }
 
-export const test = baseTest.extend<{
-  clients: Clients;
-  clock: { advance(durationMs: number): void };
-}>({
-  /** Shifts `Date.now()` for every Node client. The server keeps the real time. */
-  async clock({}, provide) {
-    const getRealTime = Date.now;
-    let offsetMs = 0;
-    Date.now = () => getRealTime() + offsetMs;
-    await provide({ advance: (durationMs) => (offsetMs += durationMs) });
-    Date.now = getRealTime;
-  },
+export const test = baseTest.extend<{ serverUrl: string; clients: Clients }>({
+  serverUrl: stackConfig.serverUrl,
 
   /** Runs the app's services in Node. */
-  async clients({}, provide) {
+  async clients({ serverUrl }, provide) {
+    const getRealTime = Date.now;
     const clients: NodeClient[] = [];
     async function launchClient(options?: ClientOptions) {
-      const client = new NodeClient({ serverUrl: stackConfig.serverUrl, ...options });
+      const client = new NodeClient({ serverUrl, ...options });
       clients.push(client);
       await client.start();
       return client;
     }
     await provide({
+      advanceClock(durationMs) {
+        const getTime = Date.now;
+        Date.now = () => getTime() + durationMs;
+      },
       async create(displayName, options) {
         const [client, { session }] = await Promise.all([
           launchClient(options),
           createTestUser(displayName),
         ]);
-        await client.app.session.open({ ...session, serverUrl: stackConfig.serverUrl });
+        await client.app.session.open({ ...session, serverUrl });
         await client.app.session.refreshAccount();
         await client.startFresh();
         return client;
@@ -63,6 +60,7 @@ export const test = baseTest.extend<{
         return client;
       },
     });
+    Date.now = getRealTime;
     await Promise.all(clients.map((client) => client.dispose()));
   },
 });
