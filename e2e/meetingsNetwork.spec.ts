@@ -32,8 +32,9 @@ test('a receiver decodes 1080p from a capable phone', async ({ openPhone }) => {
     .toBe(1080);
 });
 
-for (const direction of ['uplinkKbps', 'downlinkKbps'] as const) {
-  test(`with ${direction} at 250, audio continues without video, which returns afterwards`, async ({
+// The relay pauses video only once its lowest frame rate no longer fits.
+for (const [direction, limit] of Object.entries({ uplinkKbps: 250, downlinkKbps: 100 })) {
+  test(`with ${direction} at ${limit}, audio continues without video, which returns afterwards`, async ({
     openPhone,
   }) => {
     const isGuestSending = direction === 'uplinkKbps';
@@ -44,7 +45,7 @@ for (const direction of ['uplinkKbps', 'downlinkKbps'] as const) {
     await submitPreJoin(guest, { hasCamera: isGuestSending });
     await expectVideo(receiver);
 
-    await shapeNetwork({ [direction]: 250 });
+    await shapeNetwork({ [direction]: limit });
     await expect(guest.getByText(/Video is paused/)).toBeVisible({
       timeout: ADAPTATION_TIMEOUT_MS,
     });

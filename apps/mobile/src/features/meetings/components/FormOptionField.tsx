@@ -1,6 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import type { FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
-import { useController, type Control } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+} from 'react-hook-form';
 
 import { OptionSheet, SelectField, type SheetOption } from '@/shared/components';
 

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 
 import { Button, Header, Screen } from '@/shared/components';
+import { useStyles } from '@/theme';
+
+import { createStyles } from './styles/PickerModal.styles';
 
 interface PickerModalProps {
   title: string;
@@ -13,7 +16,10 @@ interface PickerModalProps {
 /** A full-screen picker, for lists that are searched. */
 export function PickerModal({ title, onClose, children }: PickerModalProps): ReactNode {
   const { t } = useTranslation();
-  const doneButton = <Button variant="link" label={t('actions.done')} onPress={onClose} />;
+  const styles = useStyles(createStyles);
+  const doneButton = (
+    <Button variant="link" label={t('actions.done')} onPress={onClose} style={styles.done} />
+  );
   return (
     <Modal
       animationType="slide"

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import {
   EmptyState,
@@ -12,11 +12,13 @@ import {
   SelectionMark,
   SkeletonList,
 } from '@/shared/components';
+import { useStyles } from '@/theme';
 
 import { useTimeZones } from '../hooks/useMeetingQueries';
 import type { ScheduleValues } from '../hooks/useScheduleForm';
 import { formatTimeZone } from '../utils/formatMeeting';
 import { PickerModal } from './PickerModal';
+import { createStyles } from './styles/TimeZoneField.styles';
 
 function normaliseSearchText(text: string): string {
   return text
@@ -33,6 +35,7 @@ function TimeZoneList({
   onSelect: (timeZone: string) => void;
 }): ReactNode {
   const { t } = useTranslation('meetings');
+  const styles = useStyles(createStyles);
   const { data: timeZones, error, refetch } = useTimeZones();
   const [search, setSearch] = useState('');
   if (!timeZones) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />;
@@ -42,12 +45,14 @@ function TimeZoneList({
   );
   return (
     <>
-      <SearchField
-        value={search}
-        onChangeText={setSearch}
-        placeholder={t('schedule.searchCity')}
-        autoFocus
-      />
+      <View style={styles.search}>
+        <SearchField
+          value={search}
+          onChangeText={setSearch}
+          placeholder={t('schedule.searchCity')}
+          autoFocus
+        />
+      </View>
       {matches.length === 0 ? (
         <EmptyState
           icon="globe-outline"

@@ -1,6 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 import { useAccountServices, useAppServices } from '@/shared/hooks';
 import type {

@@ -72,15 +72,15 @@ function DetailsContent({ details }: { details: MeetingDetails }): ReactNode {
         </View>
         <ListRow
           icon="calendar-outline"
-          title={joinDetails(formatLongDay(meeting.start_at), formatTimeRange(meeting))}
-          subtitle={
-            isElsewhere
-              ? t('details.timeZone', {
-                  time: details.start_time,
-                  timeZone: formatTimeZone(meeting.time_zone),
-                })
-              : undefined
-          }
+          title={formatLongDay(meeting.start_at)}
+          subtitle={joinDetails(
+            formatTimeRange(meeting),
+            isElsewhere &&
+              t('details.timeZone', {
+                time: details.start_time,
+                timeZone: formatTimeZone(meeting.time_zone),
+              }),
+          )}
         />
         <ListRow icon="person-outline" title={t('hostedBy', { name: meeting.host_name })} />
         {meeting.has_minutes && meeting.has_attended && (

@@ -43,8 +43,13 @@ it('never exceeds the step that the device supports', () => {
   expect(getSteps('360p', repeatSample(9000, 20), '720p')).not.toContain('1080p');
 });
 
+it('keeps probing video that fits within a frozen estimate', () => {
+  expect(getSteps('audio_only', repeatSample(160, 20)).slice(7)).not.toContain('audio_only');
+});
+
 it('probes the next step less often after each failed probe', () => {
-  const steps = getSteps('audio_only', repeatSample(250, 70));
+  const samplesKbps = repeatSample(250, 70).map((kbps, index) => kbps - (index % 2));
+  const steps = getSteps('audio_only', samplesKbps);
 
   const probeIndexes = steps.flatMap((step, index) =>
     step === '360p' && steps[index - 1] !== step ? [index] : [],

@@ -52,6 +52,8 @@ export function selectQualityStep(
 function applyInsufficientSample(state: QualityState, bandwidthKbps: number): QualityState {
   // The estimate starts low and rises with the traffic, so a rising one is not yet a limit.
   if (bandwidthKbps > state.previousKbps * RISING_ESTIMATE_RATIO) return state;
+  // The estimate freezes while the encoder needs less than it, as a still picture does.
+  if (state.isProbing && bandwidthKbps === state.previousKbps) return state;
 
   const insufficientSampleCount = state.insufficientSampleCount + 1;
   if (insufficientSampleCount < STEP_DOWN_SAMPLE_COUNT) {
