@@ -12,6 +12,8 @@ import { stackConfig } from './stack';
 
 declare const LivekitClient: typeof LiveKit;
 
+type ChromiumReceiver = RTCRtpReceiver & { createEncodedStreams(): TransformStream };
+
 /** Opens a page with only livekit-client, which follows none of the app's rules. */
 export async function openBareClient(openPhone: OpenPhone) {
   const page = await openPhone();
@@ -80,23 +82,16 @@ export async function captureKeyframe(page: Page, token: string) {
   const bytes = await page.evaluate(
     (options) =>
       new Promise<number[]>((resolve, reject) => {
-        const workerSource = `onrtctransform = ({ transformer }) => transformer.readable.pipeTo(
-          new WritableStream({
-            write: (frame) => frame.type === 'key' && postMessage([...new Uint8Array(frame.data)]),
-          }),
-        );`;
-        const worker = new Worker(URL.createObjectURL(new Blob([workerSource])));
-        worker.onmessage = ({ data }) => resolve(data);
-        // Chromium ignores a transform that is set later than the track event.
-        window.RTCPeerConnection = class extends RTCPeerConnection {
-          constructor(configuration?: RTCConfiguration) {
-            super(configuration);
-            this.addEventListener('track', ({ receiver }) => {
-              receiver.transform ??= new RTCRtpScriptTransform(worker);
-            });
-          }
-        };
-        new LivekitClient.Room().connect(options.url, options.token).catch(reject);
+        const room = new LivekitClient.Room();
+        room.on(LivekitClient.RoomEvent.TrackSubscribed, ({ receiver }) => {
+          const write = ({ type, data }: RTCEncodedVideoFrame) => {
+            if (type === 'key') resolve([...new Uint8Array(data)]);
+          };
+          const { readable } = (receiver as ChromiumReceiver).createEncodedStreams();
+          readable.pipeTo(new WritableStream({ write })).catch(reject);
+        });
+        const rtcConfig = { encodedInsertableStreams: true } as RTCConfiguration;
+        room.connect(options.url, options.token, { rtcConfig }).catch(reject);
       }),
     { url: stackConfig.relay.url, token },
   );

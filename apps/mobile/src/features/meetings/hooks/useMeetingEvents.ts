@@ -19,11 +19,14 @@ export function useMeetingEvents(): void {
 
   useEffect(() => {
     if (!realtime) return;
+    const refetchMeetings = async (): Promise<void> => {
+      // Invalidation alone would reuse a first fetch that started before the change.
+      await queryClient.cancelQueries({ queryKey: MEETINGS_QUERY_KEY });
+      await queryClient.invalidateQueries({ queryKey: MEETINGS_QUERY_KEY });
+    };
     const unsubscribeFunctions = [
-      realtime.on(
-        'meeting.list_change',
-        () => void queryClient.invalidateQueries({ queryKey: MEETINGS_QUERY_KEY }),
-      ),
+      realtime.on('meeting.list_change', refetchMeetings),
+      realtime.onStatusChange((status) => status === 'connected' && refetchMeetings()),
       realtime.on('meeting.reminder', ({ id, title, start_at }) => {
         const body = t('reminder', { time: formatTime(start_at) });
         push.showNotification({ id, title, body, data: { meetingId: id } }).catch(showError);
