@@ -24,3 +24,15 @@ export function createSqlClient(connection: DatabaseConnection): SqlClient {
   };
   return drizzle(driverClient as unknown as DriverClient, { casing: 'snake_case' });
 }
+
+/** Builds a frequent query once for each client: building its SQL costs more than running it. */
+export function defineQuery<Query>(
+  build: (sql: SqlClient) => { prepare(): Query },
+): (sql: SqlClient) => Query {
+  const queries = new WeakMap<SqlClient, Query>();
+  return (sql) => {
+    const query = queries.get(sql) ?? build(sql).prepare();
+    queries.set(sql, query);
+    return query;
+  };
+}

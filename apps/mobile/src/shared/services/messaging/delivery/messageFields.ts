@@ -12,6 +12,6 @@ export function getMessageFields(
     const notice = { type: 'timerChanged', disappearSeconds: payload.disappearSeconds } as const;
     return { content: { kind: 'system', notice } };
   }
-  const { content, replyToId, isForwarded } = payload;
+  const { content, replyToId = null, isForwarded = false } = payload;
   return { content, replyToId, isForwarded, disappearSeconds };
 }

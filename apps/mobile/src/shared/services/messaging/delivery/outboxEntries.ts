@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql as rawSql } from 'drizzle-orm';
 
 import { messageUpdates, outbox } from '../../database/schema';
+import { defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import {
   getHeaderKind,
@@ -15,8 +16,15 @@ import { getMessageFields } from './messageFields';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 
+const selectEntry = defineQuery((sql) =>
+  sql
+    .select()
+    .from(outbox)
+    .where(eq(outbox.id, rawSql.placeholder('id'))),
+);
+
 export function findOutboxEntry({ sql }: MessagingContext, id: string): OutboxEntry | undefined {
-  return sql.select().from(outbox).where(eq(outbox.id, id)).get();
+  return selectEntry(sql).get({ id });
 }
 
 export function updateOutboxEntry(

@@ -1,6 +1,6 @@
 /** Pins account keys and verifies device lists. Nothing here trusts the server. */
 
-import { and, eq, getTableColumns, gte, inArray, notInArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, notInArray, sql as rawSql } from 'drizzle-orm';
 
 import { splitIntoBatches } from '@/shared/utils/splitIntoBatches';
 
@@ -16,6 +16,7 @@ import {
   type SignedDevice,
 } from '../../crypto/identity';
 import { contacts, identities, sessions } from '../../database/schema';
+import { defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import { listSharedConversationIds, saveAnnouncedIdentity } from '../store/contacts';
@@ -25,8 +26,15 @@ import { recordContactKeyChange, recordMemberKeyChange } from './keyChanges';
 export type Identity = typeof identities.$inferSelect;
 export type VerifiedIdentity = Omit<Identity, 'formerKeyHashes'>;
 
+const selectIdentity = defineQuery((sql) =>
+  sql
+    .select()
+    .from(identities)
+    .where(eq(identities.userId, rawSql.placeholder('userId'))),
+);
+
 export function findIdentity({ sql }: MessagingContext, userId: string): Identity | undefined {
-  return sql.select().from(identities).where(eq(identities.userId, userId)).get();
+  return selectIdentity(sql).get({ userId });
 }
 
 function toSignedDevice({ userId, keyHash }: VerifiedIdentity, device: ListedDevice): SignedDevice {

@@ -1,9 +1,10 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, sql as rawSql } from 'drizzle-orm';
 
 import { toProfile } from '@/shared/utils/toProfile';
 
 import type { UserProfile } from '../../api';
 import { contacts, conversations, members } from '../../database/schema';
+import { defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import type { Contact, Profile } from '../models';
@@ -21,8 +22,15 @@ export const CONTACT_COLUMNS = {
   verification: contacts.verification,
 };
 
+const selectContact = defineQuery((sql) =>
+  sql
+    .select(CONTACT_COLUMNS)
+    .from(contacts)
+    .where(eq(contacts.id, rawSql.placeholder('userId'))),
+);
+
 export function findContact({ sql }: MessagingContext, userId: string): Contact | null {
-  return sql.select(CONTACT_COLUMNS).from(contacts).where(eq(contacts.id, userId)).get() ?? null;
+  return selectContact(sql).get({ userId }) ?? null;
 }
 
 export function assertKeyAccepted(context: MessagingContext, userId: string): void {

@@ -1,16 +1,24 @@
 import { and, count, desc, eq, inArray, sql as rawSql } from 'drizzle-orm';
 
 import { conversations, messages } from '../../database/schema';
+import { defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 
 export type ConversationRow = typeof conversations.$inferSelect;
 
+const selectConversation = defineQuery((sql) =>
+  sql
+    .select()
+    .from(conversations)
+    .where(eq(conversations.id, rawSql.placeholder('id'))),
+);
+
 export function findConversation(
   { sql }: MessagingContext,
   id: string,
 ): ConversationRow | undefined {
-  return sql.select().from(conversations).where(eq(conversations.id, id)).get();
+  return selectConversation(sql).get({ id });
 }
 
 export function getConversationRow(context: MessagingContext, id: string): ConversationRow {

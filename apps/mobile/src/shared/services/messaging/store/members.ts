@@ -1,6 +1,7 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql as rawSql } from 'drizzle-orm';
 
 import { contacts, members } from '../../database/schema';
+import { defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import type { Contact, SendRestriction } from '../models';
@@ -14,16 +15,24 @@ export interface ActiveMember extends MemberRow {
   announcedKeyHash: string | null;
 }
 
+const selectMember = defineQuery((sql) =>
+  sql
+    .select()
+    .from(members)
+    .where(
+      and(
+        eq(members.conversationId, rawSql.placeholder('conversationId')),
+        eq(members.userId, rawSql.placeholder('userId')),
+      ),
+    ),
+);
+
 export function findMember(
   { sql }: MessagingContext,
   conversationId: string,
   userId: string,
 ): MemberRow | undefined {
-  return sql
-    .select()
-    .from(members)
-    .where(and(eq(members.conversationId, conversationId), eq(members.userId, userId)))
-    .get();
+  return selectMember(sql).get({ conversationId, userId });
 }
 
 /** The roster's members whose accounts still exist, in the order in which they joined. */

@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, sql as rawSql } from 'drizzle-orm';
 
 import { messages, pendingRetries } from '../../database/schema';
+import { defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import type { MessageContent, SystemNotice } from '../models';
@@ -13,8 +14,15 @@ export const PENDING_POSITION = Number.MAX_SAFE_INTEGER;
 export type MessageRow = typeof messages.$inferSelect;
 export type NewMessage = Omit<typeof messages.$inferInsert, 'rowId' | 'kind' | 'searchText'>;
 
+const selectMessage = defineQuery((sql) =>
+  sql
+    .select()
+    .from(messages)
+    .where(eq(messages.id, rawSql.placeholder('id'))),
+);
+
 export function findMessage({ sql }: MessagingContext, id: string): MessageRow | undefined {
-  return sql.select().from(messages).where(eq(messages.id, id)).get();
+  return selectMessage(sql).get({ id });
 }
 
 export function getMessageRow(context: MessagingContext, id: string): MessageRow {
@@ -37,14 +45,25 @@ function notifyReplies({ sql, transactions }: MessagingContext, id: string): voi
   for (const reply of replies) transactions.notify(`message:${reply.id}`);
 }
 
+const COLUMN_ENTRIES = Object.entries(getTableColumns(messages));
+const DEFAULT_ROW = Object.fromEntries(
+  COLUMN_ENTRIES.map(([name, column]) => [name, column.default ?? null]),
+);
+
+const insertRow = defineQuery((sql) => {
+  const placeholders = COLUMN_ENTRIES.map(([name]) => [name, rawSql.placeholder(name)]);
+  return sql.insert(messages).values(Object.fromEntries(placeholders)).onConflictDoNothing();
+});
+
 /** Does nothing when a message with the same id exists. */
 export function insertMessage(context: MessagingContext, message: NewMessage): void {
   const { content } = message;
-  context.sql
-    .insert(messages)
-    .values({ ...message, kind: content.kind, searchText: getSearchText(content) })
-    .onConflictDoNothing()
-    .run();
+  insertRow(context.sql).run({
+    ...DEFAULT_ROW,
+    ...message,
+    kind: content.kind,
+    searchText: getSearchText(content),
+  });
   context.transactions.notify(`message:${message.id}`);
   notifyListChange(context, message.conversationId);
 }
