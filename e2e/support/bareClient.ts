@@ -40,13 +40,13 @@ export function createOperatorToken(roomName: string) {
   return signRelayToken({ room: roomName, roomJoin: true, hidden: true });
 }
 
-export async function listRelayIdentities(room: string) {
+export async function findRelayParticipant(room: string, identity: string) {
   const http = createHttpClient(
     stackConfig.relay.apiUrl,
     signRelayToken({ room, roomAdmin: true }),
   );
   const { data } = await http.post('/twirp/livekit.RoomService/ListParticipants', { room });
-  return data.participants.map(({ identity }: { identity: string }) => identity);
+  return data.participants.find((entry: { identity: string }) => entry.identity === identity);
 }
 
 /** Subscribes to and plays every track. Given `roomKey`, it tries that key at every key index. */

@@ -7,6 +7,7 @@ import { expect, test, type Page } from '@playwright/test';
 import type { Schemas } from '@/shared/services/api';
 
 import { installScriptedMicrophone, playAudioFile } from '../../scripts/lib/scriptedMicrophone';
+import { findRelayParticipant } from './bareClient';
 import type { OpenPhone } from './fixtures';
 import {
   AUDIO_ONLY,
@@ -50,6 +51,10 @@ export function speakTextInNoise(page: Page, text: string) {
 export async function chooseLanguage(page: Page, languageName: string) {
   await page.getByRole('radio', { name: languageName }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+export function findAgent(meetingId: string) {
+  return findRelayParticipant(meetingId, 'meeting-agent');
 }
 
 export function getCaptions(page: Page) {

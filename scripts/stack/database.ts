@@ -21,11 +21,11 @@ function parseDatabaseUrl(databaseUrl: string): { name: string; maintenanceUrl: 
   return { name, maintenanceUrl: url.href };
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export async function createDatabaseIfMissing(databaseUrl: string, optionsSql = ''): Promise<void> {
   const { name, maintenanceUrl } = parseDatabaseUrl(databaseUrl);
   const sql = 'SELECT FROM pg_database WHERE datname = $1';
   if ((await queryDatabase(maintenanceUrl, sql, [name])).length === 0) {
-    await queryDatabase(maintenanceUrl, `CREATE DATABASE ${escapeIdentifier(name)}`);
+    await queryDatabase(maintenanceUrl, `CREATE DATABASE ${escapeIdentifier(name)} ${optionsSql}`);
   }
 }
 

@@ -42,13 +42,17 @@ async function sendReceipts(
 }
 
 /** The delay batches receipts, and spreads those of a large group over up to 30 seconds. */
+export function getReceiptDelayMs(memberCount: number): number {
+  return MIN_DELAY_MS + Math.random() * JITTER_MS_PER_MEMBER * memberCount;
+}
+
 function scheduleReceipts(context: MessagingContext, conversationId: string): void {
   const group = context.sql
     .select({ size: count() })
     .from(members)
     .where(eq(members.conversationId, conversationId))
     .get();
-  const delayMs = MIN_DELAY_MS + Math.random() * JITTER_MS_PER_MEMBER * (group?.size ?? 0);
+  const delayMs = getReceiptDelayMs(group?.size ?? 0);
   context.jobs.schedule(
     `receipts:${conversationId}`,
     () => sendReceipts(context, conversationId),
