@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/shared/components';
 import { useAppNavigation } from '@/shared/hooks';
@@ -19,19 +19,13 @@ export function CaptionsPanel({ session, snapshot, onOpenSheet }: RoomSectionPro
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
-  const linesRef = useRef<ScrollView>(null);
   const { captions, status } = useMeetingSpeech(session);
   const readingLanguage = snapshot.self.caption_lang;
   const languageName = getLanguageName(readingLanguage);
 
   return (
     <View role="region" aria-label={t('captions.title')} style={styles.panel}>
-      <ScrollView
-        ref={linesRef}
-        style={{ height: LINES_HEIGHT * fontScale }}
-        contentContainerStyle={styles.lines}
-        onContentSizeChange={() => linesRef.current?.scrollToEnd({ animated: false })}
-      >
+      <View style={[styles.lines, { height: LINES_HEIGHT * fontScale }]}>
         {captions.slice(-VISIBLE_CAPTION_COUNT).map((caption) => (
           <CaptionLine key={caption.id} caption={caption} readingLanguage={readingLanguage} />
         ))}
@@ -40,7 +34,7 @@ export function CaptionsPanel({ session, snapshot, onOpenSheet }: RoomSectionPro
             {t(`captions.${status.transcription}`)}
           </Text>
         )}
-      </ScrollView>
+      </View>
       <View style={styles.actions}>
         <Touchable
           style={styles.action}

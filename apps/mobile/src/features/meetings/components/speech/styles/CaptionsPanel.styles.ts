@@ -14,7 +14,12 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.lg,
       backgroundColor: colors.surface,
     },
-    lines: { gap: spacing.xs, paddingHorizontal: spacing.md },
+    lines: {
+      justifyContent: 'flex-end',
+      overflow: 'hidden',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.md,
+    },
     actions: { flexDirection: 'row', justifyContent: 'space-between' },
     action: {
       flexDirection: 'row',
