@@ -536,6 +536,203 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /calls:
+    get:
+      operationId: list_calls
+      description: Lists the calls that have ended, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - all
+          - missed
+          type: string
+          x-spec-enum-id: b79b28c634836f48
+          default: all
+          minLength: 1
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - calls
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCallList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /calls/{call_id}:
+    get:
+      operationId: get_call
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /calls/{call_id}/answer:
+    post:
+      operationId: answer_call
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /calls/{call_id}/connect:
+    post:
+      operationId: connect_call
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallConnection'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /calls/{call_id}/end:
+    post:
+      operationId: end_call
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /calls/{call_id}/quality:
+    post:
+      operationId: report_call_quality
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallQualityRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /calls/current:
+    get:
+      operationId: get_current_call
+      tags:
+      - calls
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentCall'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /calls/start:
+    post:
+      operationId: start_call
+      description: If the callee is ringing the caller already, answers that call
+        and returns it instead.
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallStartRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /conversations/{conversation_id}/changes:
     get:
       operationId: get_conversation_changes
@@ -1465,6 +1662,40 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /push:
+    get:
+      operationId: get_push_status
+      tags:
+      - push
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushStatus'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /push/subscription:
+    put:
+      operationId: save_push_subscription
+      tags:
+      - push
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushSubscriptionRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /reports:
     post:
       operationId: create_report
@@ -2046,6 +2277,83 @@ components:
           writeOnly: true
       required:
       - authentication_key
+    Call:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        caller:
+          $ref: '#/components/schemas/UserProfile'
+        callee:
+          $ref: '#/components/schemas/UserProfile'
+        caller_device_id:
+          type: string
+          format: uuid
+        callee_device_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The device that answered.
+        has_video:
+          type: boolean
+          readOnly: true
+        state:
+          enum:
+          - ringing
+          - active
+          - completed
+          - declined
+          - cancelled
+          - unanswered
+          - busy
+          type: string
+          x-spec-enum-id: 4e50db0d0d3ec261
+          readOnly: true
+        remaining_ring_ms:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        answered_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - answered_at
+      - callee
+      - callee_device_id
+      - caller
+      - caller_device_id
+      - created_at
+      - ended_at
+      - has_video
+      - id
+      - remaining_ring_ms
+      - state
+    CallConnection:
+      type: object
+      description: '`relay` is set only while the call is active on the requesting
+        device.'
+      properties:
+        call:
+          $ref: '#/components/schemas/Call'
+        relay:
+          allOf:
+          - $ref: '#/components/schemas/RelayCredentials'
+          nullable: true
+      required:
+      - call
+      - relay
     CallQualityRequest:
       type: object
       properties:
@@ -2072,6 +2380,21 @@ components:
       - loss_pct
       - resolution
       - rtt_ms
+    CallStartRequest:
+      type: object
+      properties:
+        call_id:
+          type: string
+          format: uuid
+        callee_id:
+          type: string
+          format: uuid
+        has_video:
+          type: boolean
+      required:
+      - call_id
+      - callee_id
+      - has_video
     Caption:
       type: object
       properties:
@@ -2160,6 +2483,8 @@ components:
           $ref: '#/components/schemas/MessageSendRequest'
         presence:
           $ref: '#/components/schemas/PresenceRequest'
+        push.skip:
+          $ref: '#/components/schemas/PushSkipRequest'
         sync.check:
           type: object
       required:
@@ -2168,6 +2493,7 @@ components:
       - message.ack
       - message.send
       - presence
+      - push.skip
       - sync.check
     ConsentRequest:
       type: object
@@ -2261,6 +2587,15 @@ components:
       - recipient_version
       - seconds_since_read
       - type
+    CurrentCall:
+      type: object
+      properties:
+        call:
+          allOf:
+          - $ref: '#/components/schemas/Call'
+          nullable: true
+      required:
+      - call
     Device:
       type: object
       properties:
@@ -3738,6 +4073,19 @@ components:
       - ciphertext
       - id
       - recipient_device_id
+    PaginatedCallList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Call'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedConversationStatusList:
       type: object
       required:
@@ -4465,6 +4813,54 @@ components:
       required:
       - conversation_id
       - state
+    PushSkipRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A message or call that the socket has delivered.
+      required:
+      - id
+    PushStatus:
+      type: object
+      properties:
+        is_enabled:
+          type: boolean
+          description: Whether the server has a push gateway.
+      required:
+      - is_enabled
+    PushSubscriptionRequest:
+      type: object
+      properties:
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        voip_token:
+          type: string
+          maxLength: 1024
+        message_alert:
+          type: string
+          maxLength: 100
+        muted_conversation_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+      required:
+      - message_alert
+      - muted_conversation_ids
+      - platform
+      - token
+      - voip_token
     ReceiptRequest:
       type: object
       properties:
@@ -4690,6 +5086,12 @@ components:
           type: object
         blocks.changed:
           type: object
+        call.answer:
+          $ref: '#/components/schemas/Call'
+        call.cancel:
+          $ref: '#/components/schemas/Call'
+        call.ring:
+          $ref: '#/components/schemas/Call'
         conversation.changed:
           $ref: '#/components/schemas/ConversationReference'
         conversation.read:
@@ -4729,6 +5131,9 @@ components:
       required:
       - account.updated
       - blocks.changed
+      - call.answer
+      - call.cancel
+      - call.ring
       - conversation.changed
       - conversation.read
       - envelope.new

@@ -50,6 +50,7 @@ INSTALLED_APPS = [
     "conclave.meetings",
     "conclave.messaging",
     "conclave.organisations",
+    "conclave.push",
     "conclave.realtime",
     "conclave.room_devices",
     "conclave.speech",
@@ -172,6 +173,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "conclave.accounts.tasks.erase_deleted_accounts",
         "schedule": timedelta(hours=1),
     },
+    "sweep-calls": {
+        "task": "conclave.calls.tasks.sweep_calls",
+        "schedule": timedelta(minutes=1),
+    },
     "sweep-meetings": {
         "task": "conclave.meetings.tasks.sweep_meetings",
         "schedule": timedelta(minutes=1),
@@ -201,6 +206,12 @@ IOS_APP_IDS: list[str] = env.list("IOS_APP_IDS", default=[])
 ANDROID_PACKAGE_NAME: str = env.str("ANDROID_PACKAGE_NAME", default="")
 ANDROID_CERTIFICATE_HASHES: list[str] = env.list("ANDROID_CERTIFICATE_HASHES", default=[])
 APP_DOWNLOAD_URL: str = env.str("APP_DOWNLOAD_URL", default="")
+
+# Push
+
+# The address of the operator's gorush. Without it, nothing is sent to Apple or Google.
+PUSH_GATEWAY_URL: str = env.str("PUSH_GATEWAY_URL", default="").rstrip("/")
+PUSH_IOS_BUNDLE_ID: str = env.str("PUSH_IOS_BUNDLE_ID", default="org.conclave.app")
 
 # Speech
 
@@ -251,6 +262,7 @@ OTP_TOTP_ISSUER = "Conclave"
 THROTTLE_RATES = {
     "anonymous_address": "600/min",
     "backup": "60/hour",
+    "call_start": "120/hour",
     "code_check": "10/hour",
     "code_request": "5/hour",
     "conversation_change": "600/hour",
@@ -264,6 +276,8 @@ THROTTLE_RATES = {
     "organisation_lookup": "120/min",
     "prekey_claim": "1000/hour",
     "presence": "120/min",
+    "push_skip": "1200/min",
+    "push_subscription": "600/hour",
     "quality_report": "600/min",
     "registration": "300/hour",
     "report": "20/hour",

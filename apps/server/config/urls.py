@@ -21,6 +21,7 @@ urlpatterns = [
     path("", include("conclave.meetings.urls")),
     path("", include("conclave.messaging.urls")),
     path("", include("conclave.organisations.urls")),
+    path("", include("conclave.push.urls")),
     path("", include("conclave.room_devices.urls")),
     path("", include("conclave.speech.urls")),
     path("", include("conclave.uploads.urls")),

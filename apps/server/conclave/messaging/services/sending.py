@@ -14,6 +14,7 @@ from conclave.messaging.exceptions import (
     StaleRecipients,
 )
 from conclave.messaging.models import Membership, Message
+from conclave.push.tasks import queue_message_push
 from conclave.uploads.models import Attachment
 
 MAX_UNREAD_RETENTION = timedelta(days=30)
@@ -98,6 +99,7 @@ def send_message(
         return _get_stored_message_or_refuse(device, message_id, conversation_id)
     message = Message(sequence=rows[0].sequence, **fields)
     MESSAGE_NEW.publish(recipient_ids=rows[0].recipient_device_ids, data=message)
+    queue_message_push(message)
     return message
 
 

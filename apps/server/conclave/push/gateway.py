@@ -1,0 +1,80 @@
+"""Requests to gorush. Apple and Google read them, so they name no user and carry no content."""
+
+from datetime import datetime
+from typing import Any
+from uuid import uuid4
+
+import httpx
+from django.conf import settings
+from django.utils import timezone
+
+from conclave.push.models import PushSubscription
+
+Notification = dict[str, Any]
+
+APP_NAME = "Conclave"
+PLATFORM_CODES = {"ios": 1, "android": 2}
+# gorush's default `core.max_notification`.
+MAX_NOTIFICATIONS_PER_REQUEST = 100
+REQUEST_TIMEOUT_SECONDS = 5
+
+
+def build_message_notification(subscription: PushSubscription) -> Notification:
+    return {
+        "platform": PLATFORM_CODES[subscription.platform],
+        "tokens": [subscription.device.push_token],
+        "priority": "high",
+        "title": APP_NAME,
+        "message": subscription.message_alert,
+        "sound": "default",
+        # The message's own id would reveal which devices share a conversation.
+        "data": {"type": "message", "id": str(uuid4())},
+    } | (
+        {"topic": settings.PUSH_IOS_BUNDLE_ID, "push_type": "alert", "collapse_id": "messages"}
+        if subscription.platform == PushSubscription.Platform.IOS
+        else {"android": {"notification": {"channel_id": "messages", "tag": "messages"}}}
+    )
+
+
+def build_call_notification(
+    subscription: PushSubscription, *, call_id: str, expires_at: datetime
+) -> Notification:
+    # The shape that expo-callkit-telecom parses to ring before JavaScript has started.
+    incoming_call = {
+        "eventId": call_id,
+        "serverCallId": call_id,
+        "hasVideo": False,
+        "caller": {"id": call_id, "displayName": APP_NAME},
+    }
+    notification: Notification = {
+        "platform": PLATFORM_CODES[subscription.platform],
+        "priority": "high",
+        "data": {
+            "type": "call",
+            "id": call_id,
+            "messageType": "incomingCall",
+            "incomingCall": incoming_call,
+        },
+    }
+    if subscription.platform == PushSubscription.Platform.IOS:
+        return notification | {
+            "tokens": [subscription.voip_token],
+            "topic": f"{settings.PUSH_IOS_BUNDLE_ID}.voip",
+            "push_type": "voip",
+            "expiration": int(expires_at.timestamp()),
+        }
+    ttl_seconds = max(0, int((expires_at - timezone.now()).total_seconds()))
+    return notification | {
+        "tokens": [subscription.device.push_token],
+        "android": {"ttl": f"{ttl_seconds}s"},
+    }
+
+
+def post_notifications(notifications: list[Notification]) -> None:
+    for start in range(0, len(notifications), MAX_NOTIFICATIONS_PER_REQUEST):
+        httpx.post(
+            f"{settings.PUSH_GATEWAY_URL}/api/push",
+            json={"notifications": notifications[start : start + MAX_NOTIFICATIONS_PER_REQUEST]},
+            timeout=REQUEST_TIMEOUT_SECONDS,
+            trust_env=False,
+        ).raise_for_status()
