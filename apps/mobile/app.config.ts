@@ -31,11 +31,19 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Needed only for a server that has a push gateway.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-foreground.png',
       backgroundImage: './assets/adaptive-icon-background.png',
     },
+    // The system call screen needs these. They are listed so that `check:phone` sees them.
+    permissions: [
+      'android.permission.FOREGROUND_SERVICE_PHONE_CALL',
+      'android.permission.MANAGE_OWN_CALLS',
+      'android.permission.USE_FULL_SCREEN_INTENT',
+    ],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
@@ -43,6 +51,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    ['expo-callkit-telecom', { cameraPermission, microphonePermission, incomingCallTimeout: 45 }],
     ['expo-camera', { cameraPermission, microphonePermission }],
     ['expo-contacts', { contactsPermission }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],

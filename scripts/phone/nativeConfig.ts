@@ -13,13 +13,16 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'FOREGROUND_SERVICE_MEDIA_PROJECTION',
   'FOREGROUND_SERVICE_MICROPHONE',
+  'FOREGROUND_SERVICE_PHONE_CALL',
   'INTERNET',
+  'MANAGE_OWN_CALLS',
   'MODIFY_AUDIO_SETTINGS',
   'READ_CONTACTS',
   'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
+  'USE_FULL_SCREEN_INTENT',
   'VIBRATE',
   'WAKE_LOCK',
   'WRITE_EXTERNAL_STORAGE',
@@ -50,7 +53,9 @@ function checkIosConfig({ infoPlist, entitlements }: ModResults['ios']): void {
     const key = `NS${name}UsageDescription`;
     assert.match(String(infoPlist[key]), /^Conclave /, `${key} is missing or a plugin's default`);
   }
-  assert(infoPlist.UIBackgroundModes?.includes('audio'), 'UIBackgroundModes lacks audio');
+  for (const mode of ['audio', 'voip']) {
+    assert(infoPlist.UIBackgroundModes?.includes(mode), `UIBackgroundModes lacks ${mode}`);
+  }
   assert.deepEqual(entitlements['com.apple.developer.associated-domains'], [
     `applinks:${LINK_HOST}`,
   ]);

@@ -59,6 +59,7 @@ export function createFakeAppServices(options: FakeServicesOptions): AppServices
     config,
     platform: { ...options.platform },
     auth: options.auth,
+    calls: { getSnapshot: () => null, subscribe: () => () => {} },
     session: { getSnapshot: () => snapshot, subscribe: () => () => {}, ...options.session },
     ...options.appServices,
   } as AppServices;

@@ -15,3 +15,7 @@ export function BottomSheetModal({ ref, children }: PropsWithChildren<{ ref: Ref
   }));
   return isPresented ? children : null;
 }
+
+export function useBottomSheetModal() {
+  return { dismissAll: jest.fn() };
+}

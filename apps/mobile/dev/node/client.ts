@@ -11,6 +11,7 @@ import { createAppServices, type AppServices } from '@/shared/services/appServic
 import type { MessagingService } from '@/shared/services/messaging';
 import type { Profile } from '@/shared/services/messaging/models';
 
+import { FakeCallService } from '../FakeCallService';
 import { nodeCrypto } from './crypto';
 import { createNodeDatabase } from './database';
 import { createNodeFileStore } from './fileStore';
@@ -37,6 +38,7 @@ export class NodeClient {
   constructor({ serverUrl, overridePlatform }: NodeClientOptions) {
     // The modules that only screens use have no Node stand-in.
     const modules: Partial<PlatformServices> = {
+      callService: new FakeCallService(),
       crypto: nodeCrypto,
       database: createNodeDatabase(this.directory),
       deviceInfo: { name: 'Node client', createInstallationId: randomUUID },

@@ -1,5 +1,6 @@
 import type { PlatformServices } from '@/platform';
 
+import { callService } from './callService';
 import { nobleCrypto } from './crypto';
 import { database } from './database';
 import { dateTimePicker } from './dateTimePicker';
@@ -20,6 +21,7 @@ import { keyValueStore, secureStore } from './storage';
 import { webView } from './webView';
 
 export const previewPlatform: PlatformServices = {
+  callService,
   crypto: nobleCrypto,
   database,
   dateTimePicker,

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { ConsentScreen } from '@/features/auth';
+import { CallOverlay } from '@/features/calls';
 import { MeetingOverlay } from '@/features/meetings';
 import { AppLockGate, useAppliedLanguage } from '@/features/settings';
 import { ErrorState, Screen } from '@/shared/components';
@@ -45,6 +46,7 @@ export function SessionRoot(): ReactNode {
           <NavigationRoot linking={linking}>
             <RootNavigator status={snapshot.status} />
             <MeetingOverlay />
+            <CallOverlay />
           </NavigationRoot>
         </AppLockGate>
       );

@@ -1,3 +1,4 @@
+import type { CallService } from './callService';
 import type { CryptoProvider } from './crypto';
 import type { Database } from './database';
 import type { DateTimePicker } from './dateTimePicker';
@@ -20,6 +21,7 @@ import type { WebView } from './webView';
 
 /** The modules that need a phone. The entry point builds them and passes them to `App`. */
 export interface PlatformServices {
+  callService: CallService;
   crypto: CryptoProvider;
   database: Database;
   dateTimePicker: DateTimePicker;

@@ -1,5 +1,6 @@
 import { accountSetupScreens } from '@/features/auth';
 import { backupScreens } from '@/features/backup';
+import { callScreens } from '@/features/calls';
 import { chatScreens } from '@/features/chats';
 import { contactScreens } from '@/features/contacts';
 import { groupScreens } from '@/features/groups';
@@ -18,6 +19,7 @@ export const accountScreens = {
   ...homeScreens,
   ...accountSetupScreens,
   ...backupScreens,
+  ...callScreens,
   ...chatScreens,
   ...contactScreens,
   ...groupScreens,

@@ -8,6 +8,7 @@ import type { ComponentType } from 'react';
 
 import type { AuthParamList } from '@/features/auth';
 import type { BackupParamList } from '@/features/backup';
+import type { CallsParamList } from '@/features/calls';
 import type { ChatsParamList } from '@/features/chats';
 import type { ContactsParamList } from '@/features/contacts';
 import type { GroupsParamList } from '@/features/groups';
@@ -29,6 +30,7 @@ export type HomeParamList = { Home: NavigatorScreenParams<HomeTabParamList> | un
 export type RootStackParamList = HomeParamList &
   AuthParamList &
   BackupParamList &
+  CallsParamList &
   ChatsParamList &
   ContactsParamList &
   GroupsParamList &

@@ -1,4 +1,11 @@
+export { CaptureButton, FlipCameraButton } from './components/CaptureButton';
+export { CaptureNotice } from './components/CaptureNotice';
+export { ConnectionSheet } from './components/ConnectionSheet';
 export { MeetingOverlay } from './components/MeetingOverlay';
+export { Stage } from './components/Stage';
+export { useBackgroundCameraPause } from './hooks/useBackgroundVideo';
+export { useMeetingSession } from './hooks/useMeetingSession';
 export { guestMeetingScreens, meetingScreens, type MeetingsParamList } from './navigation';
 export { MeetingsScreen } from './screens/MeetingsScreen';
 export { rewriteInvitePath } from './utils/meetingAddress';
+export type { StageSnapshot } from './utils/stagePages';

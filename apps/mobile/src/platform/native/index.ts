@@ -1,4 +1,5 @@
 import type { PlatformServices } from '..';
+import { callService } from './callService';
 import { cryptoProvider } from './crypto';
 import { database } from './database';
 import { dateTimePicker } from './dateTimePicker';
@@ -21,6 +22,7 @@ import { socket } from './socket';
 import { webView } from './webView';
 
 export const nativePlatform: PlatformServices = {
+  callService,
   crypto: cryptoProvider,
   database,
   dateTimePicker,

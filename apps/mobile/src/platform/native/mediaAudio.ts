@@ -3,12 +3,11 @@ import {
   AudioSession,
   setupIOSAudioManagement,
 } from '@livekit/react-native';
-import { PermissionsAndroid, Platform } from 'react-native';
-import BackgroundService from 'react-native-background-actions';
 
 import { SerialQueue } from '@/shared/services/session/SerialQueue';
 
-import type { AudioRoute, MediaAudio, OngoingNotification } from '../mediaAudio';
+import type { AudioRoute, MediaAudio } from '../mediaAudio';
+import { startForegroundService, stopForegroundService } from './foregroundService';
 
 const ROUTES_BY_OUTPUT: Record<string, AudioRoute> = {
   bluetooth: 'bluetooth',
@@ -23,20 +22,6 @@ const ROUTES_BY_OUTPUT: Record<string, AudioRoute> = {
 const queue = new SerialQueue();
 let stopIosAudioManagement: (() => void) | undefined;
 
-/** The service keeps the microphone open, and its headless task keeps JavaScript timers running. */
-async function startForegroundService({ title, body }: OngoingNotification): Promise<void> {
-  // Android 14 throws if a service declares the microphone type without the permission.
-  const canRecord = await PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO);
-  const runUntilStopped = (): Promise<void> => new Promise(() => undefined);
-  await BackgroundService.start(runUntilStopped, {
-    taskName: 'Meeting',
-    taskTitle: title,
-    taskDesc: body,
-    taskIcon: { name: 'ic_notification', type: 'drawable' },
-    foregroundServiceType: canRecord ? ['mediaPlayback', 'microphone'] : ['mediaPlayback'],
-  });
-}
-
 export const mediaAudio: MediaAudio = {
   startSession: (notification) =>
     queue.run(async () => {
@@ -49,12 +34,12 @@ export const mediaAudio: MediaAudio = {
         ios: { defaultOutput: 'speaker' },
       });
       await AudioSession.startAudioSession();
-      if (Platform.OS === 'android') await startForegroundService(notification);
+      await startForegroundService(notification);
     }),
 
   stopSession: () =>
     queue.run(async () => {
-      if (Platform.OS === 'android') await BackgroundService.stop();
+      await stopForegroundService();
       await AudioSession.stopAudioSession();
       stopIosAudioManagement?.();
     }),

@@ -2,6 +2,7 @@ export * from './ActionSheet';
 export * from './Avatar';
 export * from './Banner';
 export * from './Button';
+export * from './CallButton';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmDialogHost';

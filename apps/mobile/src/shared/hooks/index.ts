@@ -1,7 +1,9 @@
 export { useApiForm, type ApiForm } from './useApiForm';
 export { useAppNavigation } from './useAppNavigation';
 export { useIsAudioSessionReserved, useReserveAudioSession } from './useAudioSession';
+export { useCallSession, useStartCall } from './useCalls';
 export { useConfirm } from './useConfirm';
+export { useCurrentTimeMs } from './useCurrentTimeMs';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useHardwareBack } from './useHardwareBack';
 export { useIsAppActive } from './useIsAppActive';

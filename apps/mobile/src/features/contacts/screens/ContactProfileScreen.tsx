@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { Banner, Button, Divider, EmptyState, Header, ListRow, Screen } from '@/shared/components';
-import { useAppNavigation, useContact } from '@/shared/hooks';
+import { useAppNavigation, useContact, useStartCall } from '@/shared/hooks';
 import type { Contact } from '@/shared/services/messaging/models';
 import { useStyles } from '@/theme';
 
@@ -19,11 +19,12 @@ interface ContactProfileProps {
 }
 
 function ContactProfile({ contact, conversationId }: ContactProfileProps): ReactNode {
-  const { t } = useTranslation('contacts');
+  const { t } = useTranslation(['contacts', 'calls']);
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const { openDirectConversation } = useOpenConversation();
   const { blockUser, unblockUser } = useBlockUser();
+  const startCall = useStartCall();
   const { id: userId, displayName, isBlocked } = contact;
 
   if (contact.isDeleted)
@@ -40,6 +41,24 @@ function ContactProfile({ contact, conversationId }: ContactProfileProps): React
           icon="chatbubble-outline"
           onPress={() => openDirectConversation(contact)}
         />
+        {!isBlocked && (
+          <View style={styles.callButtons}>
+            <Button
+              variant="secondary"
+              label={t('calls:audio.call')}
+              icon="call-outline"
+              onPress={() => startCall(contact, { hasVideo: false })}
+              style={styles.callButton}
+            />
+            <Button
+              variant="secondary"
+              label={t('calls:video.call')}
+              icon="videocam-outline"
+              onPress={() => startCall(contact, { hasVideo: true })}
+              style={styles.callButton}
+            />
+          </View>
+        )}
       </View>
       <Divider variant="section" />
       <ListRow icon="mail-outline" title={contact.email} subtitle={t('profile.email')} />

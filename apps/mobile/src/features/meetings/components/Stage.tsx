@@ -9,8 +9,7 @@ import type { Size } from '@/shared/services/media';
 import { getDirectionSign } from '@/shared/utils/getDirectionSign';
 import { spacing, useStyles } from '@/theme';
 
-import type { RoomProps } from '../hooks/useMeetingSession';
-import { PAGER_HEIGHT, useStageLayout } from '../hooks/useStageLayout';
+import { PAGER_HEIGHT, useStageLayout, type StageSource } from '../hooks/useStageLayout';
 import { NO_ZOOM } from '../utils/zoom';
 import { FloatingTile } from './FloatingTile';
 import { createStyles } from './styles/Stage.styles';
@@ -19,7 +18,7 @@ import { getTileStyle, TileLabels, TilePlaceholder } from './Tile';
 const PAGE_SWIPE_DISTANCE = 60;
 const BUTTON_ZOOM_SCALE = 2.5;
 
-interface StageProps extends RoomProps {
+interface StageProps extends StageSource {
   size: Size;
   isMinimised: boolean;
 }

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/shared/hooks';
+import { useCurrentTimeMs, useToast } from '@/shared/hooks';
 import { getDisplayedStep } from '@/shared/services/media';
 import type { MeetingSession, OpenMeetingSnapshot } from '@/shared/services/meetings';
 import { formatTimecode } from '@/shared/utils';
@@ -11,11 +11,7 @@ import { getEnabledAiFlags, joinDetails } from '../utils/formatMeeting';
 /** Returns the elapsed time and the quality step, such as "24:08 · 1080p". */
 export function useRoomStatusText({ status, meeting, media }: OpenMeetingSnapshot): string {
   const { t } = useTranslation('meetings');
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
+  const nowMs = useCurrentTimeMs();
 
   if (status !== 'connected') return t(`status.${status}`);
   return joinDetails(

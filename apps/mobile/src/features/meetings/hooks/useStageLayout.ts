@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 
+import type { MediaHandle } from '@/platform/mediaEngine';
 import { useToast } from '@/shared/hooks';
 import {
   computeTileLayout,
@@ -12,12 +13,16 @@ import {
 } from '@/shared/services/media';
 
 import { stageViewAtom } from '../state';
-import { buildStagePages, type StageSlot } from '../utils/stagePages';
+import { buildStagePages, type StageSlot, type StageSnapshot } from '../utils/stagePages';
 import { clampNumber, clampZoom, NO_ZOOM } from '../utils/zoom';
 import { useIsInBackground } from './useBackgroundVideo';
-import type { RoomProps } from './useMeetingSession';
 
 export const PAGER_HEIGHT = 44;
+
+export interface StageSource {
+  session: { context: { media: MediaHandle } };
+  snapshot: StageSnapshot;
+}
 
 export interface StageTile extends StageSlot {
   video: VideoTile;
@@ -37,7 +42,7 @@ interface StageLayout {
 
 /** Lays out the current page in `size`, and tells the media session which video to draw where. */
 export function useStageLayout(
-  { session, snapshot }: RoomProps,
+  { session, snapshot }: StageSource,
   size: Size,
   isMinimised: boolean,
 ): StageLayout {

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { Button, EmptyState, FormScreen, Header, Screen, Skeleton } from '@/shared/components';
-import { useAppNavigation, useAppServices } from '@/shared/hooks';
+import { useAppNavigation, useAppServices, useCallSession } from '@/shared/hooks';
 import type { MeetingAddress } from '@/shared/services/meetings';
 import { radii, sizes } from '@/theme';
 
+import { ActiveCallPrompt } from '../components/ActiveCallPrompt';
 import { ActiveMeetingPrompt } from '../components/ActiveMeetingPrompt';
 import { MeetingOutcome } from '../components/MeetingOutcome';
 import { PreJoinForm } from '../components/PreJoinForm';
@@ -58,6 +59,7 @@ function MeetingLookup({ address }: { address: MeetingAddress }): ReactNode {
   const [refusal, setRefusal] = useState<Error | null>(null);
   const [sessionAtMount] = useState(meetings.getSnapshot);
   const session = useMeetingSession();
+  const call = useCallSession();
 
   const cause = refusal ?? (preview ? null : error);
   if (cause) {
@@ -81,5 +83,6 @@ function MeetingLookup({ address }: { address: MeetingAddress }): ReactNode {
   if (session && session === sessionAtMount && session.getSnapshot().status !== 'closed') {
     return <ActiveMeetingPrompt current={session.context.preview} requested={preview} />;
   }
+  if (call) return <ActiveCallPrompt call={call} />;
   return <PreJoinForm address={address} preview={preview} onRefusal={setRefusal} />;
 }

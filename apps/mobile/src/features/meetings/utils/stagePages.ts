@@ -1,9 +1,14 @@
 import type { VideoSource } from '@/shared/services/media';
-import type { Attendee, OpenMeetingSnapshot } from '@/shared/services/meetings';
+import type { Attendee, OpenMeetingSnapshot, Participant } from '@/shared/services/meetings';
 
 const GRID_PAGE_SIZE = 6;
 
 export type StageView = 'grid' | 'speaker';
+
+/** The part of a meeting that the stage draws. A one-to-one call supplies it too. */
+export interface StageSnapshot extends Pick<OpenMeetingSnapshot, 'media' | 'attendees' | 'isHost'> {
+  self: Pick<Participant, 'id' | 'user_id' | 'display_name' | 'kind' | 'is_hand_raised'>;
+}
 
 export interface StageSlot {
   attendee: Attendee;
@@ -20,7 +25,7 @@ function createCameraSlot(attendee: Attendee): StageSlot {
 }
 
 /** The local tile exists before the relay lists it, and follows the capture devices. */
-function getLocalAttendee({ self, media, attendees, isHost }: OpenMeetingSnapshot): Attendee {
+function getLocalAttendee({ self, media, attendees, isHost }: StageSnapshot): Attendee {
   const connection = attendees.find((attendee) => attendee.isLocal);
   return {
     identity: self.id,
@@ -42,7 +47,7 @@ function getLocalAttendee({ self, media, attendees, isHost }: OpenMeetingSnapsho
 }
 
 /** Returns a page for each shared screen, followed by the pages of cameras. */
-export function buildStagePages(snapshot: OpenMeetingSnapshot, view: StageView): StagePage[] {
+export function buildStagePages(snapshot: StageSnapshot, view: StageView): StagePage[] {
   const local = getLocalAttendee(snapshot);
   const remotes = snapshot.attendees.filter((attendee) => !attendee.isLocal);
   const speaker =

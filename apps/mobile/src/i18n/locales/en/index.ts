@@ -1,6 +1,7 @@
 export { default as attachments } from './attachments.json';
 export { default as auth } from './auth.json';
 export { default as backup } from './backup.json';
+export { default as calls } from './calls.json';
 export { default as chats } from './chats.json';
 export { default as common } from './common.json';
 export { default as contacts } from './contacts.json';

@@ -2,10 +2,12 @@ import type { AxiosInstance } from 'axios';
 
 import { createAccountApi, type AccountApi } from './account';
 import { createBackupsApi, type BackupsApi } from './backups';
+import { createCallsApi, type CallsApi } from './calls';
 import { createContactsApi, type ContactsApi } from './contacts';
 import { createKeysApi, type KeysApi } from './keys';
 import { createMessagingApi, type MessagingApi } from './messaging';
 import { createMeetingsApi, type MeetingsApi } from './meetings';
+import { createPushApi, type PushApi } from './push';
 import { createUploadsApi, type UploadsApi } from './uploads';
 import { createUsersApi, type UsersApi } from './users';
 
@@ -16,10 +18,12 @@ export type { Account, Schemas, UserProfile } from './types';
 export interface Api {
   account: AccountApi;
   backups: BackupsApi;
+  calls: CallsApi;
   contacts: ContactsApi;
   keys: KeysApi;
   messaging: MessagingApi;
   meetings: MeetingsApi;
+  push: PushApi;
   uploads: UploadsApi;
   users: UsersApi;
 }
@@ -28,10 +32,12 @@ export function createApi(http: AxiosInstance): Api {
   return {
     account: createAccountApi(http),
     backups: createBackupsApi(http),
+    calls: createCallsApi(http),
     contacts: createContactsApi(http),
     keys: createKeysApi(http),
     messaging: createMessagingApi(http),
     meetings: createMeetingsApi(http),
+    push: createPushApi(http),
     uploads: createUploadsApi(http),
     users: createUsersApi(http),
   };

@@ -35,7 +35,7 @@ export type ChangeScope =
 export interface MessagingQueries {
   /** Scope `conversationList`. Pinned first, then by last activity. `search` matches titles. */
   listConversationIds(options: {
-    filter: ConversationFilter;
+    filter: ConversationFilter | 'muted';
     search?: string;
     limit: number;
   }): string[];

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, Icon, IconButton, LightStatusBar, Text, Touchable } from '@/shared/components';
+import {
+  Avatar,
+  CallButton,
+  Icon,
+  IconButton,
+  LightStatusBar,
+  Text,
+  Touchable,
+} from '@/shared/components';
 import { useAppNavigation } from '@/shared/hooks';
 import type { Contact, Conversation } from '@/shared/services/messaging/models';
 import { useStyles, useTheme } from '@/theme';
@@ -41,7 +49,7 @@ function Subtitle({ conversation }: { conversation: Conversation }): ReactNode {
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { id: conversationId, title, peer } = conversation;
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'calls']);
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -82,6 +90,18 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
             <Subtitle conversation={conversation} />
           </View>
         </Touchable>
+        {peer && !peer.isBlocked && !peer.isDeleted && (
+          <>
+            <CallButton
+              peer={peer}
+              hasVideo
+              label={t('calls:video.call')}
+              color="onHeader"
+              size={40}
+            />
+            <CallButton peer={peer} label={t('calls:audio.call')} color="onHeader" size={40} />
+          </>
+        )}
         <ConversationMenu conversation={conversation} />
       </View>
     </LinearGradient>

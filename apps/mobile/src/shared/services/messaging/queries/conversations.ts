@@ -20,6 +20,7 @@ const FILTER_CONDITIONS = {
   all: undefined,
   unread: gt(conversations.unreadCount, 0),
   groups: eq(conversations.type, 'group'),
+  muted: eq(conversations.isMuted, true),
 };
 
 function foldText(text: string): string {

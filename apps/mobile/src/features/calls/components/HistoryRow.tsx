@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useOpenConversation } from '@/features/contacts';
+import { Avatar, CallButton, Divider, Icon, Text, Touchable } from '@/shared/components';
+import { useAccountServices } from '@/shared/hooks';
+import { toProfile } from '@/shared/utils/toProfile';
+import { useStyles } from '@/theme';
+
+import { describeCall, isMissedCall, type HistoryEntry } from '../utils/history';
+import { createStyles } from './styles/HistoryRow.styles';
+
+export function HistoryRow({ call, callCount }: HistoryEntry): ReactNode {
+  const { t } = useTranslation('calls');
+  const styles = useStyles(createStyles);
+  const { userId } = useAccountServices();
+  const { openDirectConversation } = useOpenConversation();
+  const isOutgoing = call.caller.id === userId;
+  const isMissed = isMissedCall(call, userId);
+  const peer = toProfile(isOutgoing ? call.callee : call.caller);
+  const name = peer.displayName;
+  const arrowColor = call.answered_at ? 'success' : 'textMuted';
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <Touchable
+          disabled={peer.isDeleted}
+          onPress={() => openDirectConversation(peer)}
+          style={styles.summary}
+        >
+          <Avatar name={name} />
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" color={isMissed ? 'danger' : 'text'} numberOfLines={2}>
+              {callCount > 1 ? t('history.repeated', { name, number: callCount }) : name}
+            </Text>
+            <View style={styles.details}>
+              <Icon
+                name={isOutgoing ? 'arrow-up' : 'arrow-down'}
+                size={14}
+                color={isMissed ? 'danger' : arrowColor}
+                label={t(isOutgoing ? 'history.outgoing' : 'history.incoming')}
+              />
+              <Text variant="small" color="textMuted" style={styles.description}>
+                {describeCall(call, userId)}
+              </Text>
+            </View>
+          </View>
+        </Touchable>
+        {!peer.isDeleted && <CallButton peer={peer} hasVideo={call.has_video} />}
+      </View>
+      <Divider variant="inset" />
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PeopleList, PersonRow } from '@/features/contacts';
+import { CallButton, Header, Screen } from '@/shared/components';
+import { useStyles } from '@/theme';
+
+import { createStyles } from './styles/NewCallScreen.styles';
+
+export function NewCallScreen(): ReactNode {
+  const { t } = useTranslation('calls');
+  const styles = useStyles(createStyles);
+  return (
+    <Screen header={<Header title={t('newCall')} />}>
+      <PeopleList
+        renderPerson={(profile) => (
+          <PersonRow
+            profile={profile}
+            trailing={
+              <View style={styles.buttons}>
+                <CallButton peer={profile} />
+                <CallButton peer={profile} hasVideo />
+              </View>
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}
