@@ -10,5 +10,6 @@ export { default as legal } from './legal.json';
 export { default as notifications } from './notifications.json';
 export { default as meetings } from './meetings.json';
 export { default as minutes } from './minutes.json';
+export { default as rooms } from './rooms.json';
 export { default as settings } from './settings.json';
 export { default as speech } from './speech.json';
