@@ -80,14 +80,16 @@ export const meetingColors: Colors = {
 interface AvatarColor {
   background: string;
   foreground: string;
+  /** The person's name on a dark surface. */
+  onDark: string;
 }
 
 /** The same in every theme, so that a person keeps one colour. */
 export const avatarColors: [AvatarColor, ...AvatarColor[]] = [
-  { background: '#D7EBEB', foreground: '#27585B' },
-  { background: '#FFE0D6', foreground: '#96301B' },
-  { background: '#FBE8C2', foreground: '#6E4600' },
-  { background: '#E1E2F6', foreground: '#3E4088' },
-  { background: '#DCEFDC', foreground: '#21622F' },
-  { background: '#F4DEEB', foreground: '#842F60' },
+  { background: '#D7EBEB', foreground: '#27585B', onDark: '#8CC7CB' },
+  { background: '#FFE0D6', foreground: '#96301B', onDark: '#FFAB99' },
+  { background: '#FBE8C2', foreground: '#6E4600', onDark: '#F3D292' },
+  { background: '#E1E2F6', foreground: '#3E4088', onDark: '#B3B6F5' },
+  { background: '#DCEFDC', foreground: '#21622F', onDark: '#94D6A2' },
+  { background: '#F4DEEB', foreground: '#842F60', onDark: '#EDA9CF' },
 ];

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 
-import { ThemeContext, useStyles } from '@/theme';
+import { meetingTheme, ThemeContext, useStyles, useTheme } from '@/theme';
 
 import { confirmRequestAtom, type ConfirmOptions } from '../state/overlays';
 import { Button } from './Button';
@@ -64,6 +64,7 @@ function ConfirmDialog({ options, onClose }: ConfirmDialogProps): ReactNode {
 /** Renders the dialog requested through `useConfirm`, in the theme of the requesting screen. */
 export function ConfirmDialogHost(): ReactNode {
   const [request, setRequest] = useAtom(confirmRequestAtom);
+  const appTheme = useTheme();
   if (!request) return null;
 
   const closeDialog = (isConfirmed: boolean): void => {
@@ -71,7 +72,7 @@ export function ConfirmDialogHost(): ReactNode {
     request.resolve(isConfirmed);
   };
   return (
-    <ThemeContext value={request.theme}>
+    <ThemeContext value={request.usesMeetingTheme ? meetingTheme : appTheme}>
       <ConfirmDialog options={request} onClose={closeDialog} />
     </ThemeContext>
   );

@@ -11,6 +11,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   subtitle?: string;
+  /** Keeps the subtitle on one line by shortening its middle, as suits an e-mail address. */
+  truncatesSubtitle?: boolean;
   /** The current setting, displayed before the chevron. */
   value?: string;
   icon?: IconName;
@@ -27,6 +29,7 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
 export function ListRow({
   title,
   subtitle,
+  truncatesSubtitle = false,
   value,
   icon,
   leading,
@@ -56,7 +59,12 @@ export function ListRow({
           {titleAccessory}
         </View>
         {subtitle ? (
-          <Text variant="small" color="textMuted">
+          <Text
+            variant="small"
+            color="textMuted"
+            numberOfLines={truncatesSubtitle ? 1 : undefined}
+            ellipsizeMode="middle"
+          >
             {subtitle}
           </Text>
         ) : null}

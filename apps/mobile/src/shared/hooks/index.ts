@@ -6,7 +6,7 @@ export { useConfirm } from './useConfirm';
 export { useCurrentTimeMs } from './useCurrentTimeMs';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useHardwareBack } from './useHardwareBack';
-export { useIsAppActive } from './useIsAppActive';
+export { AppCoveredContext, useIsAppVisible } from './useIsAppVisible';
 export { useIsOnline } from './useIsOnline';
 export { useContact, useConversation, useMessaging, useMessagingQuery } from './useMessaging';
 export { PlatformContext, usePlatform } from './usePlatform';

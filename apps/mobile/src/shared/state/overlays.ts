@@ -1,7 +1,5 @@
 import { atom } from 'jotai';
 
-import type { Theme } from '@/theme';
-
 export interface ConfirmOptions {
   title: string;
   message?: string;
@@ -12,7 +10,7 @@ export interface ConfirmOptions {
 }
 
 interface ConfirmRequest extends ConfirmOptions {
-  theme: Theme;
+  usesMeetingTheme: boolean;
   resolve: (isConfirmed: boolean) => void;
 }
 

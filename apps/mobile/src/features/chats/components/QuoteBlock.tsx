@@ -15,6 +15,7 @@ export function QuoteBlock({
   const styles = useStyles(createStyles);
   return (
     <View style={styles.quote}>
+      <View style={styles.accent} />
       {title ? (
         <Text variant="captionStrong" color="onQuote" numberOfLines={1}>
           {title}

@@ -16,6 +16,8 @@ export interface MessageOverlay {
 export interface MessageListHandle {
   /** Without `messageId`, scrolls to the latest message. */
   scrollToMessage(messageId?: string): void;
+  /** Renders the list anew at that position, which also works while the screen has no layout. */
+  jumpToMessage(messageId?: string): void;
 }
 
 /** View state shared by the parts of one Conversation screen. Its identity never changes. */

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { atom, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 
-import { useIsAppActive, useMessaging } from '@/shared/hooks';
+import { useIsAppVisible, useMessaging } from '@/shared/hooks';
 
 /** The conversation on screen, whose messages raise no notification. */
 export const visibleConversationIdAtom = atom<string | null>(null);
@@ -12,10 +12,10 @@ export function useMarkRead(conversationId: string): void {
   const { conversations, subscribe } = useMessaging();
   const setVisibleConversationId = useSetAtom(visibleConversationIdAtom);
   const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
+  const isAppVisible = useIsAppVisible();
 
   useEffect(() => {
-    if (!isFocused || !isAppActive) return;
+    if (!isFocused || !isAppVisible) return;
     const markRead = (): void => conversations.markRead(conversationId);
     markRead();
     setVisibleConversationId(conversationId);
@@ -24,5 +24,5 @@ export function useMarkRead(conversationId: string): void {
       unsubscribe();
       setVisibleConversationId(null);
     };
-  }, [conversationId, conversations, isAppActive, isFocused, setVisibleConversationId, subscribe]);
+  }, [conversationId, conversations, isAppVisible, isFocused, setVisibleConversationId, subscribe]);
 }

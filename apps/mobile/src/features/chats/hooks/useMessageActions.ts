@@ -55,7 +55,7 @@ export function useMessageActions(message: Message, canSend: boolean): (SheetAct
     },
     permissions.canEdit && {
       label: t('common:actions.edit'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => setComposerTarget({ mode: 'edit', messageId, text }),
     },
     {

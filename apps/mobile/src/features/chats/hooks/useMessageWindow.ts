@@ -15,6 +15,8 @@ interface WindowRange {
 interface PagedMessages {
   rows: MessageLayout[];
   anchorMessageId: string | undefined;
+  /** Changes with each `moveWindow`. */
+  windowKey: number;
   hasOlder: boolean;
   hasNewer: boolean;
   loadOlder: () => void;
@@ -32,6 +34,7 @@ export function useMessageWindow(
   initialAnchorId: string | undefined,
 ): PagedMessages {
   const [range, setRange] = useState(() => createRange(initialAnchorId));
+  const [windowKey, setWindowKey] = useState(0);
   const { entries, hasOlder, hasNewer } = useMessagingQuery(
     `messageList:${conversationId}`,
     useCallback(
@@ -43,6 +46,7 @@ export function useMessageWindow(
   return {
     rows: useMemo(() => layoutMessages(entries), [entries]),
     anchorMessageId: range.anchorMessageId,
+    windowKey,
     hasOlder,
     hasNewer,
     loadOlder: () => {
@@ -51,6 +55,9 @@ export function useMessageWindow(
     loadNewer: () => {
       if (hasNewer) setRange({ ...range, newerCount: range.newerCount + PAGE_SIZE });
     },
-    moveWindow: (messageId) => setRange(createRange(messageId)),
+    moveWindow: (messageId) => {
+      setRange(createRange(messageId));
+      setWindowKey(windowKey + 1);
+    },
   };
 }

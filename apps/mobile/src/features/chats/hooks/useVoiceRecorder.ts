@@ -25,7 +25,7 @@ import { useRecordingInterruptions } from './useRecordingInterruptions';
 const MIN_DURATION_MS = 500;
 const INITIAL_PROGRESS: CaptureProgress = { durationMs: 0, recentAmplitudes: [] };
 
-/** Unsent recordings by account and conversation. They last until the app is closed. */
+/** Unsent recordings by device and conversation. They last until the app is closed. */
 const voiceDraftsAtom = atom<Record<string, VoiceRecording | undefined>>({});
 
 export interface VoiceRecorder {
@@ -50,7 +50,7 @@ export function useVoiceRecorder(
   const microphone = useMicrophone();
   const isAudioReserved = useIsAudioSessionReserved();
   const { conversationId, voicePlayback } = useConversationView();
-  const draftKey = `${useAccountServices().userId}/${conversationId}`;
+  const draftKey = `${useAccountServices().deviceId}/${conversationId}`;
   const [drafts, setDrafts] = useAtom(voiceDraftsAtom);
   const [mode, setMode] = useState<'held' | 'locked' | null>(null);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);

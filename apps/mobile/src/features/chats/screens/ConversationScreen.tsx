@@ -40,7 +40,7 @@ function ConversationContent({ conversation, params }: ConversationContentProps)
   useFocusEffect(useCallback(() => () => voicePlayback.stop(), [voicePlayback]));
   // Search, and the screens that send a message, return here with new params.
   useEffect(() => {
-    if (params !== initialParams) listRef.current?.scrollToMessage(params.messageId);
+    if (params !== initialParams) listRef.current?.jumpToMessage(params.messageId);
   }, [params, initialParams, listRef]);
 
   return (

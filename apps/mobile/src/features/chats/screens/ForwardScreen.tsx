@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import {
@@ -81,7 +80,7 @@ export function ForwardScreen({ navigation, route }: ScreenProps<'Forward'>): Re
       <View style={styles.controls}>
         <SearchField value={search} onChangeText={setSearch} />
       </View>
-      <FlashList
+      <FlatList
         data={conversationIds}
         keyExtractor={(id) => id}
         renderItem={({ item: id }) => (
@@ -92,7 +91,6 @@ export function ForwardScreen({ navigation, route }: ScreenProps<'Forward'>): Re
           />
         )}
         ListEmptyComponent={NoSearchResults}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         onEndReached={loadMore}
       />

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { EmptyState, Header, Screen, SearchField } from '@/shared/components';
@@ -27,7 +26,7 @@ export function SearchMessagesScreen({
       <View style={styles.controls}>
         <SearchField value={searchInput} onChangeText={setSearchInput} autoFocus />
       </View>
-      <FlashList
+      <FlatList
         data={messages}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -47,7 +46,6 @@ export function SearchMessagesScreen({
             />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { translateError } from '@/i18n';
 import { Banner, EmptyState, SearchField, SectionHeader, SkeletonList } from '@/shared/components';
@@ -84,16 +83,14 @@ export function PeopleList({
         />
       </View>
       {children}
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-        getItemType={(item) => typeof item}
         renderItem={({ item }) =>
           typeof item === 'string' ? <SectionHeader title={item} /> : renderPerson(item)
         }
         ListHeaderComponent={search ? null : shortcuts}
         ListFooterComponent={renderStatus()}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onEndReached={loadMore}

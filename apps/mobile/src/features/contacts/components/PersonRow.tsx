@@ -14,6 +14,7 @@ export function PersonRow({ profile, ...rowProps }: PersonRowProps): ReactNode {
     <ListRow
       title={profile.displayName}
       subtitle={profile.email}
+      truncatesSubtitle
       leading={<Avatar name={profile.displayName} />}
       titleAccessory={<VerifiedBadge userId={profile.id} />}
       {...rowProps}

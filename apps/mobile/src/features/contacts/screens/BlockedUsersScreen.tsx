@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import { Button, EmptyState, Header, Screen, Text } from '@/shared/components';
 import { useMessagingQuery } from '@/shared/hooks';
@@ -30,7 +30,7 @@ export function BlockedUsersScreen(): ReactNode {
           message={t('block.emptyMessage')}
         />
       ) : (
-        <FlashList
+        <FlatList
           data={blockedContacts}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={

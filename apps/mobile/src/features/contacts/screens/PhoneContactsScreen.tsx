@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { FlatList, Linking } from 'react-native';
 
 import { Button, EmptyState, ErrorState, Header, Screen, SkeletonList } from '@/shared/components';
 
@@ -49,7 +48,7 @@ function PhoneContacts(): ReactNode {
       />
     );
   return (
-    <FlashList
+    <FlatList
       data={data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

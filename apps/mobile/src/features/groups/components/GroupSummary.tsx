@@ -47,7 +47,7 @@ export function GroupSummary({ group }: { group: Conversation }): ReactNode {
         <>
           {group.isAdministrator && (
             <ListRow
-              icon="pencil-outline"
+              icon="create-outline"
               title={t('rename')}
               hasChevron
               onPress={() => navigation.navigate('RenameGroup', { conversationId: group.id })}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { ConversationUnavailable, useMembers } from '@/features/chats';
@@ -72,12 +71,11 @@ export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>)
           />
         </View>
       )}
-      <FlashList
+      <FlatList
         data={search ? members.filter((member) => matchesSearch(member, search)) : members}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={isSearching ? null : listHeader}
         ListEmptyComponent={
           search ? <ListRow icon="search-outline" title={t('info.noMatches')} /> : null

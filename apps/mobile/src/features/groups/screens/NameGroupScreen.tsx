@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { PersonRow, useOpenConversation } from '@/features/contacts';
@@ -45,7 +44,7 @@ export function NameGroupScreen({ route }: ScreenProps<'NameGroup'>): ReactNode 
         />
       </View>
       <SectionHeader title={t('members', { memberCount: members.length })} />
-      <FlashList
+      <FlatList
         data={members}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PersonRow profile={item} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, Logo, Screen } from '@/shared/components';
+import { AppCoveredContext } from '@/shared/hooks';
 import { useStyles } from '@/theme';
 
 import { useAppLock } from '../hooks/useAppLock';
@@ -17,7 +18,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <View aria-hidden={isContentHidden} collapsable={false} style={styles.content}>
-        {children}
+        <AppCoveredContext value={isContentHidden}>{children}</AppCoveredContext>
       </View>
       {isContentHidden && (
         <View style={StyleSheet.absoluteFill}>

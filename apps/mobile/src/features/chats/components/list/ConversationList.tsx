@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import {
   ActionSheet,
@@ -98,13 +98,11 @@ export function ConversationList({ filter, search }: ConversationListProps): Rea
   if (items.length === 0) return search ? <NoSearchResults /> : <NoFilterResults filter={filter} />;
   return (
     <>
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={({ id }) => id}
-        getItemType={({ type }) => type}
         renderItem={renderItem}
         onEndReached={loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_INSET }}

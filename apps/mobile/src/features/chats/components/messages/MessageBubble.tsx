@@ -86,8 +86,10 @@ export function MessageBubble({ message, showsSender }: MessageBubbleProps): Rea
   const { isDark } = useTheme();
   const openMenu = useOpenMessageMenu(message.id);
   const senderColor = selectByHash(message.senderName, avatarColors)[
-    isDark ? 'background' : 'foreground'
+    isDark ? 'onDark' : 'foreground'
   ];
+  const hasHeader = showsSender || message.isForwarded || message.quote !== null;
+  const startsWithMedia = !hasHeader && message.content.kind === 'file' && message.content.media;
   return (
     // Not an accessibility element, so that a screen reader reaches the controls inside it.
     <Pressable
@@ -95,7 +97,11 @@ export function MessageBubble({ message, showsSender }: MessageBubbleProps): Rea
       focusable={false}
       delayLongPress={300}
       onLongPress={openMenu}
-      style={[styles.bubble, message.isOwn ? styles.own : styles.incoming]}
+      style={[
+        styles.bubble,
+        message.isOwn ? styles.own : styles.incoming,
+        startsWithMedia && styles.mediaBubble,
+      ]}
     >
       {showsSender && (
         <Text variant="captionStrong" numberOfLines={1} style={{ color: senderColor }}>

@@ -43,25 +43,43 @@ export const MessageList = memo(function MessageList({
   const { queries } = useMessaging();
   const { conversationId, listRef } = useConversationView();
   const flashListRef = useRef<FlashListRef<MessageLayout>>(null);
-  const [firstUnreadId] = useState(() => queries.getFirstUnreadMessageId(conversationId));
+  const [firstUnreadId, setFirstUnreadId] = useState(() =>
+    queries.getFirstUnreadMessageId(conversationId),
+  );
   const [highlightedId, setHighlightedId] = useState(initialMessageId);
-  const [isAtEnd, setIsAtEnd] = useState(true);
-  const { rows, anchorMessageId, hasOlder, hasNewer, loadOlder, loadNewer, moveWindow } =
+  // `null` until the list reports its scroll position.
+  const [isAtLatest, setIsAtLatest] = useState<boolean | null>(null);
+  const { rows, anchorMessageId, windowKey, hasOlder, hasNewer, loadOlder, loadNewer, moveWindow } =
     useMessageWindow(conversationId, initialMessageId ?? firstUnreadId ?? undefined);
   const anchorIndex = rows.findIndex(({ id }) => id === anchorMessageId);
 
+  const jumpToMessage = (messageId?: string): void => {
+    setFirstUnreadId(null);
+    setHighlightedId(messageId);
+    setIsAtLatest(null);
+    moveWindow(messageId);
+  };
+
   const scrollToMessage = (messageId?: string): void => {
     const index = rows.findIndex(({ id }) => id === messageId);
-    setHighlightedId(messageId);
     if (index >= 0) {
-      void flashListRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+      setHighlightedId(messageId);
+      setIsAtLatest(null);
+      void flashListRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
     } else if (messageId === undefined && !hasNewer) {
+      setFirstUnreadId(null);
+      setIsAtLatest(true);
       flashListRef.current?.scrollToEnd({ animated: true });
     } else {
-      moveWindow(messageId);
+      jumpToMessage(messageId);
     }
   };
-  useImperativeHandle(listRef, () => ({ scrollToMessage }));
+  useImperativeHandle(listRef, () => ({ jumpToMessage, scrollToMessage }));
+
+  // FlashList's own autoscroll misses a row that is measured, or grows, during its animation.
+  const followLatestMessage = (): void => {
+    if (isAtLatest) flashListRef.current?.scrollToEnd({ animated: false });
+  };
 
   useEffect(() => {
     if (highlightedId === undefined) return;
@@ -70,42 +88,46 @@ export const MessageList = memo(function MessageList({
   }, [highlightedId]);
 
   const encryptionNotice = <NoticeChip icon="lock-closed" text={t('conversation.encrypted')} />;
-  if (rows.length === 0) return <View style={styles.container}>{encryptionNotice}</View>;
+  if (rows.length === 0)
+    return <View style={[styles.container, styles.content]}>{encryptionNotice}</View>;
 
   return (
     <View role="list" style={styles.container}>
       <FlashList
         // A new window shares no scroll position with the previous one.
-        key={anchorMessageId}
+        key={windowKey}
         ref={flashListRef}
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
-        renderItem={({ item }) => (
-          <MessageRow
-            messageId={item.id}
-            isFirstOfDay={item.isFirstOfDay}
-            isFirstOfCluster={item.isFirstOfCluster}
-            isFirstUnread={item.id === firstUnreadId}
-            isHighlighted={item.id === highlightedId}
-            isGroup={isGroup}
-            canSend={canSend}
-          />
+        renderItem={({ item, index }) => (
+          <>
+            {index === 0 && !hasOlder && encryptionNotice}
+            <MessageRow
+              messageId={item.id}
+              isFirstOfDay={item.isFirstOfDay}
+              isFirstOfCluster={item.isFirstOfCluster}
+              isFirstUnread={item.id === firstUnreadId}
+              isHighlighted={item.id === highlightedId}
+              isGroup={isGroup}
+              canSend={canSend}
+            />
+          </>
         )}
         initialScrollIndex={anchorIndex >= 0 ? anchorIndex : undefined}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
         }}
-        ListHeaderComponent={hasOlder ? null : encryptionNotice}
         onStartReached={loadOlder}
         onEndReached={loadNewer}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isScrolledToEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => setIsAtLatest(!hasNewer && isScrolledToEnd(nativeEvent))}
+        onContentSizeChange={followLatestMessage}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
-      {(hasNewer || !isAtEnd) && (
+      {(hasNewer || isAtLatest === false) && (
         <IconButton
           icon="chevron-down"
           label={t('conversation.scrollToLatest')}

@@ -6,6 +6,7 @@ import { Text } from '@/shared/components';
 import { useToast } from '@/shared/hooks';
 import { useStyles } from '@/theme';
 
+import { isShortEmojiText } from '../../utils/isShortEmojiText';
 import { splitLinks } from '../../utils/splitLinks';
 import { createStyles } from './styles/MessageText.styles';
 
@@ -23,7 +24,7 @@ export function MessageText({ text }: { text: string }): ReactNode {
 
   if (!text) return null;
   return (
-    <Text style={styles.text}>
+    <Text style={[styles.text, isShortEmojiText(text) && styles.largeEmoji]}>
       {segments.map(({ text: segmentText, url }, index) =>
         url ? (
           <Text

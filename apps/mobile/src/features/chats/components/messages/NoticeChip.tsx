@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '@/shared/components';
+import { getDirectionMark } from '@/shared/utils/getDirectionMark';
 import { useStyles } from '@/theme';
 
 import { createStyles } from './styles/NoticeChip.styles';
@@ -17,18 +18,18 @@ export function NoticeChip({ text, icon, action }: NoticeChipProps): ReactNode {
   const styles = useStyles(createStyles);
   const color = action ? 'warning' : 'textMuted';
   const content = (
-    <>
+    <Text variant="caption" color={color} align="center">
+      {getDirectionMark()}
       {icon && <Icon name={icon} size={12} color={color} />}
-      <Text variant="caption" color={color} align="center" style={styles.text}>
-        {text}
-        {action && ' '}
-        {action && (
-          <Text variant="captionStrong" color={color} style={styles.action}>
-            {action.label}
-          </Text>
-        )}
-      </Text>
-    </>
+      {icon && ' '}
+      {text}
+      {action && ' '}
+      {action && (
+        <Text variant="captionStrong" color={color} style={styles.action}>
+          {action.label}
+        </Text>
+      )}
+    </Text>
   );
   return (
     <View style={styles.row}>

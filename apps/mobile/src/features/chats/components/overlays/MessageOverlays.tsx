@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import EmojiPicker from 'rn-emoji-keyboard';
 
-import { ActionSheet, SectionHeader, Sheet, Text } from '@/shared/components';
-import { useAccountServices, useToast } from '@/shared/hooks';
+import { ActionSheet, SectionHeader, Sheet } from '@/shared/components';
+import { useMessaging, useToast } from '@/shared/hooks';
 import type { Message } from '@/shared/services/messaging/models';
 import { useStyles } from '@/theme';
 
@@ -17,7 +17,7 @@ import { describeContent } from '../../utils/describeMessage';
 import { getMessagePermissions } from '../../utils/getMessagePermissions';
 import { QuoteBlock } from '../QuoteBlock';
 import { ReactionBar } from './ReactionBar';
-import { ResponderRow } from './ResponderRow';
+import { ResponderList } from './ResponderList';
 import { createStyles } from './styles/MessageOverlays.styles';
 
 interface OverlaysProps {
@@ -30,7 +30,7 @@ function Overlays({ message, openType, canSend }: OverlaysProps): ReactNode {
   const { id: messageId, content, reactions, pollResults } = message;
   const { t } = useTranslation(['chats', 'common']);
   const styles = useStyles(createStyles);
-  const { messaging, userId: ownUserId } = useAccountServices();
+  const { messages } = useMessaging();
   const { showError } = useToast();
   const setOverlay = useSetAtom(useConversationView().overlayAtom);
   const actions = useMessageActions(message, canSend);
@@ -39,7 +39,7 @@ function Overlays({ message, openType, canSend }: OverlaysProps): ReactNode {
   const closeOverlay = (): void => setOverlay({ messageId, type: null });
   const setReaction = (emoji: string | null): void => {
     closeOverlay();
-    messaging.messages.setReaction(messageId, emoji).catch(showError);
+    messages.setReaction(messageId, emoji).catch(showError);
   };
 
   return (
@@ -61,17 +61,14 @@ function Overlays({ message, openType, canSend }: OverlaysProps): ReactNode {
       </ActionSheet>
 
       <Sheet title={t('reactions.title')} isOpen={openType === 'reactions'} onClose={closeOverlay}>
-        {reactions.flatMap(({ emoji, userIds }) =>
-          userIds.map((userId) => (
-            <ResponderRow
-              key={userId}
-              userId={userId}
-              trailing={<Text variant="heading">{emoji}</Text>}
-              subtitle={userId === ownUserId ? t('reactions.remove') : undefined}
-              onPress={userId === ownUserId ? () => setReaction(null) : undefined}
-            />
-          )),
-        )}
+        {reactions.map(({ emoji, userIds }) => (
+          <ResponderList
+            key={emoji}
+            userIds={userIds}
+            emoji={emoji}
+            onRemoveOwn={() => setReaction(null)}
+          />
+        ))}
       </Sheet>
 
       {content.kind === 'poll' && (
@@ -79,9 +76,7 @@ function Overlays({ message, openType, canSend }: OverlaysProps): ReactNode {
           {pollResults?.voterIds.map((userIds, index) => (
             <Fragment key={index}>
               <SectionHeader title={`${content.options[index]} · ${userIds.length}`} />
-              {userIds.map((userId) => (
-                <ResponderRow key={userId} userId={userId} />
-              ))}
+              <ResponderList userIds={userIds} />
             </Fragment>
           ))}
         </Sheet>

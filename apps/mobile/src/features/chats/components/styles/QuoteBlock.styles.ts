@@ -6,12 +6,20 @@ export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     quote: {
       gap: 1,
-      paddingHorizontal: spacing.sm,
+      paddingStart: 11,
+      paddingEnd: spacing.sm,
       paddingVertical: 5,
-      borderStartWidth: 3,
-      borderStartColor: colors.primary,
+      overflow: 'hidden',
       borderRadius: radii.sm,
       backgroundColor: colors.quote,
+    },
+    accent: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      start: 0,
+      width: 3,
+      backgroundColor: colors.primary,
     },
     summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     text: { flexShrink: 1, fontSize: 13, lineHeight: 18 },

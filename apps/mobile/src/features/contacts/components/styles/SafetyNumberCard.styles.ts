@@ -14,5 +14,5 @@ export const createStyles = ({ colors }: Theme) =>
     },
     qrCode: { padding: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.onFill },
     lines: { alignSelf: 'stretch', gap: spacing.sm },
-    line: { fontFamily: fonts.medium, fontSize: 17, fontVariant: ['tabular-nums'] },
+    line: { fontFamily: fonts.medium, fontVariant: ['tabular-nums'] },
   });

@@ -8,9 +8,8 @@ export const createStyles = ({ colors }: Theme) =>
     preview: {
       alignItems: 'center',
       justifyContent: 'center',
-      width: '100%',
-      marginTop: spacing.xs,
-      borderRadius: 10,
+      marginHorizontal: -spacing.sm,
+      borderRadius: 13,
       backgroundColor: colors.control,
       overflow: 'hidden',
     },

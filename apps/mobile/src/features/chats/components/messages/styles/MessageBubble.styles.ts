@@ -17,6 +17,7 @@ export const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.primaryTint,
       boxShadow: `0 1px 1px ${colors.shadow}`,
     },
+    mediaBubble: { paddingTop: 3 },
     forwarded: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     placeholder: { flexShrink: 1 },
   });

@@ -11,9 +11,6 @@ export const createStyles = ({ colors }: Theme) =>
       paddingBottom: spacing.xs,
     },
     chip: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.xs,
       maxWidth: '100%',
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.xs,
@@ -21,6 +18,5 @@ export const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.incomingBubble,
     },
     warning: { backgroundColor: colors.warningTint },
-    text: { flexShrink: 1 },
     action: { textDecorationLine: 'underline' },
   });
