@@ -76,6 +76,7 @@ export function createCallFixture() {
     reportQuality: jest.fn(async () => undefined),
   };
   const messaging = {
+    conversations: { openDirectConversation: () => 'conversation-1' },
     queries: { getContact: jest.fn() },
     secrets: {
       sendSecret: jest.fn(),

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOpenConversation } from '@/features/contacts';
 import { Avatar, CallButton, Divider, Icon, Text, Touchable } from '@/shared/components';
-import { useAccountServices } from '@/shared/hooks';
+import { useAccountServices, useAppNavigation } from '@/shared/hooks';
 import { toProfile } from '@/shared/utils/toProfile';
 import { useStyles } from '@/theme';
 
@@ -14,22 +13,23 @@ import { createStyles } from './styles/HistoryRow.styles';
 export function HistoryRow({ call, callCount }: HistoryEntry): ReactNode {
   const { t } = useTranslation('calls');
   const styles = useStyles(createStyles);
-  const { userId } = useAccountServices();
-  const { openDirectConversation } = useOpenConversation();
+  const { userId, messaging } = useAccountServices();
+  const navigation = useAppNavigation();
   const isOutgoing = call.caller.id === userId;
   const isMissed = isMissedCall(call, userId);
   const peer = toProfile(isOutgoing ? call.callee : call.caller);
   const name = peer.displayName;
   const arrowColor = call.answered_at ? 'success' : 'textMuted';
 
+  function openConversation(): void {
+    const conversationId = messaging.conversations.openDirectConversation(peer);
+    navigation.navigate('Conversation', { conversationId });
+  }
+
   return (
     <View>
       <View style={styles.row}>
-        <Touchable
-          disabled={peer.isDeleted}
-          onPress={() => openDirectConversation(peer)}
-          style={styles.summary}
-        >
+        <Touchable disabled={peer.isDeleted} onPress={openConversation} style={styles.summary}>
           <Avatar name={name} />
           <View style={styles.texts}>
             <Text variant="bodyStrong" color={isMissed ? 'danger' : 'text'} numberOfLines={2}>

@@ -52,6 +52,15 @@ it.each<[Partial<Call>, RegExp]>([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('opens the conversation from a row', async () => {
+  const phone = createPhone([createIncomingCall({ state: 'declined' })]);
+  const { onNavigate } = await renderScreen(CallsScreen, phone.renderOptions);
+
+  await userEvent.press(await screen.findByText('Kenji Sato'));
+
+  expect(onNavigate).toHaveBeenCalledWith('Conversation', { conversationId: 'conversation-1' });
+});
+
 it('filters missed calls on the server', async () => {
   const phone = createPhone();
   await renderScreen(CallsScreen, phone.renderOptions);
