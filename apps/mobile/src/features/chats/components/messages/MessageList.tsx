@@ -27,6 +27,12 @@ function isScrolledToEnd({
   return distance <= layoutMeasurement.height * AUTOSCROLL_THRESHOLD;
 }
 
+interface ScrollState {
+  windowKey: number;
+  /** `null` until the list reports its scroll position. */
+  isAtLatest: boolean | null;
+}
+
 interface MessageListProps {
   isGroup: boolean;
   canSend: boolean;
@@ -47,11 +53,16 @@ export const MessageList = memo(function MessageList({
     queries.getFirstUnreadMessageId(conversationId),
   );
   const [highlightedId, setHighlightedId] = useState(initialMessageId);
-  // `null` until the list reports its scroll position.
-  const [isAtLatest, setIsAtLatest] = useState<boolean | null>(null);
   const { rows, anchorMessageId, windowKey, hasOlder, hasNewer, loadOlder, loadNewer, moveWindow } =
     useMessageWindow(conversationId, initialMessageId ?? firstUnreadId ?? undefined);
   const anchorIndex = rows.findIndex(({ id }) => id === anchorMessageId);
+
+  // Tagged with windowKey, because a replaced list can still deliver scroll events.
+  const [scrollState, setScrollState] = useState<ScrollState>({ windowKey, isAtLatest: null });
+  const isAtLatest = scrollState.windowKey === windowKey ? scrollState.isAtLatest : null;
+  const setIsAtLatest = (value: boolean | null): void => {
+    if (value !== isAtLatest) setScrollState({ windowKey, isAtLatest: value });
+  };
 
   const jumpToMessage = (messageId?: string): void => {
     setFirstUnreadId(null);
