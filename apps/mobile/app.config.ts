@@ -51,7 +51,16 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
-    ['expo-callkit-telecom', { cameraPermission, microphonePermission, incomingCallTimeout: 45 }],
+    [
+      'expo-callkit-telecom',
+      {
+        cameraPermission,
+        microphonePermission,
+        incomingCallTimeout: 45,
+        sounds: ['./assets/ringback.wav'],
+        defaultDialtone: 'ringback.wav',
+      },
+    ],
     ['expo-camera', { cameraPermission, microphonePermission }],
     ['expo-contacts', { contactsPermission }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],

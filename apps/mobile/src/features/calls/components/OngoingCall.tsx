@@ -36,6 +36,7 @@ export function OngoingCall({ session, snapshot }: OpenCallProps): ReactNode {
           <View style={[styles.summary, showsVideo && styles.scrim]}>
             <PeerSummary
               peer={session.context.peer}
+              isOverVideo={showsVideo}
               status={<CallStatus snapshot={snapshot} />}
               ringDeadlineMs={snapshot.status === 'outgoing' ? snapshot.deadlineMs : null}
             >

@@ -38,6 +38,7 @@ interface PeerSummaryProps {
   status: ReactNode;
   /** Draws the countdown circle until this time. */
   ringDeadlineMs?: number | null;
+  isOverVideo?: boolean;
   children?: ReactNode;
 }
 
@@ -45,6 +46,7 @@ export function PeerSummary({
   peer,
   status,
   ringDeadlineMs,
+  isOverVideo = false,
   children,
 }: PeerSummaryProps): ReactNode {
   const styles = useStyles(createStyles);
@@ -57,7 +59,7 @@ export function PeerSummary({
       <Text role="heading" variant="title" align="center" style={styles.name}>
         {peer.displayName}
       </Text>
-      <Text color="textMuted" align="center" style={styles.status}>
+      <Text color={isOverVideo ? 'text' : 'textMuted'} align="center" style={styles.status}>
         {status}
       </Text>
       {children}
