@@ -8,11 +8,11 @@ RUN poetry install --only main --no-interaction --compile
 
 FROM python:3.11-slim-bookworm
 ENV PATH=/app/.venv/bin:$PATH PYTHONUNBUFFERED=1
-# The default translation and speech synthesis engines.
+# The default translation and speech synthesis engines, and the SIP gateway.
 RUN apt-get update \
     && apt-get install --yes --no-install-recommends \
         apertium apertium-cat-ita apertium-en-gl apertium-eng-cat apertium-eng-spa \
-        apertium-es-pt apertium-fra-cat espeak-ng \
+        apertium-es-pt apertium-fra-cat baresip-core espeak-ng \
     && rm -rf /var/lib/apt/lists/*
 RUN useradd --system --create-home conclave
 WORKDIR /app

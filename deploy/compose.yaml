@@ -12,7 +12,7 @@ x-application: &application
     dockerfile: deploy/Dockerfile
   # Passes on the optional settings.
   env_file: .env
-  environment:
+  environment: &environment
     PUBLIC_URL: https://${DOMAIN:?}
     SECRET_KEY: ${SECRET_KEY:?}
     EMAIL_URL: ${EMAIL_URL:?}
@@ -83,10 +83,24 @@ services:
     <<: *application
     command: python manage.py run_meeting_agent
 
+  sip:
+    <<: *application
+    profiles: [sip]
+    command: >-
+      python manage.py run_sip_gateway --address=${SIP_IP:-${RELAY_IP}} --domain=${SIP_DOMAIN:-}
+    # SIP messages carry the gateway's own address, so it cannot run behind Docker's NAT. It reaches
+    # the other services through the ports that they publish on loopback.
+    network_mode: host
+    environment:
+      <<: *environment
+      DATABASE_URL: postgres://conclave:${POSTGRES_PASSWORD:?}@127.0.0.1:15432/conclave
+      REDIS_URL: redis://:${REDIS_PASSWORD:?}@127.0.0.1:16379/0
+      RELAY_API_URL: http://127.0.0.1:7880
+
   relay:
     <<: *service
     image: livekit/livekit-server:v1.14.0
-    ports: ['7881:7881', '7882:7882/udp', '3478:3478/udp']
+    ports: ['127.0.0.1:7880:7880', '7881:7881', '7882:7882/udp', '3478:3478/udp']
     depends_on: [redis]
     environment:
       LIVEKIT_CONFIG: |
@@ -124,6 +138,7 @@ services:
   postgres:
     <<: *service
     image: postgres:17
+    ports: ['127.0.0.1:15432:5432']
     environment:
       POSTGRES_USER: conclave
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
@@ -136,6 +151,7 @@ services:
   redis:
     <<: *service
     image: redis:7.2
+    ports: ['127.0.0.1:16379:6379']
     command: [redis-server, --appendonly, 'yes', --requirepass, '${REDIS_PASSWORD:?}']
     volumes: ['redis:/data']
 

@@ -821,6 +821,70 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /device-api/connect:
+    post:
+      operationId: connect_room_device
+      tags:
+      - device-api
+      security:
+      - roomDeviceKey: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RelayCredentials'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /device-api/heartbeat:
+    post:
+      operationId: send_room_device_heartbeat
+      tags:
+      - device-api
+      security:
+      - roomDeviceKey: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomDevice'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /device-api/leave:
+    post:
+      operationId: leave_meeting_as_room_device
+      tags:
+      - device-api
+      security:
+      - roomDeviceKey: []
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /device-api/pairing-codes:
+    post:
+      operationId: create_pairing_code
+      tags:
+      - device-api
+      security:
+      - roomDeviceKey: []
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PairingCode'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /devices:
     get:
       operationId: list_devices
@@ -1504,6 +1568,115 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/sip:
+    get:
+      operationId: get_sip_status
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SipStatus'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/sip/calls/{system_id}:
+    put:
+      operationId: dial_sip_system
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: system_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: hang_up_sip_system
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: system_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/sip/dial-in:
+    put:
+      operationId: enable_sip_dial_in
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: disable_sip_dial_in
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /meetings/{meeting_id}/speech:
     get:
       operationId: get_speech_status
@@ -1712,6 +1885,163 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /room-devices:
+    get:
+      operationId: list_room_devices
+      tags:
+      - room-devices
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RoomDevice'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /room-devices/{device_id}/cast:
+    put:
+      operationId: cast_meeting
+      parameters:
+      - in: path
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - room-devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CastRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomDevice'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: stop_casting
+      parameters:
+      - in: path
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - room-devices
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /room-devices/{device_id}/start:
+    post:
+      operationId: start_meeting_on_room_device
+      parameters:
+      - in: path
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - room-devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartOnDeviceRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomDevice'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /room-devices/{device_id}/unpair:
+    post:
+      operationId: unpair_room_device
+      parameters:
+      - in: path
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - room-devices
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /room-devices/lookup:
+    post:
+      operationId: look_up_pairing_code
+      tags:
+      - room-devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PairingRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomDevicePreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /room-devices/pair:
+    post:
+      operationId: pair_room_device
+      tags:
+      - room-devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PairingRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoomDevice'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /speech/languages:
@@ -2470,6 +2800,14 @@ components:
       - meeting_id
       - speaker_name
       - text
+    CastRequest:
+      type: object
+      properties:
+        meeting_id:
+          type: string
+          format: uuid
+      required:
+      - meeting_id
     ClientEvents:
       type: object
       properties:
@@ -4138,6 +4476,33 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PairingCode:
+      type: object
+      properties:
+        code:
+          type: string
+        qr_content:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expires_at
+      - qr_content
+    PairingRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+        device_id:
+          type: string
+          format: uuid
+          description: From the QR code.
+      required:
+      - code
     Participant:
       type: object
       properties:
@@ -4976,6 +5341,125 @@ components:
       - sender_id
       - sent_at
       - text
+    RoomDevice:
+      type: object
+      description: '`participant` is null unless the device is in a meeting or its
+        waiting room.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - bar
+          - pro
+          - codec
+          - panel
+          type: string
+          x-spec-enum-id: 2bb6f37e49c22d6b
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          description: Members see this name, also in meetings.
+        paired_by_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        paired_by_name:
+          type: string
+          readOnly: true
+          nullable: true
+        paired_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        is_online:
+          type: boolean
+          readOnly: true
+        participant:
+          allOf:
+          - $ref: '#/components/schemas/RoomDeviceParticipant'
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - is_online
+      - name
+      - paired_at
+      - paired_by_id
+      - paired_by_name
+      - participant
+      - type
+    RoomDeviceParticipant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        state:
+          enum:
+          - awaiting_start
+          - awaiting_approval
+          - admitted
+          - withdrawn
+          - denied
+          - removed
+          type: string
+          x-spec-enum-id: af1053b9ca6bfaad
+          readOnly: true
+        meeting_id:
+          type: string
+          format: uuid
+          readOnly: true
+        meeting_title:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - meeting_id
+      - meeting_title
+      - state
+    RoomDevicePreview:
+      type: object
+      description: What a member with a valid pairing code sees before confirming.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - bar
+          - pro
+          - codec
+          - panel
+          type: string
+          x-spec-enum-id: 2bb6f37e49c22d6b
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          description: Members see this name, also in meetings.
+        paired_by_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        paired_by_name:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - name
+      - paired_by_id
+      - paired_by_name
+      - type
     RosterEntryRequest:
       type: object
       description: '`entry` is what members verify. The other fields repeat its change
@@ -5194,6 +5678,51 @@ components:
       - email
       - installation_id
       - password
+    SipDialIn:
+      type: object
+      properties:
+        address:
+          type: string
+        pin:
+          type: string
+      required:
+      - address
+      - pin
+    SipStatus:
+      type: object
+      properties:
+        dial_in:
+          allOf:
+          - $ref: '#/components/schemas/SipDialIn'
+          nullable: true
+        systems:
+          type: array
+          items:
+            $ref: '#/components/schemas/SipSystem'
+      required:
+      - dial_in
+      - systems
+    SipSystem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        call_state:
+          enum:
+          - waiting
+          - connected
+          - failed
+          - null
+          type: string
+          x-spec-enum-id: bf712be196bb06c9
+          nullable: true
+      required:
+      - call_state
+      - id
+      - name
     SocketError:
       type: object
       properties:
@@ -5285,6 +5814,14 @@ components:
       - interpretation_track
       - interpreted_languages
       - transcription
+    StartOnDeviceRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+      required:
+      - title
     SyncStatus:
       type: object
       properties:
@@ -5401,6 +5938,9 @@ components:
       scheme: bearer
       bearerFormat: JWT
     guestToken:
+      type: http
+      scheme: bearer
+    roomDeviceKey:
       type: http
       scheme: bearer
   responses:

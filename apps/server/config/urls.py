@@ -23,6 +23,7 @@ urlpatterns = [
     path("", include("conclave.organisations.urls")),
     path("", include("conclave.push.urls")),
     path("", include("conclave.room_devices.urls")),
+    path("", include("conclave.sip.urls")),
     path("", include("conclave.speech.urls")),
     path("", include("conclave.uploads.urls")),
 ]

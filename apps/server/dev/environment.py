@@ -11,6 +11,8 @@ OUTPUT_DIRECTORY = REPOSITORY_ROOT / ".output"
 environ.Env.read_env(REPOSITORY_ROOT / ".env")
 
 PORT_BASE = int(os.environ.get("PORT_BASE", "8000"))
+# The key of the seeded room device, which the simulator uses by default.
+ROOM_DEVICE_KEY = "development-only-room-device-key"
 
 DEFAULT_ENVIRONMENT = {
     "DATABASE_URL": "postgres://conclave:conclave@127.0.0.1:5432/conclave",

@@ -13,6 +13,10 @@ from conclave.devices.models import Device
 from conclave.devices.tests.factories import DeviceFactory
 from conclave.meetings.tests.factories import LiveMeetingFactory
 from conclave.organisations.models import DirectoryEntry, Organisation, SetupRequest
+from conclave.room_devices.models import RoomDevice
+from conclave.room_devices.tests.factories import RoomDeviceFactory
+from conclave.sip.models import SipSystem
+from conclave.sip.tests.factories import SipSystemFactory
 
 
 def create_member(organisation, text):
@@ -72,6 +76,14 @@ def create_directory_entry(organisation, text):
     return DirectoryEntry.objects.create(name=text, code="PORTS-1", server_url="https://p.example")
 
 
+def create_room_device(organisation, text):
+    return RoomDeviceFactory(organisation=organisation, name=text)
+
+
+def create_sip_system(organisation, text):
+    return SipSystemFactory(organisation=organisation, name=text)
+
+
 ROW_FACTORIES = {
     Applicant: create_applicant,
     AuditEvent: create_audit_event,
@@ -80,6 +92,8 @@ ROW_FACTORIES = {
     MeetingQuality: create_measured_meeting,
     Organisation: rename_organisation,
     Report: create_report,
+    RoomDevice: create_room_device,
     SetupRequest: create_setup_request,
+    SipSystem: create_sip_system,
     User: create_member,
 }

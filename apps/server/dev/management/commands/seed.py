@@ -7,6 +7,9 @@ from django.utils import timezone
 
 from conclave.accounts.models import User
 from conclave.organisations.models import Organisation
+from conclave.room_devices.authentication import hash_device_key
+from conclave.room_devices.models import RoomDevice
+from dev.environment import ROOM_DEVICE_KEY
 
 ORGANISATION_CODE = "RIVERS-7K2M"
 PASSWORD = "conclave-demo-2027"
@@ -33,6 +36,10 @@ class Command(BaseCommand):
                 "ai_allowed": True,
                 "sip_allowed": True,
             },
+        )
+        organisation.room_devices.get_or_create(
+            key_hash=hash_device_key(ROOM_DEVICE_KEY),
+            defaults={"name": "Boardroom", "type": RoomDevice.Type.BAR},
         )
         password_hash = make_password(PASSWORD)
         self.stdout.write(f"Organisation code {ORGANISATION_CODE}, password {PASSWORD}:")
