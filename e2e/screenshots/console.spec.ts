@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { OUTPUT_DIRECTORY } from '../../scripts/lib/paths';
 import {
   createAdministrator,
+  openConsole,
   openConsolePage,
   openConsoleSignIn,
   startConsoleAction,
@@ -57,4 +58,18 @@ test('console', async ({ openPhone }) => {
   await openConsolePage(page, 'Requests to join');
   await startConsoleAction(page, 'Lucas Ferreira', 'Approve');
   await captureConsole(page, 'confirmation');
+});
+
+test('console pages for rooms', async ({ openPhone }) => {
+  const page = await openConsole(openPhone);
+  await page.goto(`${page.url()}room_devices/roomdevice/add/`);
+  await page.getByLabel('Name').fill('Incident room');
+  await page.getByLabel('Type').selectOption('codec');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByText('Device key').waitFor();
+  await captureConsole(page, 'device key');
+  for (const name of ['Room devices', 'SIP systems']) {
+    await openConsolePage(page, name);
+    await captureConsole(page, name);
+  }
 });

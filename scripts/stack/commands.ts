@@ -5,7 +5,7 @@ import { EXPO_EXECUTABLE, getServerExecutable, SERVER_DIRECTORY } from '../lib/p
 import { getServerEnvironment, type StackConfig } from './config';
 import type { Command } from './processes';
 
-function createPythonCommand(config: StackConfig, name: string, args: string[]): Command {
+export function createPythonCommand(config: StackConfig, name: string, args: string[]): Command {
   return {
     name,
     executable: getServerExecutable('python'),

@@ -7,6 +7,7 @@ import { groupScreens } from '@/features/groups';
 import { notificationScreens } from '@/features/notifications';
 import { guestMeetingScreens, meetingScreens } from '@/features/meetings';
 import { minutesScreens } from '@/features/minutes';
+import { roomDeviceScreens } from '@/features/room-devices';
 import { settingsScreens } from '@/features/settings';
 
 import { HomeTabs } from './HomeTabs';
@@ -24,6 +25,7 @@ export const accountScreens = {
   ...contactScreens,
   ...groupScreens,
   ...notificationScreens,
+  ...roomDeviceScreens,
   ...settingsScreens,
   ...meetingScreens,
 };

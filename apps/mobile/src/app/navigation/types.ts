@@ -15,6 +15,7 @@ import type { GroupsParamList } from '@/features/groups';
 import type { NotificationsParamList } from '@/features/notifications';
 import type { MeetingsParamList } from '@/features/meetings';
 import type { MinutesParamList } from '@/features/minutes';
+import type { RoomDevicesParamList } from '@/features/room-devices';
 import type { SettingsParamList } from '@/features/settings';
 
 export type HomeTabParamList = {
@@ -37,6 +38,7 @@ export type RootStackParamList = HomeParamList &
   NotificationsParamList &
   MeetingsParamList &
   MinutesParamList &
+  RoomDevicesParamList &
   SettingsParamList;
 
 export type ScreenName = keyof RootStackParamList;

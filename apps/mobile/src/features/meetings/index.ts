@@ -5,6 +5,7 @@ export { MeetingOverlay } from './components/MeetingOverlay';
 export { Stage } from './components/Stage';
 export { useBackgroundCameraPause } from './hooks/useBackgroundVideo';
 export { useMeetingSession } from './hooks/useMeetingSession';
+export { useMeetingList } from './hooks/useMeetingQueries';
 export { guestMeetingScreens, meetingScreens, type MeetingsParamList } from './navigation';
 export { MeetingsScreen } from './screens/MeetingsScreen';
 export { rewriteInvitePath } from './utils/meetingAddress';

@@ -16,7 +16,7 @@ export function MoreSheet({
   isOpen,
   onClose,
 }: RoomSheetProps & RoomSectionProps): ReactNode {
-  const { t } = useTranslation(['meetings', 'common']);
+  const { t } = useTranslation(['meetings', 'common', 'rooms']);
   const { showError } = useToast();
   const confirm = useConfirm();
   const [view, setView] = useAtom(stageViewAtom);
@@ -63,6 +63,11 @@ export function MoreSheet({
         },
         ...speechActions,
         { label: t('invite.title'), icon: 'link-outline', onPress: () => onOpenSheet('invite') },
+        isHost && {
+          label: t('rooms:sip.title'),
+          icon: 'keypad-outline',
+          onPress: () => onOpenSheet('sip'),
+        },
         {
           label: t('connection.title'),
           icon: 'cellular-outline',

@@ -20,13 +20,14 @@ import { ParticipantsSheet } from './ParticipantsSheet';
 import { RoomHeader } from './RoomHeader';
 import { RoomNotices } from './RoomNotices';
 import { RoomToolbar } from './RoomToolbar';
+import { SipPanel } from './sip/SipPanel';
 import { CaptionsPanel } from './speech/CaptionsPanel';
 import { LanguageSheet } from './speech/LanguageSheet';
 import { SpeechNotice } from './speech/SpeechNotice';
 import { createStyles } from './styles/Room.styles';
 
 export type RoomSheetName =
-  'participants' | 'more' | 'invite' | 'audio' | 'connection' | 'leave' | LanguageField;
+  'participants' | 'more' | 'invite' | 'sip' | 'audio' | 'connection' | 'leave' | LanguageField;
 
 export interface RoomSectionProps extends RoomProps {
   onOpenSheet: (name: RoomSheetName) => void;
@@ -35,7 +36,7 @@ export interface RoomSectionProps extends RoomProps {
 export type RoomSheetProps = RoomProps & Pick<SheetProps, 'isOpen' | 'onClose'>;
 
 export function Room({ session, snapshot }: RoomProps): ReactNode {
-  const { t } = useTranslation('meetings');
+  const { t } = useTranslation(['meetings', 'rooms']);
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const reportStageFrame = useReportStageFrame();
@@ -68,6 +69,9 @@ export function Room({ session, snapshot }: RoomProps): ReactNode {
       ))}
       <Sheet title={t('invite.title')} isPadded {...getSheetState('invite')}>
         {snapshot.meeting && <InvitePanel meeting={snapshot.meeting} />}
+      </Sheet>
+      <Sheet title={t('rooms:sip.title')} {...getSheetState('sip')}>
+        <SipPanel meetingId={session.context.preview.id} />
       </Sheet>
     </View>
   );

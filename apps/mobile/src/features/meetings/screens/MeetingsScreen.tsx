@@ -6,13 +6,14 @@ import { SectionList } from 'react-native';
 import {
   EmptyState,
   ErrorState,
+  IconButton,
   OfflineBanner,
   Screen,
   SectionHeader,
   SkeletonList,
   TabHeader,
 } from '@/shared/components';
-import { useIsOnline } from '@/shared/hooks';
+import { useAppNavigation, useIsOnline } from '@/shared/hooks';
 import { useStyles } from '@/theme';
 
 import { MeetingCard } from '../components/MeetingCard';
@@ -22,7 +23,8 @@ import { groupMeetings } from '../utils/groupMeetings';
 import { createStyles } from './styles/MeetingsScreen.styles';
 
 export function MeetingsScreen(): ReactNode {
-  const { t } = useTranslation(['meetings', 'common']);
+  const { t } = useTranslation(['meetings', 'common', 'rooms']);
+  const navigation = useAppNavigation();
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
   const upcoming = useMeetingList('upcoming');
@@ -53,8 +55,15 @@ export function MeetingsScreen(): ReactNode {
     );
   }
 
+  const roomDevicesButton = (
+    <IconButton
+      icon="tv-outline"
+      label={t('rooms:title')}
+      onPress={() => navigation.navigate('RoomDevices')}
+    />
+  );
   return (
-    <Screen header={<TabHeader title={t('common:tabs.Meetings')} />}>
+    <Screen header={<TabHeader title={t('common:tabs.Meetings')} actions={roomDevicesButton} />}>
       <OfflineBanner isOffline={!isOnline} message={t('offline')} />
       <MeetingShortcuts isOnline={isOnline} />
       {sections.length === 0 ? (

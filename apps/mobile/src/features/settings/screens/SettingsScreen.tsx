@@ -7,6 +7,7 @@ import { useSignOut } from '@/features/auth';
 import { OwnDevicesRow, RecoveryBackupRow } from '@/features/backup';
 import { BlockedUsersRow } from '@/features/contacts';
 import { NotificationsRow } from '@/features/notifications';
+import { RoomDevicesRow } from '@/features/room-devices';
 import {
   Avatar,
   Banner,
@@ -70,6 +71,7 @@ export function SettingsScreen(): ReactNode {
         <Divider variant="section" />
         <RecoveryBackupRow />
         <OwnDevicesRow />
+        <RoomDevicesRow />
         <BlockedUsersRow />
         <AppLockRow />
         <ListRow

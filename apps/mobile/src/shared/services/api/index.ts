@@ -8,6 +8,8 @@ import { createKeysApi, type KeysApi } from './keys';
 import { createMessagingApi, type MessagingApi } from './messaging';
 import { createMeetingsApi, type MeetingsApi } from './meetings';
 import { createPushApi, type PushApi } from './push';
+import { createRoomDevicesApi, type RoomDevicesApi } from './roomDevices';
+import { createSipApi, type SipApi } from './sip';
 import { createUploadsApi, type UploadsApi } from './uploads';
 import { createUsersApi, type UsersApi } from './users';
 
@@ -24,6 +26,8 @@ export interface Api {
   messaging: MessagingApi;
   meetings: MeetingsApi;
   push: PushApi;
+  roomDevices: RoomDevicesApi;
+  sip: SipApi;
   uploads: UploadsApi;
   users: UsersApi;
 }
@@ -38,6 +42,8 @@ export function createApi(http: AxiosInstance): Api {
     messaging: createMessagingApi(http),
     meetings: createMeetingsApi(http),
     push: createPushApi(http),
+    roomDevices: createRoomDevicesApi(http),
+    sip: createSipApi(http),
     uploads: createUploadsApi(http),
     users: createUsersApi(http),
   };

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const createStyles = () =>
+  StyleSheet.create({
+    notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  });

@@ -1,0 +1,2 @@
+export { RoomDevicesRow } from './components/RoomDevicesRow';
+export { roomDeviceScreens, type RoomDevicesParamList } from './navigation';

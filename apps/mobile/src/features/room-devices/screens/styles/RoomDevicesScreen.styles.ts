@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const createStyles = () => StyleSheet.create({ pairButton: { margin: spacing.lg } });
