@@ -11,6 +11,7 @@ import type { AttachmentDescriptor } from './descriptor';
 import { downloadFile } from './download';
 import { AttachmentError } from './errors';
 import { getDisplayName } from './fileName';
+import { deleteSourceCopies } from './sourceCopies';
 import { stageFile } from './staging';
 import { TransferRegistry } from './TransferRegistry';
 import type { AttachmentService } from './types';
@@ -78,6 +79,7 @@ export function createAttachmentService(options: AttachmentServiceOptions): Atta
       queueMicrotask(() => void deleteFileIfOrphaned(id));
     },
     async start() {
+      await deleteSourceCopies(fileStore);
       for (const id of await files.listIds()) await deleteFileIfOrphaned(id);
       // A failure is recorded in the attachment's state.
       void Promise.allSettled(store.listDownloadingRows().map((row) => download(row.id)));
@@ -85,6 +87,8 @@ export function createAttachmentService(options: AttachmentServiceOptions): Atta
     async stop() {
       await Promise.all([uploads.cancelAll(), downloads.cancelAll()]);
     },
-    wipe: () => files.deleteAllFiles(),
+    async wipe() {
+      await Promise.all([files.deleteAllFiles(), deleteSourceCopies(fileStore)]);
+    },
   };
 }
