@@ -1,7 +1,7 @@
 import type { DatabaseConnection, SqlValue } from '@/platform/database';
 import { generateIdentitySeed } from '@/shared/services/crypto/identity';
 import { openAccountDatabase } from '@/shared/services/database';
-import { conversations } from '@/shared/services/database/schema';
+import { conversations, identities } from '@/shared/services/database/schema';
 import { createMessagingContext } from '@/shared/services/messaging/context';
 import { saveProfile } from '@/shared/services/messaging/store/contacts';
 import { insertMessage, type NewMessage } from '@/shared/services/messaging/store/messages';
@@ -46,17 +46,41 @@ export async function createTestContext() {
   return { ...context, hooks, connection };
 }
 
-/** Adds a direct conversation. `addText` appends a message from its peer and returns the id. */
-export function createTestConversation(context: TestContext, displayName = 'Kenji Sato') {
-  const [conversationId, peerId] = [crypto.createUuid(), crypto.createUuid()];
+function saveTestProfile(context: TestContext, id: string, displayName: string) {
   saveProfile(context, {
-    id: peerId,
+    id,
     displayName,
     email: '',
     organisationName: null,
     isEmailConfirmed: true,
     isDeleted: false,
   });
+}
+
+/** Pins an identity with one active device. The server reports no newer one. */
+export function pinTestIdentity(context: TestContext, userId: string, keyHash: string) {
+  const device = { id: crypto.createUuid(), identityKey: new Uint8Array(64), isRetired: false };
+  saveTestProfile(context, userId, 'Amara Okafor');
+  context.sql
+    .insert(identities)
+    .values({
+      userId,
+      keyHash,
+      accountKey: new Uint8Array(1),
+      formerKeyHashes: [],
+      version: 1,
+      revision: 1,
+      devices: [device],
+      activeDeviceIds: [device.id],
+    })
+    .run();
+  context.api.keys.lookUpIdentities = async () => [];
+}
+
+/** Adds a direct conversation. `addText` appends a message from its peer and returns the id. */
+export function createTestConversation(context: TestContext, displayName = 'Kenji Sato') {
+  const [conversationId, peerId] = [crypto.createUuid(), crypto.createUuid()];
+  saveTestProfile(context, peerId, displayName);
   context.sql.insert(conversations).values({ id: conversationId, type: 'direct', peerId }).run();
   let position = 0;
   function addText(text: string, overrides: Partial<NewMessage> = {}) {

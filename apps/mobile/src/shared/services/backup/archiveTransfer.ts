@@ -18,8 +18,13 @@ export async function uploadArchive(
   context: MessagingContext,
   { backupId, key }: ArchiveKey,
 ): Promise<void> {
-  const { api, crypto, jobs } = context;
+  const { api, crypto, jobs, keyStore } = context;
+  const { accountSeed } = keyStore.getStoredKeys();
   const { id: archiveId } = await jobs.waitUnlessStopped(api.backups.createArchive(backupId));
+  // A removed device holds `key`, so the account key that excludes it must not be archived.
+  if (keyStore.getStoredKeys().accountSeed !== accountSeed) {
+    throw new BackupError('backup_not_found', `A new account key superseded backup ${backupId}`);
+  }
   const changeCount = getChangeCount(context);
   let records: string[] = [];
   let [index, chunkLength, sizeBytes] = [0, 0, 0];

@@ -58,7 +58,9 @@ async function fetchBackups({ api, keyStore }: MessagingContext): Promise<Backup
 async function shareArchiveKey(context: MessagingContext): Promise<void> {
   const identity = (await fetchIdentities(context, [context.userId])).get(context.userId);
   const { archiveKey } = context.keyStore.getStoredKeys();
-  if (!identity || !archiveKey) return;
+  const { keyHash } = context.keyStore.getOwnKeys().localDevice;
+  // The list of a replaced account key still names the device that was removed.
+  if (identity?.keyHash !== keyHash || !archiveKey) return;
   const { backupId, key } = archiveKey;
   await sendEnvelopes(context, listRecipientDevices(context, identity), {
     type: 'archiveKey',
