@@ -7,6 +7,7 @@ import type { MessagingContext } from '../context';
 import type { Inbox } from '../delivery/Inbox';
 import { MessagingError } from '../errors';
 import { ensureIdentities, fetchIdentities, requireIdentity } from '../keys/identities';
+import { assertKeyAccepted } from '../store/contacts';
 import { getConversationRow, type ConversationRow } from '../store/conversations';
 import { assertCanSend, findMember, hasUnchangedKey, listActiveMembers } from '../store/members';
 import type { GroupCommands } from '../types';
@@ -39,6 +40,8 @@ function assertMemberCount(memberCount: number): void {
 
 async function fetchMemberKeys(context: MessagingContext, userIds: string[]): Promise<MemberKey[]> {
   const identities = await fetchIdentities(context, userIds);
+  // After the fetch, which can itself replace the pinned key of a verified contact.
+  for (const userId of userIds) assertKeyAccepted(context, userId);
   return userIds.map((userId) => ({
     userId,
     keyHash: requireIdentity(context, identities, userId).keyHash,
