@@ -17,7 +17,10 @@ const [HOST, INVITEE, OTHER_INVITEE, OUTSIDER] = [
 
 /** Phones in one room. The test plays the server, which decides what each of them is told. */
 class TestRoom {
-  readonly phones = new Map<string, { manager: RoomKeyManager; keys: string[] }>();
+  readonly phones = new Map<
+    string,
+    { manager: RoomKeyManager; keys: string[]; execute: jest.Mock }
+  >();
   readonly replacedKeyHashes = new Map<string, string>();
   private readonly secretHandlers = new Map<string, (secret: ReceivedSecret<never>) => void>();
   meeting = {
@@ -59,10 +62,10 @@ class TestRoom {
   async join(...userIds: string[]) {
     for (const userId of userIds) {
       const keys: string[] = [];
-      const execute = async (command: MediaCommand) => {
+      const execute = jest.fn(async (command: MediaCommand) => {
         if (command.type === 'setFrameKey')
           keys.push(Buffer.from(command.keyBytes).toString('base64'));
-      };
+      });
       const manager = new RoomKeyManager({
         meetingId: MEETING_ID,
         userId,
@@ -72,7 +75,7 @@ class TestRoom {
         publishStatement: async (admission_statement) =>
           (this.meeting = { ...this.meeting, admission_statement }),
       });
-      this.phones.set(userId, { manager, keys });
+      this.phones.set(userId, { manager, keys, execute });
       await this.broadcast();
     }
   }
@@ -140,6 +143,18 @@ it('has the longest-present participant rotate the key when the host leaves', as
 
   expect(room.getKey(OTHER_INVITEE)).toBe(room.getKey(INVITEE));
   expect(room.getKey(INVITEE)).not.toBe(previousKey);
+});
+
+it('sets the frame key again after the media session rejects it', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const room = await createRoom(HOST, INVITEE, OTHER_INVITEE);
+  room.phones.get(INVITEE)!.execute.mockRejectedValueOnce(new Error('setKey failed'));
+  await room.leave(OTHER_INVITEE);
+
+  await room.broadcast();
+  room.getManager(INVITEE).stop();
+
+  expect(room.getKey(INVITEE)).toBe(room.getKey(HOST));
 });
 
 it('keeps the key while nobody joins or leaves', async () => {

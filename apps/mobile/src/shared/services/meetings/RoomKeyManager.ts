@@ -58,6 +58,8 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
   private room: { meeting: RoomMeeting; attendees: RoomAttendee[] } | null = null;
   private checkedStatement = '';
   private distributedMembership = '';
+  private currentKey: RoomKey | null = null;
+  private hasFrameKeyFailed = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly options: RoomKeyOptions) {
@@ -109,6 +111,7 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
     if (!this.room) return;
     const { meeting, attendees } = this.room;
     const { userId } = this.options;
+    if (this.hasFrameKeyFailed && this.currentKey) this.setFrameKey(this.currentKey);
     await this.acceptStatement(meeting);
     if (meeting.host_id === userId && this.getSnapshot().list?.signerId !== userId) {
       await this.publishList({ addedId: userId });
@@ -201,16 +204,24 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
     this.applyKey(secret.value);
   }
 
-  private applyKey({ key, epoch }: RoomKey): void {
-    const keyBytes = decodeBase64(key);
-    this.chatCipher.addRoomKey(keyBytes);
+  private applyKey(roomKey: RoomKey): void {
+    this.currentKey = roomKey;
+    this.chatCipher.addRoomKey(decodeBase64(roomKey.key));
+    this.setFrameKey(roomKey);
+    this.setSnapshot({ ...this.getSnapshot(), epoch: roomKey.epoch });
+  }
+
+  private setFrameKey({ key, epoch }: RoomKey): void {
+    this.hasFrameKeyFailed = false;
     this.options.media
       .execute({
         type: 'setFrameKey',
-        keyBytes: [...keyBytes],
+        keyBytes: [...decodeBase64(key)],
         keyIndex: epoch % FRAME_KEY_INDEX_COUNT,
       })
-      .catch(this.scheduleRetry);
-    this.setSnapshot({ ...this.getSnapshot(), epoch });
+      .catch((error: unknown) => {
+        this.hasFrameKeyFailed = true;
+        this.scheduleRetry(error);
+      });
   }
 }
