@@ -30,6 +30,7 @@ class TestRoom {
 
   createSecrets(userId: string): SecretService {
     const getKeyHash = (id: string) => this.replacedKeyHashes.get(id) ?? `hash-${id}`;
+    const fetchKeyHashes = async (ids: string[]) => new Map(ids.map((id) => [id, getKeyHash(id)]));
     return {
       sendSecret: async (_type, recipients, value) => {
         const secret = { value, senderId: userId, senderKeyHash: getKeyHash(userId) };
@@ -43,7 +44,8 @@ class TestRoom {
         this.secretHandlers.set(userId, handler);
         return () => this.secretHandlers.delete(userId);
       },
-      fetchKeyHashes: async (ids) => new Map(ids.map((id) => [id, getKeyHash(id)])),
+      fetchKeyHashes,
+      fetchAcceptedKeyHashes: fetchKeyHashes,
       signStatement: (label, fields) => JSON.stringify([userId, label, fields]),
       verifyStatement: async (signerId, label, fields, signature) =>
         signature === JSON.stringify([signerId, label, fields]),
@@ -99,10 +101,10 @@ class TestRoom {
     await setImmediate();
   }
 
-  async sendKey(senderId: string, recipientId: string, sessionIds: string[]) {
+  async sendKey(senderId: string, recipientId: string, sessionIds: string[], epoch = 9) {
     const value = {
       meetingId: MEETING_ID,
-      epoch: 9,
+      epoch,
       sessionIds,
       key: Buffer.alloc(32).toString('base64'),
     };
@@ -250,6 +252,14 @@ it('ignores a delayed key that a departed participant holds', async () => {
   const room = await createRoom(HOST, INVITEE);
 
   await room.sendKey(HOST, INVITEE, [HOST, INVITEE, OTHER_INVITEE]);
+
+  expect(room.getKey(INVITEE)).toBe(room.getKey(HOST));
+});
+
+it('ignores a resent key that arrives after its successor', async () => {
+  const room = await createRoom(HOST, INVITEE, OTHER_INVITEE);
+
+  await room.sendKey(HOST, INVITEE, [HOST, INVITEE], 1);
 
   expect(room.getKey(INVITEE)).toBe(room.getKey(HOST));
 });

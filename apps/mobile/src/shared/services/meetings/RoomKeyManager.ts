@@ -53,6 +53,8 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
   readonly chatCipher: RoomChatCipher;
   private readonly queue = new SerialQueue();
   private readonly keysBySenderId = new Map<string, ReceivedSecret<RoomKey>>();
+  /** The epoch of the last key that was applied from each distributor's relay connection. */
+  private readonly epochsBySessionId = new Map<string, number>();
   private readonly checkedSessionIds = new Set<string>();
   private readonly unsubscribeFromSecrets: () => void;
   private room: { meeting: RoomMeeting; attendees: RoomAttendee[] } | null = null;
@@ -122,7 +124,7 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
       return holderId && keyHash ? [{ ...attendee, userId: holderId, keyHash }] : [];
     });
     const distributor = holders.find((holder) => holder.userId === meeting.host_id) ?? holders[0];
-    if (distributor?.isLocal) return this.rotateKey(meeting.host_id, holders);
+    if (distributor?.isLocal) return this.rotateKey(meeting.host_id, distributor, holders);
     this.distributedMembership = '';
     if (distributor) this.acceptKey(distributor, holders);
   }
@@ -151,7 +153,7 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
     const previousList = this.getSnapshot().list;
     const entries = [
       ...Object.entries(previousList?.keyHashes ?? {}).filter(([id]) => id !== change.removedId),
-      ...(change.addedId ? await secrets.fetchKeyHashes([change.addedId]) : []),
+      ...(change.addedId ? await secrets.fetchAcceptedKeyHashes([change.addedId]) : []),
     ];
     const version = (previousList?.version ?? 0) + 1;
     const list = { signerId: userId, version, keyHashes: Object.fromEntries(entries) };
@@ -159,13 +161,17 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
     this.setSnapshot({ ...this.getSnapshot(), list });
   }
 
-  private async rotateKey(hostId: string, holders: KeyHolder[]): Promise<void> {
+  private async rotateKey(
+    hostId: string,
+    distributor: KeyHolder,
+    holders: KeyHolder[],
+  ): Promise<void> {
     const { crypto, secrets, meetingId } = this.options;
     const sessionIds = holders.map((holder) => holder.sessionId);
     const membership = JSON.stringify([hostId, sessionIds, holders.map(({ keyHash }) => keyHash)]);
     if (membership === this.distributedMembership) return;
 
-    const epoch = (this.getSnapshot().epoch ?? -1) + 1;
+    const epoch = Math.max(this.getSnapshot().epoch ?? -1, this.getLastEpoch(distributor)) + 1;
     const roomKey = {
       meetingId,
       epoch,
@@ -175,7 +181,7 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
     const recipients = holders.filter((holder) => !holder.isLocal);
     if (recipients.length > 0) await secrets.sendSecret(ROOM_KEY_SECRET, recipients, roomKey);
     this.distributedMembership = membership;
-    this.applyKey(roomKey);
+    this.applyKey(distributor, roomKey);
     if (hostId === this.options.userId) await this.unlistChangedKeys(recipients);
   }
 
@@ -195,16 +201,23 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
   private acceptKey(distributor: KeyHolder, holders: KeyHolder[]): void {
     const secret = this.keysBySenderId.get(distributor.userId);
     if (secret?.senderKeyHash !== distributor.keyHash) return;
-    // A delayed key may be known to somebody who has left since.
+    // A key that is resent after a session repair can arrive later than its successor.
+    if (secret.value.epoch < this.getLastEpoch(distributor)) return;
+    // A delayed key may be known to a participant who has left since.
     const recipients = secret.value.sessionIds.map((sessionId) =>
       holders.find((holder) => holder.sessionId === sessionId),
     );
     if (recipients.includes(undefined) || !recipients.some((holder) => holder?.isLocal)) return;
     this.keysBySenderId.delete(distributor.userId);
-    this.applyKey(secret.value);
+    this.applyKey(distributor, secret.value);
   }
 
-  private applyKey(roomKey: RoomKey): void {
+  private getLastEpoch({ sessionId }: KeyHolder): number {
+    return this.epochsBySessionId.get(sessionId) ?? -1;
+  }
+
+  private applyKey(distributor: KeyHolder, roomKey: RoomKey): void {
+    this.epochsBySessionId.set(distributor.sessionId, roomKey.epoch);
     this.currentKey = roomKey;
     this.chatCipher.addRoomKey(decodeBase64(roomKey.key));
     this.setFrameKey(roomKey);

@@ -1,6 +1,6 @@
 import type { AccountServices } from '../accountServices';
 import { isTransientError, type Schemas } from '../api';
-import { signAdmissionList } from './admissionList';
+import { signAdmissionList, type AdmissionList } from './admissionList';
 import type { MeetingDetails } from './types';
 
 type SchedulingServices = Pick<AccountServices, 'api' | 'messaging' | 'userId'>;
@@ -9,8 +9,9 @@ export async function scheduleMeeting(
   services: SchedulingServices,
   plan: Schemas['ScheduleRequest'],
 ): Promise<MeetingDetails> {
+  const list = await createAdmissionList(services, plan);
   const details = await services.api.meetings.scheduleMeeting(plan);
-  await signInvitees(services, plan, [details.meeting, ...details.following_occurrences]);
+  if (list) await publishList(services, list, [details.meeting, ...details.following_occurrences]);
   return details;
 }
 
@@ -19,25 +20,31 @@ export async function editMeeting(
   meetingId: string,
   plan: Schemas['MeetingEditRequest'],
 ): Promise<MeetingDetails> {
+  const list = await createAdmissionList(services, plan);
   const details = await services.api.meetings.editMeeting(meetingId, plan);
   const following = plan.include_following ? details.following_occurrences : [];
-  await signInvitees(services, plan, [details.meeting, ...following]);
+  if (list) await publishList(services, list, [details.meeting, ...following]);
   return details;
 }
 
-async function signInvitees(
-  { api, messaging: { secrets }, userId }: SchedulingServices,
+async function createAdmissionList(
+  { messaging, userId }: SchedulingServices,
   plan: Pick<Schemas['ScheduleRequest'], 'e2ee' | 'invitee_ids'>,
+): Promise<AdmissionList | null> {
+  if (!plan.e2ee) return null;
+  // The ids come from the host's form, never from the server's response.
+  const keyHashes = await messaging.secrets.fetchAcceptedKeyHashes([userId, ...plan.invitee_ids]);
+  return { signerId: userId, version: 0, keyHashes: Object.fromEntries(keyHashes) };
+}
+
+async function publishList(
+  { api, messaging }: SchedulingServices,
+  list: AdmissionList,
   occurrences: { id: string }[],
 ): Promise<void> {
-  if (!plan.e2ee) return;
   try {
-    // The ids come from the host's form, never from the server's response.
-    const keyHashes = Object.fromEntries(
-      await secrets.fetchKeyHashes([userId, ...plan.invitee_ids]),
-    );
     for (const { id } of occurrences) {
-      const statement = signAdmissionList(secrets, id, { signerId: userId, version: 0, keyHashes });
+      const statement = signAdmissionList(messaging.secrets, id, list);
       await api.meetings.updateSettings(id, { admission_statement: statement });
     }
   } catch (error) {

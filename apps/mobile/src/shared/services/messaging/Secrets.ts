@@ -94,6 +94,12 @@ export class Secrets implements SecretService {
     return new Map([...identities].map(([userId, { keyHash }]) => [userId, keyHash]));
   };
 
+  fetchAcceptedKeyHashes = async (userIds: string[]): Promise<Map<string, string>> => {
+    const keyHashes = await this.fetchKeyHashes(userIds);
+    for (const userId of userIds) assertKeyAccepted(this.context, userId);
+    return keyHashes;
+  };
+
   signStatement = (label: string, fields: string[]): string => {
     const { crypto, keyStore, userId } = this.context;
     return encodeBase64(

@@ -199,6 +199,8 @@ export interface SecretService {
   ): Unsubscribe;
   /** Base64 hashes of the current account keys, by user id. Omits users without keys. */
   fetchKeyHashes(userIds: string[]): Promise<Map<string, string>>;
+  /** Like `fetchKeyHashes`, for keys that this user signs. Rejects with `key_changed`. */
+  fetchAcceptedKeyHashes(userIds: string[]): Promise<Map<string, string>>;
   /** Returns a base64 Ed25519 and ML-DSA-87 signature (4,691 bytes) over `label` and `fields`. */
   signStatement(label: string, fields: string[]): string;
   verifyStatement(
