@@ -50,7 +50,7 @@ class Membership(models.Model):
     # The account key that the group's roster binds for this member.
     key_hash = models.BinaryField(default=b"")
     joined_sequence = models.PositiveBigIntegerField(default=0)
-    # 0 for a user who was added by someone they had blocked, and never learns of the group.
+    # 0 for a user who was added by a member they had blocked, and never learns of the group.
     left_sequence = models.PositiveBigIntegerField(null=True, blank=True)
     # The conversation's `recipient_version` at the last change to this member.
     changed_version = models.PositiveBigIntegerField(default=1)

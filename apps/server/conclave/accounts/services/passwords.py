@@ -22,7 +22,7 @@ def reset_password(*, email: str, code: str, password: str) -> None:
     consume_code(user=user, purpose=OneTimeCode.Purpose.PASSWORD_RESET, code=code)
     with transaction.atomic():
         if not user.is_email_confirmed:
-            # Somebody else may have registered the address, so their devices must not stay.
+            # Another user may have registered the address, so their devices must not stay.
             revoke_all_devices(user=user, actor=user)
             mark_email_confirmed(user=user)
         set_password(user=user, password=password)

@@ -69,7 +69,7 @@ def _queue_calendar_mail(
 
 
 def _can_receive_mail(user: User) -> bool:
-    # An unconfirmed address may belong to somebody else, and the mail holds the invite link.
+    # An unconfirmed address may belong to a third party, and the mail holds the invite link.
     return user.is_active and user.is_email_confirmed
 
 

@@ -51,7 +51,7 @@ export function useStageLayout(
   const [corner, setCorner] = useState<Corner>({ isTop: true, isStart: false });
 
   const pages = buildStagePages(snapshot, isMinimised ? 'speaker' : view);
-  // The page and zoom reset whenever somebody starts or stops sharing a screen.
+  // The page and zoom reset whenever a participant starts or stops sharing a screen.
   const presenters = snapshot.attendees
     .filter(({ isSharingScreen }) => isSharingScreen)
     .map(({ identity }) => identity)
