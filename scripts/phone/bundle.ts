@@ -7,8 +7,6 @@ import { runExpo } from './expo';
 
 const FORBIDDEN_SOURCE_PATTERN =
   /apps\/mobile\/(dev|testing)\/|node_modules\/(react-native-web|react-dom|@noble|@sqlite\.org)\//;
-// React Native ships no Hermes compiler for Linux on Arm.
-const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
 async function exportBundle(platform: string): Promise<string> {
   const outputDirectory = path.join(MOBILE_DIRECTORY, '.output', platform);
@@ -16,7 +14,7 @@ async function exportBundle(platform: string): Promise<string> {
   const cacheDirectory = path.join(OUTPUT_DIRECTORY, 'metro-cache-phone');
   await mkdir(cacheDirectory, { recursive: true });
   const args = ['export', `--platform=${platform}`, `--output-dir=${outputDirectory}`];
-  await runExpo([...args, ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']), '--source-maps'], {
+  await runExpo([...args, '--no-bytecode', '--no-minify', '--source-maps'], {
     TMPDIR: cacheDirectory,
   });
   return path.join(outputDirectory, '_expo/static/js', platform);

@@ -27,6 +27,7 @@ import {
 } from './types';
 
 const QUALITY_SAMPLE_INTERVAL_MS = 2000;
+const PRELOAD_DURATION_MS = 2000;
 
 const CONNECTION_STATES: Record<ConnectionState, MediaSnapshot['connection']> = {
   [ConnectionState.Disconnected]: 'disconnected',
@@ -103,6 +104,7 @@ export class LiveKitSession implements MediaSession {
     });
     this.rules = {
       tiles: [],
+      isPreloading: false,
       pixelRatio: config.pixelRatio,
       agentTrackName: null,
       loweredIdentities: [],
@@ -154,9 +156,7 @@ export class LiveKitSession implements MediaSession {
   private async runCommand(command: MediaCommand): Promise<void> {
     switch (command.type) {
       case 'connect':
-        if (this.cryptor) await this.room.setE2EEEnabled(true);
-        await this.room.connect(command.url, command.token, { autoSubscribe: false });
-        return this.localMedia.publishTracks();
+        return this.connect(command);
       case 'setMicrophone':
         return this.localMedia.setMicrophone(command.isEnabled);
       case 'setCamera':
@@ -185,6 +185,16 @@ export class LiveKitSession implements MediaSession {
           reliable: true,
         });
     }
+  }
+
+  private async connect(command: Extract<MediaCommand, { type: 'connect' }>): Promise<void> {
+    // An encrypted room must check each track before it subscribes.
+    const autoSubscribe = command.preloadMedia === true && !this.cryptor;
+    this.rules.isPreloading = autoSubscribe;
+    if (this.cryptor) await this.room.setE2EEEnabled(true);
+    await this.room.connect(command.url, command.token, { autoSubscribe });
+    setTimeout(() => (this.rules.isPreloading = false), PRELOAD_DURATION_MS);
+    await this.localMedia.publishTracks();
   }
 
   private addRoomListeners(): void {

@@ -28,6 +28,7 @@ function isSubscribed(track: object, rules: Partial<SubscriptionRules>, isAgent 
   };
   updateSubscriptions(participant as unknown as RemoteParticipant, {
     tiles: [],
+    isPreloading: false,
     pixelRatio: 3,
     agentTrackName: null,
     loweredIdentities: [],
@@ -40,6 +41,10 @@ function isSubscribed(track: object, rules: Partial<SubscriptionRules>, isAgent 
 it('subscribes to video only while it has a tile', () => {
   expect(isSubscribed(CAMERA, { tiles: [TILE] })).toBe(true);
   expect(isSubscribed({ ...CAMERA, isDesired: true }, { tiles: [] })).toBe(false);
+});
+
+it('keeps video without a tile while preloading', () => {
+  expect(isSubscribed({ ...CAMERA, isDesired: true }, { isPreloading: true })).toBe(true);
 });
 
 it.each([

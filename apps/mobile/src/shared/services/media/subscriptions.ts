@@ -13,6 +13,8 @@ export const TRACK_SOURCES: Record<VideoSource, Track.Source> = {
 
 export interface SubscriptionRules {
   tiles: VideoTile[];
+  /** Keeps video that has no tile yet. */
+  isPreloading: boolean;
   pixelRatio: number;
   agentTrackName: string | null;
   loweredIdentities: string[];
@@ -30,7 +32,8 @@ export function updateSubscriptions(
         identity === participant.identity && TRACK_SOURCES[source] === publication.source,
     );
     const isAudioSelected = !participant.isAgent || publication.trackName === rules.agentTrackName;
-    const isSelected = publication.kind === Track.Kind.Audio ? isAudioSelected : tile !== undefined;
+    const isVideoSelected = rules.isPreloading || tile !== undefined;
+    const isSelected = publication.kind === Track.Kind.Audio ? isAudioSelected : isVideoSelected;
     const shouldSubscribe = isSelected && isPlayable(publication, rules);
 
     if (publication.isDesired !== shouldSubscribe) publication.setSubscribed(shouldSubscribe);

@@ -83,7 +83,8 @@ export const INITIAL_MEDIA_SNAPSHOT: MediaSnapshot = {
 export const FRAME_KEY_INDEX_COUNT = 16;
 
 export type MediaCommand =
-  | { type: 'connect'; url: string; token: string }
+  /** `preloadMedia` receives every track from the first negotiation, before tiles are laid out. */
+  | { type: 'connect'; url: string; token: string; preloadMedia?: boolean }
   | { type: 'setMicrophone'; isEnabled: boolean }
   | { type: 'setCamera'; isEnabled: boolean }
   | { type: 'flipCamera' }
