@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Sheet, type SheetProps } from '@/shared/components';
+import { isAiEnabled } from '@/shared/utils/isAiEnabled';
 import { useStyles } from '@/theme';
 
 import type { RoomProps } from '../hooks/useMeetingSession';
@@ -64,9 +65,11 @@ export function Room({ session, snapshot }: RoomProps): ReactNode {
       <LeaveSheet {...sectionProps} {...getSheetState('leave')} />
       <ConnectionSheet quality={snapshot.media.quality} {...getSheetState('connection')} />
       <AudioRouteSheet {...getSheetState('audio')} />
-      {LANGUAGE_FIELDS.map((field) => (
-        <LanguageSheet key={field} field={field} {...sectionProps} {...getSheetState(field)} />
-      ))}
+      {snapshot.meeting &&
+        isAiEnabled(snapshot.meeting) &&
+        LANGUAGE_FIELDS.map((field) => (
+          <LanguageSheet key={field} field={field} {...sectionProps} {...getSheetState(field)} />
+        ))}
       <Sheet title={t('invite.title')} isPadded {...getSheetState('invite')}>
         {snapshot.meeting && <InvitePanel meeting={snapshot.meeting} />}
       </Sheet>
