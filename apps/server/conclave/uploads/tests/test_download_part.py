@@ -45,3 +45,16 @@ def test_user_outside_the_conversation_cannot_download(api_client, sent_attachme
     response = api_client.get(f"/uploads/{sent_attachment.id}/parts/1")
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize(("left_sequence", "expected_status"), [(1, 404), (2, 200)])
+def test_former_member_can_download_only_earlier_files(
+    api_client, sent_attachment, user, left_sequence, expected_status
+):
+    sent_attachment.messages.update(sequence=2)
+    conversation = sent_attachment.messages.get().conversation
+    Membership.objects.create(conversation=conversation, user=user, left_sequence=left_sequence)
+
+    response = api_client.get(f"/uploads/{sent_attachment.id}/parts/1")
+
+    assert response.status_code == expected_status
