@@ -1,6 +1,8 @@
 from unittest.mock import Mock
 
 import pytest
+from asgiref.sync import async_to_sync
+from hypothesis import HealthCheck, given, settings, strategies
 from rest_framework import exceptions, serializers
 
 from conclave.devices.models import Device
@@ -62,6 +64,14 @@ async def test_bad_frame_is_refused_with_its_cause(handler, text, expected_code)
     reply = await dispatch_frame(Device(), text)
 
     assert reply["data"]["code"] == expected_code
+
+
+@settings(derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow])
+@given(strategies.integers(0, len(VALID_FRAME)), strategies.text())
+def test_arbitrary_text_causes_no_server_error(prefix_length, suffix):
+    reply = async_to_sync(dispatch_frame)(Device(), VALID_FRAME[:prefix_length] + suffix)
+
+    assert reply["data"]["status"] == 400
 
 
 async def test_frame_at_the_size_limit_is_handled(handler):

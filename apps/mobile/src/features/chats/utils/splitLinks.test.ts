@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { splitLinks } from './splitLinks';
 
 describe('splitLinks', () => {
@@ -18,5 +20,20 @@ describe('splitLinks', () => {
         .map((segment) => segment.text)
         .join(''),
     ).toBe(text);
+  });
+
+  it('keeps arbitrary text intact and links only web and e-mail addresses', () => {
+    const fragments = ['https://', 'javascript:', 'file:///', 'example.org', '@', '/', ' ', '\r\n'];
+    const fragment = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom(...fragments));
+
+    fc.assert(
+      fc.property(fc.string({ unit: fragment }), (text) => {
+        const segments = splitLinks(text);
+
+        expect(segments.map((segment) => segment.text).join('')).toBe(text);
+        expect(segments.filter(({ url }) => url && !/^(https?|mailto):/i.test(url))).toEqual([]);
+      }),
+      { seed: 1 },
+    );
   });
 });

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { getServerHost, parseMeetingAddress, rewriteInvitePath } from './meetingAddress';
 
 const TOKEN = '0123456789abcdef0123456789abcdef';
@@ -47,4 +49,20 @@ it.each([
 
 it('names no host for a server address with user info', () => {
   expect(getServerHost('https://agency.example@meet.example')).toBeNull();
+});
+
+it('finds at most a plain token or a ten-digit code in arbitrary text', () => {
+  const fragments = ['conclave://j/', 'https://meet.example', '/j/', '?server=', '12345', TOKEN];
+  const fragment = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom(...fragments));
+
+  fc.assert(
+    fc.property(fc.string({ unit: fragment }), (text) => {
+      const address = parseMeetingAddress(text);
+
+      expect(address?.inviteToken ?? '').toMatch(/^[a-z0-9]*$/);
+      expect(address?.code ?? '').toMatch(/^(\d{10})?$/);
+      expect(() => rewriteInvitePath(text)).not.toThrow();
+    }),
+    { seed: 1 },
+  );
 });
