@@ -21,7 +21,9 @@ class Command(BaseCommand):
             User(email=f"{uuid4()}@example.org", display_name="Benchmark") for _ in range(count)
         )
         Identity.objects.bulk_create(Identity(user=user, version=1, devices=[]) for user in users)
-        devices = Device.objects.bulk_create(Device(user=user, name="Benchmark") for user in users)
+        devices = Device.objects.bulk_create(
+            Device(user=user, name="Benchmark", identity_public_key=bytes(32)) for user in users
+        )
         return json.dumps(
             [
                 {"userId": str(device.user_id), "token": issue_tokens(device).access_token}
