@@ -1,7 +1,7 @@
 /** Operations on files that pickers, the recorder and the attachment service identify by URI. */
 export interface MediaFiles {
   getSize(uri: string): Promise<number>;
-  /** Does nothing for a file outside the app's cache directory, which may be the user's original. */
+  /** Deletes only the app's own temporary copies. Any other file may be the user's original. */
   deleteCachedFile(uri: string): void;
   /** Returns the URI of a cached image of the video's first frame. */
   extractVideoFrame(videoUri: string): Promise<string>;

@@ -1,5 +1,5 @@
 import SystemPicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePicker, DateTimePickerProps } from '../dateTimePicker';
@@ -21,7 +21,9 @@ function Picker({
     onDismiss,
     onValueChange: (_: unknown, date: Date) => onChange(date),
   };
-  if (Platform.OS === 'android') return <SystemPicker {...sharedProps} />;
+  // Android's dialog mounts on each opening, and a new callback resets its selection to `value`.
+  const [initialProps] = useState(sharedProps);
+  if (Platform.OS === 'android') return <SystemPicker {...initialProps} />;
   return (
     <SystemPicker
       {...sharedProps}

@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
 import type { OngoingNotification } from '../mediaAudio';
@@ -6,8 +6,10 @@ import type { OngoingNotification } from '../mediaAudio';
 /** The service keeps the microphone open, and its headless task keeps JavaScript timers running. */
 export async function startForegroundService({ title, body }: OngoingNotification): Promise<void> {
   if (Platform.OS !== 'android') return;
-  // Android 14 throws if a service declares the microphone type without the permission.
-  const canRecord = await PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO);
+  // Android 14 throws if a service declares the microphone type without the permission, or
+  // from the background. The library does not catch that exception.
+  const hasPermission = await PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO);
+  const canRecord = hasPermission && AppState.currentState !== 'background';
   const runUntilStopped = (): Promise<void> => new Promise(() => undefined);
   await BackgroundService.start(runUntilStopped, {
     taskName: 'Meeting',

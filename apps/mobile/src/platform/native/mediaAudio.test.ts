@@ -1,5 +1,5 @@
 import { AudioSession } from '@livekit/react-native';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
 import { mediaAudio } from './mediaAudio';
@@ -26,11 +26,13 @@ beforeEach(() => {
 });
 
 it.each([
-  [true, ['mediaPlayback', 'microphone']],
-  [false, ['mediaPlayback']],
-])(
-  'with microphone permission %s, runs a %j service on Android only',
-  async (canRecord, expectedTypes) => {
+  [true, 'background', ['mediaPlayback']],
+  [true, 'active', ['mediaPlayback', 'microphone']],
+  [false, 'active', ['mediaPlayback']],
+] as const)(
+  'with microphone permission %s in app state %s, runs a %j service on Android only',
+  async (canRecord, appState, expectedTypes) => {
+    AppState.currentState = appState;
     jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(canRecord);
 
     await mediaAudio.startSession(NOTIFICATION);

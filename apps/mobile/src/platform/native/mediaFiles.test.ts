@@ -18,6 +18,12 @@ describe('native mediaFiles', () => {
     expect(mockDeleteFile).toHaveBeenCalled();
   });
 
+  it('deletes the copy that the iOS document picker made', () => {
+    mediaFiles.deleteCachedFile('file:///private/app/tmp/org.conclave.app-Inbox/report.pdf');
+
+    expect(mockDeleteFile).toHaveBeenCalled();
+  });
+
   it.each(['content://documents/1', 'file:///storage/report.pdf'])(
     'keeps the original at %s',
     (uri) => {

@@ -5,11 +5,14 @@ import { createVideoPlayer } from 'expo-video';
 
 import type { MediaFiles } from '../mediaFiles';
 
+// The iOS document picker copies each file into this directory of the app, outside the cache.
+const PICKER_INBOX_PATTERN = /^file:.*\/tmp\/[^/]+-Inbox\//;
+
 export const mediaFiles: MediaFiles = {
   getSize: async (uri) => new File(uri).size,
 
   deleteCachedFile(uri) {
-    if (!uri.startsWith(Paths.cache.uri)) return;
+    if (!uri.startsWith(Paths.cache.uri) && !PICKER_INBOX_PATTERN.test(uri)) return;
     const file = new File(uri);
     if (file.exists) file.delete();
   },
