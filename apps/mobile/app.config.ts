@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'org.conclave.app';
 const INVITE_LINK_HOSTS = process.env.INVITE_LINK_HOSTS?.match(/[^\s,]+/g) ?? [];
+const TRANSLATED_LANGUAGES = ['fr', 'es', 'de', 'ar'];
 
 const cameraPermission =
   'Conclave uses the camera for video meetings and calls, photos that you send, and scanning QR codes.';
@@ -23,6 +24,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // Translations of the permission texts above, which iOS shows in its own prompts.
+  locales: Object.fromEntries(
+    TRANSLATED_LANGUAGES.map((language) => [language, `./assets/locales/${language}.json`]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
@@ -66,7 +71,7 @@ const config: ExpoConfig = {
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
     ['expo-local-authentication', { faceIDPermission }],
     // No `supportsRTL`: with it, every launch resets the direction that the user's language set.
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', ...TRANSLATED_LANGUAGES] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#BF432A' }],
     ['expo-secure-store', { faceIDPermission }],
     [

@@ -16,8 +16,8 @@ const sharedConfig = {
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
 };
 
-// Services and utils have no platform branches, so they run once instead of under both presets.
-const PLATFORM_INDEPENDENT_TESTS = '/(services|utils|dev)/.*\\.test\\.ts$';
+// These directories have no platform branches, so they run once instead of under both presets.
+const PLATFORM_INDEPENDENT_TESTS = '/(services|utils|i18n|dev)/.*\\.test\\.ts$';
 
 function createPlatformProject(platform) {
   return {

@@ -13,6 +13,9 @@ export interface MessageDescription {
   icon?: 'image' | 'videocam' | 'document' | 'mic' | 'stats-chart' | 'ban-outline' | 'time-outline';
 }
 
+type MemberChange =
+  'membersAdded' | 'membersRemoved' | 'promoted' | 'demoted' | 'memberKeyApproved';
+
 interface NoticeContext {
   actorId: string;
   ownUserId: string;
@@ -75,7 +78,9 @@ export function describeNotice(
 ): string {
   const t = i18next.getFixedT(null, 'chats', 'notices');
   const getName = (userId: string): string => findName(userId) ?? t('unknownPerson');
-  const actor = actorId === ownUserId ? i18next.t('you') : getName(actorId);
+  const actor = getName(actorId);
+  // "You" changes the verb or the word order in other languages, so it has its own sentences.
+  const actorKey = actorId === ownUserId ? 'byYou' : 'byOther';
   const listNames = (userIds: string[]): string => {
     const names = userIds
       .slice(0, MAX_LISTED_NAME_COUNT)
@@ -84,27 +89,28 @@ export function describeNotice(
     const count = userIds.length - MAX_LISTED_NAME_COUNT;
     return count > 0 ? t('namesAndOthers', { names, count }) : names;
   };
+  const describeMemberChange = (change: MemberChange, userIds: string[]): string =>
+    actorKey === 'byOther' && userIds.length === 1 && userIds[0] === ownUserId
+      ? t(`toYou.${change}`, { actor })
+      : t(`${actorKey}.${change}`, { actor, names: listNames(userIds) });
 
   switch (notice.type) {
     case 'groupCreated':
     case 'groupRenamed':
-      return t(notice.type, { actor, name: notice.name });
+      return t(`${actorKey}.${notice.type}`, { actor, name: notice.name });
     case 'membersAdded':
     case 'membersRemoved':
-      return t(notice.type, { actor, names: listNames(notice.userIds) });
+      return describeMemberChange(notice.type, notice.userIds);
     case 'memberLeft':
-      return t('memberLeft', { actor });
+      return t(`${actorKey}.memberLeft`, { actor });
     case 'administratorChanged':
-      return t(notice.isAdministrator ? 'promoted' : 'demoted', {
-        actor,
-        names: listNames([notice.userId]),
-      });
+      return describeMemberChange(notice.isAdministrator ? 'promoted' : 'demoted', [notice.userId]);
     case 'memberKeyApproved':
-      return t('memberKeyApproved', { actor, names: listNames([notice.userId]) });
+      return describeMemberChange(notice.type, [notice.userId]);
     case 'timerChanged':
       return notice.disappearSeconds === null
-        ? t('timerOff', { actor })
-        : t('timerSet', { actor, timer: formatTimer(notice.disappearSeconds) });
+        ? t(`${actorKey}.timerOff`, { actor })
+        : t(`${actorKey}.timerSet`, { actor, timer: formatTimer(notice.disappearSeconds) });
     case 'keyChanged':
       return t('keyChanged', { name: getFirstName(actor) });
   }

@@ -1,5 +1,4 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import i18next from 'i18next';
 
 import { ApiError } from '@/shared/services/api';
 
@@ -35,8 +34,7 @@ describe('caption language', () => {
 });
 
 describe('app language', () => {
-  async function selectLanguage(code: string, name: string) {
-    i18next.addResourceBundle(code, 'common', {});
+  async function selectLanguage(name: string) {
     const layoutDirection = { set: jest.fn(), restartApp: jest.fn() };
     await renderScreen(InterfaceLanguageRow, { platform: { layoutDirection } });
     await selectOption(/App language/, name);
@@ -44,14 +42,14 @@ describe('app language', () => {
   }
 
   it('changes without a restart in the same direction', async () => {
-    const layoutDirection = await selectLanguage('fr', 'Français');
+    const layoutDirection = await selectLanguage('Français');
 
     expect(screen.getByRole('button', { name: /Français/ })).toBeOnTheScreen();
     expect(layoutDirection.restartApp).not.toHaveBeenCalled();
   });
 
   it('restarts right-to-left after confirmation', async () => {
-    const layoutDirection = await selectLanguage('ar', 'العربية');
+    const layoutDirection = await selectLanguage('العربية');
 
     await pressButton('Restart');
 

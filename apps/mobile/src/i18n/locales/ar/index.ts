@@ -1,0 +1,15 @@
+export { default as attachments } from './attachments.json';
+export { default as auth } from './auth.json';
+export { default as backup } from './backup.json';
+export { default as calls } from './calls.json';
+export { default as chats } from './chats.json';
+export { default as common } from './common.json';
+export { default as contacts } from './contacts.json';
+export { default as groups } from './groups.json';
+export { default as legal } from './legal.json';
+export { default as notifications } from './notifications.json';
+export { default as meetings } from './meetings.json';
+export { default as minutes } from './minutes.json';
+export { default as rooms } from './rooms.json';
+export { default as settings } from './settings.json';
+export { default as speech } from './speech.json';
