@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { AppRegistry, I18nManager, View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 
 import type { LayoutDirection } from '@/platform/layoutDirection';
 
@@ -7,7 +7,8 @@ const STORAGE_KEY = 'layoutDirection';
 const startupDirection = localStorage.getItem(STORAGE_KEY) ?? 'ltr';
 
 // react-native-web has a fixed `I18nManager`, and mirrors the layout under a `dir` prop instead.
-function DirectionRoot({ children }: PropsWithChildren): ReactNode {
+export function DirectionRoot({ children }: PropsWithChildren): ReactNode {
+  if (startupDirection === 'ltr') return children;
   return (
     <View {...{ dir: startupDirection }} style={{ flex: 1 }}>
       {children}
@@ -16,7 +17,14 @@ function DirectionRoot({ children }: PropsWithChildren): ReactNode {
 }
 I18nManager.isRTL = startupDirection === 'rtl';
 document.dir = startupDirection;
-AppRegistry.setWrapperComponentProvider(() => DirectionRoot);
+
+// React Native mirrors `textAlign` in a right-to-left layout, and react-native-web does not.
+const alignmentStyles = document.head.appendChild(document.createElement('style'));
+alignmentStyles.textContent = `
+  html[dir='rtl'] [style*='text-align: left'] { text-align: right !important }
+  html[dir='rtl'] [style*='text-align: right'] { text-align: left !important }
+  html [style*='text-align: left'][style*='direction: '] { text-align: start !important }
+`;
 
 export const layoutDirection: LayoutDirection = {
   set: (direction) => localStorage.setItem(STORAGE_KEY, direction),

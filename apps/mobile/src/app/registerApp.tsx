@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
+import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 
 import { initI18n } from '@/i18n';
 import type { PlatformServices } from '@/platform';
@@ -12,14 +13,20 @@ import { App } from './App';
 export function registerApp({
   platform,
   config,
+  RootWrapper = Fragment,
 }: {
   platform: PlatformServices;
   config: AppConfig;
+  RootWrapper?: ComponentType<PropsWithChildren>;
 }): AppServices {
   void SplashScreen.preventAutoHideAsync();
   initI18n(getLocales()[0].languageTag);
   const services = createAppServices(platform, config);
   void services.session.restore();
-  registerRootComponent(() => <App services={services} />);
+  registerRootComponent(() => (
+    <RootWrapper>
+      <App services={services} />
+    </RootWrapper>
+  ));
   return services;
 }

@@ -7,13 +7,14 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** React Native mirrors `left` and `right` in right-to-left layouts. */
-  align?: 'left' | 'center' | 'right';
+  align?: 'auto' | 'left' | 'center' | 'right';
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
-  align,
+  // Without an alignment, iOS follows the system's language instead of the app's layout direction.
+  align = 'left',
   style,
   ...textProps
 }: TextProps): ReactNode {

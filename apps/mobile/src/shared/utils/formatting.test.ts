@@ -45,4 +45,5 @@ it.each([
   ['佐藤', '佐'],
   ['🌊 (Ana)', 'A'],
   ['🌊', ''],
+  ['ليلى منصور', 'ل\u200Cم'],
 ])('getInitials(%j) is %j', (name, expected) => expect(getInitials(name)).toBe(expected));

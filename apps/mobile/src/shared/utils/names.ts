@@ -1,3 +1,5 @@
+const ARABIC_LETTER_PATTERN = /[\u0621-\u064A]/;
+
 function splitWords(name: string): string[] {
   return name.normalize('NFC').trim().split(/\s+/);
 }
@@ -6,7 +8,9 @@ function splitWords(name: string): string[] {
 export function getInitials(name: string): string {
   const letters = splitWords(name).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
-  return initials.join('').toUpperCase();
+  // A zero-width non-joiner keeps two Arabic letters from joining into a word.
+  const separator = ARABIC_LETTER_PATTERN.test(name) ? '\u200C' : '';
+  return initials.join(separator).toUpperCase();
 }
 
 export function getFirstName(name: string): string {

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { getInputAlignment } from '@/shared/utils/getInputAlignment';
 import { fonts, radii, sizes, spacing, typography, type Theme } from '@/theme';
 
 export const createStyles = ({ colors }: Theme) =>
@@ -23,6 +24,7 @@ export const createStyles = ({ colors }: Theme) =>
       fontFamily: fonts.regular,
       fontSize: typography.body.fontSize,
       color: colors.text,
+      textAlign: getInputAlignment(),
     },
     multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
     trailing: { paddingEnd: spacing.lg },

@@ -24,7 +24,7 @@ export function MessageText({ text }: { text: string }): ReactNode {
 
   if (!text) return null;
   return (
-    <Text style={[styles.text, isShortEmojiText(text) && styles.largeEmoji]}>
+    <Text align="auto" style={[styles.text, isShortEmojiText(text) && styles.largeEmoji]}>
       {segments.map(({ text: segmentText, url }, index) =>
         url ? (
           <Text

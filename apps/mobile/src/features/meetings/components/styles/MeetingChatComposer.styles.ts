@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { getInputAlignment } from '@/shared/utils/getInputAlignment';
 import { fonts, radii, sizes, spacing, typography, type Theme } from '@/theme';
 
 export const createStyles = ({ colors }: Theme) =>
@@ -16,5 +17,6 @@ export const createStyles = ({ colors }: Theme) =>
       color: colors.text,
       fontFamily: fonts.regular,
       fontSize: typography.body.fontSize,
+      textAlign: getInputAlignment(),
     },
   });

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { getInputAlignment } from '@/shared/utils/getInputAlignment';
 import { fonts, spacing, typography, type Theme } from '@/theme';
 
 export const createStyles = ({ colors }: Theme) =>
@@ -32,5 +33,6 @@ export const createStyles = ({ colors }: Theme) =>
       fontFamily: fonts.regular,
       fontSize: typography.body.fontSize,
       color: colors.text,
+      textAlign: getInputAlignment(),
     },
   });
