@@ -7,6 +7,7 @@ from livekit import api, rtc
 from conclave.common.threads import run_in_thread
 from conclave.meetings.models import Meeting, Participant
 from conclave.meetings.relay import TOKEN_LIFETIME
+from conclave.meetings.relay_client import connect_to_microphones
 from conclave.speech.agent.interpretation import InterpretationTracks
 from conclave.speech.agent.leases import renew_lease, report_status
 from conclave.speech.agent.listener import SpeakerListener
@@ -16,7 +17,6 @@ from conclave.speech.status import get_interpretation_track_name
 # The relay allows one connection for each identity, so a room never has two agents.
 AGENT_IDENTITY = "meeting-agent"
 POLL_INTERVAL_SECONDS = 0.5
-CONNECT_TIMEOUT_SECONDS = 10
 
 
 class AgentSession:
@@ -33,13 +33,8 @@ class AgentSession:
         meeting_id = self._meeting.id
         disconnection = asyncio.Event()
         self._room.on("disconnected", lambda reason: disconnection.set())
-        self._room.on("track_published", lambda publication, _: _subscribe_if_speech(publication))
-        options = rtc.RoomOptions(auto_subscribe=False, connect_timeout=CONNECT_TIMEOUT_SECONDS)
-        await self._room.connect(settings.RELAY_API_URL, _create_token(self._meeting), options)
+        await connect_to_microphones(self._room, _create_token(self._meeting))
         try:
-            for connection in self._room.remote_participants.values():
-                for publication in connection.track_publications.values():
-                    _subscribe_if_speech(publication)
             await run_in_thread(
                 report_status, meeting_id=meeting_id, transcription_status=FeatureStatus.AVAILABLE
             )
@@ -79,11 +74,6 @@ class AgentSession:
             for publication in connection.track_publications.values()
             if publication.track
         }
-
-
-def _subscribe_if_speech(publication: rtc.RemoteTrackPublication) -> None:
-    if publication.source == rtc.TrackSource.SOURCE_MICROPHONE:
-        publication.set_subscribed(True)
 
 
 def _list_participants(meeting_id: UUID) -> list[Participant]:

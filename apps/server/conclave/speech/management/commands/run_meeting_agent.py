@@ -1,13 +1,12 @@
 import asyncio
 import logging
-import signal
 from argparse import ArgumentParser
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import suppress
 from typing import Any
 
 from django.core.management.base import BaseCommand
 
+from conclave.common.coroutines import run_until_first_completes, wait_for_termination_signal
 from conclave.speech.agent.supervisor import run_agent
 
 # Each speaker can block a thread on a slow engine, and lease renewal must still find one.
@@ -29,10 +28,7 @@ class Command(BaseCommand):
 
 
 async def _run_until_terminated(max_meeting_count: int) -> None:
-    loop = asyncio.get_running_loop()
-    loop.set_default_executor(ThreadPoolExecutor(THREAD_COUNT))
-    agent = asyncio.create_task(run_agent(max_meeting_count=max_meeting_count))
-    for signal_number in (signal.SIGINT, signal.SIGTERM):
-        loop.add_signal_handler(signal_number, agent.cancel)
-    with suppress(asyncio.CancelledError):
-        await agent
+    asyncio.get_running_loop().set_default_executor(ThreadPoolExecutor(THREAD_COUNT))
+    await run_until_first_completes(
+        run_agent(max_meeting_count=max_meeting_count), wait_for_termination_signal()
+    )
