@@ -66,6 +66,8 @@ export class AuthService {
     requestSession: (api: AuthApi, body: CredentialsBody) => Promise<Schemas['Session']>,
   ): Promise<void> {
     const { email, password, organisation } = credentials;
+    // A wipe that stayed pending would delete the new session at the next launch.
+    await this.session.resumeWipe();
     const response = await requestSession(this.createApi(credentials), {
       email,
       password,

@@ -226,3 +226,30 @@ describe('leaving', () => {
     expect(lifecycle.wipe).not.toHaveBeenCalled();
   });
 });
+
+describe('an interrupted wipe', () => {
+  async function interruptSignOut(phase: 'stop' | 'wipe') {
+    const app = await launchSignedIn();
+    app.lifecycle[phase].mockRejectedValueOnce(new Error('Interrupted'));
+    await expect(app.session.signOut()).rejects.toThrow('Interrupted');
+    return app;
+  }
+
+  it.each(['stop', 'wipe'] as const)('resumes at launch after a failure in %s', async (phase) => {
+    const app = await interruptSignOut(phase);
+
+    const { session, secrets, lifecycle } = await launchApp(app);
+
+    expect([...secrets.keys()].sort()).toEqual(['index', STORAGE_KEYS.signInHint]);
+    expect(lifecycle.wipe).toHaveBeenCalledTimes(1);
+    expect(session.getSnapshot().status).toBe('signedOut');
+  });
+
+  it('does not delete a later session', async () => {
+    const app = await interruptSignOut('wipe');
+
+    await app.signIn();
+
+    expect((await launchApp(app)).session.getSnapshot().status).toBe('ready');
+  });
+});

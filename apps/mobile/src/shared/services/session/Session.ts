@@ -119,9 +119,20 @@ export class Session {
     await this.wipe(active);
   }
 
+  /** Completes a wipe that an error or the app's termination interrupted. Call it signed out. */
+  async resumeWipe(): Promise<void> {
+    const stored = await this.storage.getPendingWipe();
+    if (!stored) return;
+    await this.storage.deleteSession();
+    const services = await this.createServices(this.createContext(stored));
+    await services.stop();
+    await this.deleteLocalData(services);
+  }
+
   private async loadStoredState(): Promise<void> {
     if (this.active) return this.publishAccount(this.active);
     await this.storage.clearSecretsOnFirstLaunch();
+    await this.resumeWipe();
     const consent = await this.storage.getConsent();
     if (consent?.terms_version !== TERMS_VERSION)
       return this.setSnapshot({ status: 'consentRequired' });
@@ -208,15 +219,21 @@ export class Session {
       this.active = null;
       this.setSnapshot({ status: 'signingOut' });
       try {
+        await this.storage.setPendingWipe(stored);
         await this.storage.deleteSession();
         if (isOpen) await services.stop();
-        await this.storage.wipeAccount(services.storageId);
-        await services.wipe();
+        await this.deleteLocalData(services);
       } finally {
         await this.publishSignedOut(null);
       }
     });
     return active.pendingWipe;
+  }
+
+  private async deleteLocalData(services: AccountServices): Promise<void> {
+    await this.storage.wipeAccount(services.storageId);
+    await services.wipe();
+    await this.storage.deletePendingWipe();
   }
 
   private async publishSignedOut(reason: string | null): Promise<void> {

@@ -8,6 +8,7 @@ import type { AccountContext, SignInHint, StoredSession } from './types';
 export const STORAGE_KEYS = {
   consent: 'consent',
   installationId: 'installationId',
+  pendingWipe: 'pendingWipe',
   session: 'session',
   signInHint: 'signInHint',
 };
@@ -40,6 +41,7 @@ export class SessionStorage {
   async clearSecretsOnFirstLaunch(): Promise<void> {
     if (await this.getConsent()) return;
     await this.deleteSession();
+    await this.deletePendingWipe();
     await this.platform.secureStore.delete(STORAGE_KEYS.signInHint);
     await this.accountSecrets.clearAllScopes();
   }
@@ -71,6 +73,21 @@ export class SessionStorage {
 
   deleteSession(): Promise<void> {
     return this.platform.secureStore.delete(STORAGE_KEYS.session);
+  }
+
+  /** The session whose wipe has started and not completed. */
+  getPendingWipe(): Promise<StoredSession | null> {
+    return readJson(this.platform.secureStore, STORAGE_KEYS.pendingWipe);
+  }
+
+  /** Stores `session` with empty tokens, because a wipe makes no request. */
+  setPendingWipe(session: StoredSession): Promise<void> {
+    const value: StoredSession = { ...session, tokens: { access_token: '', refresh_token: '' } };
+    return this.platform.secureStore.set(STORAGE_KEYS.pendingWipe, JSON.stringify(value));
+  }
+
+  deletePendingWipe(): Promise<void> {
+    return this.platform.secureStore.delete(STORAGE_KEYS.pendingWipe);
   }
 
   getSignInHint(): Promise<SignInHint | null> {
