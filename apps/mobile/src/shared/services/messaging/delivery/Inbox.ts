@@ -136,7 +136,7 @@ export class Inbox {
       };
       changes = await context.jobs.waitUnlessStopped(context.api.messaging.getChanges(id, query));
       saveConversationDetails(context, changes);
-      await this.processMessages(id, changes.messages, changes.cursor);
+      await this.processMessages(id, changes.messages, changes.cursor, new Set(['members']));
       changedUserIds.push(...changes.members.map(({ user }) => user.id));
       recipientVersion = changes.conversation.recipient_version;
     } while (changes.cursor < changes.conversation.last_sequence);
@@ -151,14 +151,22 @@ export class Inbox {
     context.events.emit('recipientsChanged', id);
   }
 
+  private async fetchMembers(id: string, cursor: number): Promise<void> {
+    const { context } = this;
+    const { recipientVersion } = getConversationRow(context, id);
+    const query = { after_sequence: cursor, after_version: recipientVersion };
+    const request = context.api.messaging.getChanges(id, query);
+    saveConversationDetails(context, await context.jobs.waitUnlessStopped(request));
+  }
+
   /** Each transaction advances the cursor with its messages; the last one to `finalCursor`. */
   private async processMessages(
     conversationId: string,
     messages: Schemas['Message'][],
     finalCursor: number,
+    fetched = new Set<Prerequisite>(),
   ): Promise<void> {
     const { context } = this;
-    const fetched = new Set<Prerequisite>();
     let index = 0;
     do {
       const prerequisite = context.transactions.run(() => {
@@ -178,6 +186,7 @@ export class Inbox {
       const nextMessage = messages[index];
       if (prerequisite) fetched.add(prerequisite);
       if (prerequisite === 'mailbox') await this.drainMailbox();
+      else if (prerequisite === 'members') await this.fetchMembers(conversationId, finalCursor);
       else if (prerequisite && nextMessage) await fetchIdentities(context, [nextMessage.sender_id]);
       else if (nextMessage) await context.jobs.yieldToEventLoop();
     } while (index < messages.length);

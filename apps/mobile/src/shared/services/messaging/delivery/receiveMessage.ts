@@ -44,8 +44,8 @@ export interface ReceivedMessage extends Omit<MessageHeader, 'kind'>, ServerFiel
   ciphertext: Uint8Array;
 }
 
-/** Data from the server that may make an undecryptable message decryptable. */
-export type Prerequisite = 'mailbox' | `identity:${string}`;
+/** Data from the server that may make a message decryptable, or a roster entry valid. */
+export type Prerequisite = 'mailbox' | 'members' | `identity:${string}`;
 
 function getIncomingColumns(
   context: MessagingContext,
@@ -172,10 +172,7 @@ export function receiveMessage(
 ): Prerequisite | null {
   const { ciphertext, kind, ...fields } = message;
   const { id, conversationId, senderId } = fields;
-  if (kind === 'roster') {
-    receiveRosterEntry(context, message);
-    return null;
-  }
+  if (kind === 'roster') return receiveRosterEntry(context, message, fetched);
   if (senderId === context.userId) markEntrySent(context, id, fields.sequence, fields.storedAt);
   if (fields.senderDeviceId === context.deviceId || findMessage(context, id)) return null;
 

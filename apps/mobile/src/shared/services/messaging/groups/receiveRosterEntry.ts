@@ -3,7 +3,7 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import { catchProtocolError } from '../../crypto/primitives';
 import { contacts, members, ownSenderKeys } from '../../database/schema';
 import type { MessagingContext } from '../context';
-import type { ReceivedMessage } from '../delivery/receiveMessage';
+import type { Prerequisite, ReceivedMessage } from '../delivery/receiveMessage';
 import type { SystemNotice } from '../models';
 import {
   getConversationRow,
@@ -59,11 +59,15 @@ function saveMembers({ sql }: MessagingContext, previous: Roster, next: Roster):
 }
 
 /** Every member skips an invalid entry in the same way, so it cannot break the chain. */
-export function receiveRosterEntry(context: MessagingContext, message: ReceivedMessage): void {
+export function receiveRosterEntry(
+  context: MessagingContext,
+  message: ReceivedMessage,
+  fetched: ReadonlySet<Prerequisite>,
+): Prerequisite | null {
   const { sql, crypto, transactions } = context;
   const { id, conversationId, senderId, sequence, storedAt } = message;
   const { rosterHash, name, type } = getConversationRow(context, conversationId);
-  if (type !== 'group') return;
+  if (type !== 'group') return null;
   const rows = sql
     .select({
       ...getTableColumns(members),
@@ -85,12 +89,14 @@ export function receiveRosterEntry(context: MessagingContext, message: ReceivedM
   const result = catchProtocolError(() =>
     applyRosterEntry(crypto, previous, entry, ({ userId }) => validIds.has(userId)),
   );
+  // A succession is valid only after a key change or deletion, whose event may have been missed.
+  if (!result && !fetched.has('members')) return 'members';
   updateConversation(context, conversationId, {
     rosterSequence: sequence,
     rosterHash: result?.roster.hash,
     name: result?.roster.name,
   });
-  if (!result) return;
+  if (!result) return null;
 
   saveMembers(context, previous, result.roster);
   invalidateRecipients(context, [conversationId]);
@@ -108,4 +114,5 @@ export function receiveRosterEntry(context: MessagingContext, message: ReceivedM
       notice,
     );
   }
+  return null;
 }
