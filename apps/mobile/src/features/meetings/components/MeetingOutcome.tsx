@@ -14,6 +14,7 @@ const OUTCOMES = {
   guests_not_allowed: { icon: 'business-outline', tone: 'secure', canRetry: false },
   e2ee_requires_account: { icon: 'lock-closed-outline', tone: 'secure', canRetry: false },
   encryption_changed: { icon: 'warning-outline', tone: 'danger', canRetry: false },
+  key_changed: { icon: 'shield-outline', tone: 'danger', canRetry: false },
   encryption_unsupported: { icon: 'lock-open-outline', tone: 'warning', canRetry: false },
   joined_elsewhere: { icon: 'phone-portrait-outline', tone: 'secure', canRetry: true },
   relay_unavailable: { icon: 'server-outline', tone: 'warning', canRetry: true },

@@ -81,6 +81,16 @@ it('closes when the server changes e2ee', async () => {
   expect(session.getSnapshot()).toMatchObject({ reason: 'encryption_changed' });
 });
 
+it('closes when the key manager refuses the key of the host', async () => {
+  const { session, media } = await joinMeeting();
+  const keyManager = { getSnapshot: () => ({ hasHostKeyChanged: true }), stop: jest.fn() };
+  session.context.keyManager = keyManager as never;
+
+  media.updateSnapshot({});
+
+  expect(session.getSnapshot()).toMatchObject({ status: 'closed', reason: 'key_changed' });
+});
+
 it('refuses a meeting that this phone last joined with encryption', async () => {
   const { meetings, keyValueStore } = createMeetingFixture();
   keyValueStore.get.mockResolvedValue(JSON.stringify(['meeting-1']));

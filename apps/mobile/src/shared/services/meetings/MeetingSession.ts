@@ -210,6 +210,7 @@ export class MeetingSession extends SnapshotStore<MeetingSnapshot> {
     const closeReason = REASONS_BY_STATE[self.state];
     if (closeReason) return this.close(closeReason);
     if (meeting && meeting.e2ee !== preview.e2ee) return this.close('encryption_changed');
+    if (keyManager?.getSnapshot().hasHostKeyChanged) return this.close('key_changed');
 
     const media = this.context.media.session.getSnapshot();
     const attendees = this.roster.getAttendees(media);

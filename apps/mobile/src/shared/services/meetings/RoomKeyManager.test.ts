@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { nodeCrypto } from '../../../../dev/node/crypto';
 import type { MediaCommand } from '../media';
+import { MessagingError } from '../messaging/errors';
 import type { ReceivedSecret, SecretService } from '../messaging/types';
 import { signAdmissionList } from './admissionList';
 import { ROOM_KEY_SECRET, RoomKeyManager } from './RoomKeyManager';
@@ -22,6 +23,8 @@ class TestRoom {
     { manager: RoomKeyManager; keys: string[]; execute: jest.Mock }
   >();
   readonly replacedKeyHashes = new Map<string, string>();
+  /** Users whose changed key the other users have not accepted. */
+  readonly unacceptedUserIds = new Set<string>();
   private readonly secretHandlers = new Map<string, (secret: ReceivedSecret<never>) => void>();
   meeting = {
     host_id: HOST,
@@ -45,7 +48,11 @@ class TestRoom {
         return () => this.secretHandlers.delete(userId);
       },
       fetchKeyHashes,
-      fetchAcceptedKeyHashes: fetchKeyHashes,
+      fetchAcceptedKeyHashes: async (ids) => {
+        if (ids.some((id) => id !== userId && this.unacceptedUserIds.has(id)))
+          throw new MessagingError('key_changed', 'The new key has not been accepted');
+        return fetchKeyHashes(ids);
+      },
       signStatement: (label, fields) => JSON.stringify([userId, label, fields]),
       verifyStatement: async (signerId, label, fields, signature) =>
         signature === JSON.stringify([signerId, label, fields]),
@@ -238,6 +245,16 @@ it.each([
   await room.join(INVITEE);
 
   expect(room.getKey(INVITEE)).toBeUndefined();
+});
+
+it('refuses the room of a verified host whose key changed', async () => {
+  const room = await createRoom(HOST);
+  room.unacceptedUserIds.add(HOST);
+
+  await room.join(INVITEE);
+
+  expect(room.getKey(INVITEE)).toBeUndefined();
+  expect(room.getManager(INVITEE).getSnapshot().hasHostKeyChanged).toBe(true);
 });
 
 it('ignores a key from anyone but the distributor', async () => {

@@ -5,6 +5,7 @@ import type { CryptoProvider } from '@/platform/crypto';
 import { decodeBase64, encodeBase64 } from '../crypto/encoding';
 import { KEY_BYTES } from '../crypto/primitives';
 import { FRAME_KEY_INDEX_COUNT, type MediaSession } from '../media';
+import { MessagingError } from '../messaging/errors';
 import type { ReceivedSecret, SecretService } from '../messaging/types';
 import { SerialQueue } from '../session/SerialQueue';
 import { signAdmissionList, verifyAdmissionList, type AdmissionList } from './admissionList';
@@ -43,6 +44,8 @@ interface RoomKeyState {
   list: AdmissionList | null;
   /** `null` until the first key. */
   epoch: number | null;
+  /** The host is a verified contact whose new key this user has not accepted. */
+  hasHostKeyChanged: boolean;
 }
 
 /**
@@ -65,7 +68,7 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
   private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly options: RoomKeyOptions) {
-    super({ list: null, epoch: null });
+    super({ list: null, epoch: null, hasHostKeyChanged: false });
     this.chatCipher = new RoomChatCipher(options.crypto, options.meetingId);
     this.unsubscribeFromSecrets = options.secrets.onSecret(ROOM_KEY_SECRET, (secret) => {
       if (secret.value.meetingId !== options.meetingId) return;
@@ -100,7 +103,13 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
   }
 
   private readonly scheduleReconciliation = (): void => {
-    this.queue.run(() => this.reconcile()).catch(this.scheduleRetry);
+    this.queue.run(() => this.reconcile()).catch(this.handleFailure);
+  };
+
+  private readonly handleFailure = (error: unknown): void => {
+    if (error instanceof MessagingError && error.code === 'key_changed')
+      this.setSnapshot({ ...this.getSnapshot(), hasHostKeyChanged: true });
+    else this.scheduleRetry(error);
   };
 
   private readonly scheduleRetry = (error: unknown): void => {
@@ -134,6 +143,8 @@ export class RoomKeyManager extends SnapshotStore<RoomKeyState> {
     const { secrets, meetingId } = this.options;
     const list = await verifyAdmissionList(secrets, meetingId, admission_statement);
     if (list?.signerId === host_id && (await this.isSuccessor(list))) {
+      // No earlier list binds the first signer's key. This rejects with `key_changed`.
+      if (!this.getSnapshot().list) await secrets.fetchAcceptedKeyHashes([host_id]);
       this.setSnapshot({ ...this.getSnapshot(), list });
     }
     this.checkedStatement = admission_statement;

@@ -36,6 +36,7 @@ export type CloseReason =
   | 'joined_elsewhere'
   | 'relay_unavailable'
   | 'connection_lost'
+  | 'key_changed'
   | 'encryption_changed'
   | 'encryption_unsupported';
 
