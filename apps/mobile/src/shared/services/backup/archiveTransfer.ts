@@ -7,12 +7,16 @@ import { restoredChunks } from '../database/schema';
 import type { MessagingContext } from '../messaging/context';
 import type { ArchiveKey } from '../messaging/keys/KeyStore';
 import { getChangeCount } from '../messaging/store/conversations';
-import { setSetting } from '../messaging/store/settings';
+import { getLocalChangeCount, setSetting } from '../messaging/store/settings';
 import { decryptChunk, encryptChunk } from './archiveCipher';
 import { BackupError } from './errors';
 import { importRecord, readRecords, type ArchiveRecord } from './records';
 
 const TARGET_CHUNK_LENGTH = 256 * 1024;
+
+export function getArchiveChangeCount(context: MessagingContext): number {
+  return getChangeCount(context) + getLocalChangeCount(context);
+}
 
 export async function uploadArchive(
   context: MessagingContext,
@@ -25,7 +29,7 @@ export async function uploadArchive(
   if (keyStore.getStoredKeys().accountSeed !== accountSeed) {
     throw new BackupError('backup_not_found', `A new account key superseded backup ${backupId}`);
   }
-  const changeCount = getChangeCount(context);
+  const changeCount = getArchiveChangeCount(context);
   let records: string[] = [];
   let [index, chunkLength, sizeBytes] = [0, 0, 0];
 

@@ -4,6 +4,8 @@ import {
   pinTestIdentity,
 } from '../../../../testing/messagingContext';
 import { generateIdentitySeed } from '../crypto/identity';
+import { createContactCommands } from '../messaging/commands/contactCommands';
+import { createMessageCommands } from '../messaging/commands/messageCommands';
 import { sendEnvelopes } from '../messaging/delivery/envelopes';
 import { updateConversation } from '../messaging/store/conversations';
 import { createBackupService } from './backupService';
@@ -45,6 +47,33 @@ it('backs up automatically, and again only after a change', async () => {
   await jest.advanceTimersByTimeAsync(HOUR_MS);
   expect(api.completeArchive).toHaveBeenCalledTimes(1);
   updateConversation(context, conversationId, { cursor: 1 });
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(api.completeArchive).toHaveBeenCalledTimes(2);
+});
+
+it('backs up after a verification', async () => {
+  const { context, api, backup } = await createBackupClient();
+  const { peerId } = createTestConversation(context);
+  pinTestIdentity(context, peerId, 'hash');
+  const contacts = createContactCommands(context);
+  await backup.backUpNow();
+  backup.start();
+
+  await contacts.verifyContact(peerId, (await contacts.getSafetyNumber(peerId)).digits);
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(api.completeArchive).toHaveBeenCalledTimes(2);
+});
+
+it('backs up after a local deletion', async () => {
+  const { context, api, backup } = await createBackupClient();
+  const messageId = createTestConversation(context).addText('Gate 4');
+  const messages = createMessageCommands(context, { scheduleSending: jest.fn() } as never);
+  await backup.backUpNow();
+  backup.start();
+
+  await messages.deleteLocally(messageId);
   await jest.advanceTimersByTimeAsync(HOUR_MS);
 
   expect(api.completeArchive).toHaveBeenCalledTimes(2);

@@ -7,7 +7,6 @@ import type { MessagingContext } from '../messaging/context';
 import { sendEnvelopes } from '../messaging/delivery/envelopes';
 import { enrolDevice } from '../messaging/keys/deviceList';
 import { fetchIdentities, listRecipientDevices } from '../messaging/keys/identities';
-import { getChangeCount } from '../messaging/store/conversations';
 import { getSetting } from '../messaging/store/settings';
 import { SerialQueue } from '../session/SerialQueue';
 import {
@@ -17,7 +16,7 @@ import {
   unwrapArchiveKey,
   wrapArchiveKey,
 } from './archiveCipher';
-import { restoreArchive, uploadArchive } from './archiveTransfer';
+import { getArchiveChangeCount, restoreArchive, uploadArchive } from './archiveTransfer';
 import { BackupError } from './errors';
 import type { BackupInfo, BackupService } from './types';
 
@@ -33,7 +32,7 @@ function isBackupDue(context: MessagingContext): boolean {
   if (!lastBackup) return true;
   const intervalMs = Math.min(lastBackup.sizeBytes * INTERVAL_MS_PER_BYTE, MAX_INTERVAL_MS);
   return (
-    lastBackup.changeCount !== getChangeCount(context) &&
+    lastBackup.changeCount !== getArchiveChangeCount(context) &&
     Math.abs(Date.now() - lastBackup.createdAt) >= intervalMs
   );
 }

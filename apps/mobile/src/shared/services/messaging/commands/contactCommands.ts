@@ -10,6 +10,7 @@ import { ensureIdentities, findIdentity, requireIdentity } from '../keys/identit
 import type { SafetyNumber, VerificationState } from '../models';
 import { findContact, saveUserProfile, updateContact } from '../store/contacts';
 import { getPlainText } from '../store/searchText';
+import { recordLocalChange } from '../store/settings';
 import type { ContactCommands } from '../types';
 
 const REPORTED_MESSAGE_COUNT = 10;
@@ -57,7 +58,10 @@ export function createContactCommands(context: MessagingContext): ContactCommand
   }
 
   function setVerification(userId: string, verification: VerificationState): void {
-    updateContact(context, userId, { verification });
+    context.transactions.run(() => {
+      updateContact(context, userId, { verification });
+      recordLocalChange(context);
+    });
     events.emit('recipientsChanged', deriveDirectConversationId(crypto, context.userId, userId));
   }
 

@@ -19,6 +19,7 @@ import { isValidVote } from '../queries/messageDetails';
 import { getConversationRow } from '../store/conversations';
 import { assertCanSend } from '../store/members';
 import { deleteMessage, getMessageRow, type MessageRow } from '../store/messages';
+import { recordLocalChange } from '../store/settings';
 import type { MessageCommands, OutgoingContent } from '../types';
 
 export function validatePayload(payload: unknown): MessagePayload {
@@ -89,7 +90,10 @@ export function createMessageCommands(context: MessagingContext, queue: Outbox):
         `The deletion of message ${messageId} is still queued`,
       );
     }
-    deleteMessage(context, message);
+    context.transactions.run(() => {
+      deleteMessage(context, message);
+      recordLocalChange(context);
+    });
     queue.scheduleSending(message.conversationId);
   }
 
@@ -134,7 +138,7 @@ export function createMessageCommands(context: MessagingContext, queue: Outbox):
     async retryMessage(messageId) {
       const message = getMessageRow(context, messageId);
       assertCanSendTo(message.conversationId);
-      if (message.state === 'failed') await queue.requeue(message);
+      if (message.failureCode !== null) await queue.requeue(message);
     },
     setReaction: async (messageId, emoji) =>
       enqueueUpdate(getMessageRow(context, messageId), { type: 'reaction', messageId, emoji }),

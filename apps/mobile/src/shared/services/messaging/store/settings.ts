@@ -9,6 +9,8 @@ interface Settings {
   /** Keys from another own device, on their way to the secure store, which has no transactions. */
   receivedKeys: StoredKeys;
   lastBackup: { createdAt: number; sizeBytes: number; changeCount: number };
+  /** Counts the changes to backed-up data that do not pass through the server. */
+  localChangeCount: number;
 }
 
 export function getSetting<Key extends keyof Settings>(
@@ -29,6 +31,15 @@ export function setSetting<Key extends keyof Settings>(
     .values({ key, value })
     .onConflictDoUpdate({ target: settings.key, set: { value } })
     .run();
+}
+
+export function getLocalChangeCount(context: MessagingContext): number {
+  return getSetting(context, 'localChangeCount') ?? 0;
+}
+
+/** Makes the next backup check find a change. */
+export function recordLocalChange(context: MessagingContext): void {
+  setSetting(context, 'localChangeCount', getLocalChangeCount(context) + 1);
 }
 
 export function deleteSetting({ sql }: MessagingContext, key: keyof Settings): void {
