@@ -38,6 +38,16 @@ describe('ConversationScreen', () => {
     expect(messaging.messages.retryMessage).toHaveBeenCalledWith('message-1');
   });
 
+  it('retries a refused update to a delivered message', async () => {
+    const { messaging } = await renderConversation({
+      messages: [createTestMessage({ state: 'delivered', failureCode: 'not_member' })],
+    });
+
+    await pressButton(/Your change wasn’t sent/);
+
+    expect(messaging.messages.retryMessage).toHaveBeenCalledWith('message-1');
+  });
+
   it('shows the offline banner while the socket is disconnected', async () => {
     const realtime = { getStatus: () => 'disconnected' as const, onStatusChange: () => () => {} };
 

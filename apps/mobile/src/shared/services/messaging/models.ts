@@ -125,7 +125,7 @@ export interface MessageSummary {
 }
 
 export interface Message extends MessageSummary {
-  /** The server's error code, when `state` is `failed`. */
+  /** The error code that refused the message if `state` is `failed`, or else an update to it. */
   failureCode: string | null;
   isEdited: boolean;
   isForwarded: boolean;

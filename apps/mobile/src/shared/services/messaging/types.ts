@@ -98,7 +98,7 @@ export interface MessageCommands {
   deleteForEveryone(messageId: string): Promise<void>;
   /** Removes the message from this device. For a queued message, also cancels the send. */
   deleteLocally(messageId: string): Promise<void>;
-  /** Queues a `failed` message again. */
+  /** Queues a `failed` message, or the refused updates to a message, again. */
   retryMessage(messageId: string): Promise<void>;
   /** A user has one reaction per message; `null` removes it. */
   setReaction(messageId: string, emoji: string | null): Promise<void>;

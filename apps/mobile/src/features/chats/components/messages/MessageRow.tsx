@@ -77,7 +77,9 @@ export const MessageRow = memo(function MessageRow({
               showsSender={isGroup && isFirstOfCluster && !message.isOwn}
             />
             {message.reactions.length > 0 && <ReactionSummary message={message} />}
-            {message.state === 'failed' && <SendFailure message={message} />}
+            {(message.state === 'failed' || message.failureCode !== null) && (
+              <SendFailure message={message} />
+            )}
           </View>
         </SwipeToReply>
       )}

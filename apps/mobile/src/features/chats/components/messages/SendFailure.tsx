@@ -20,7 +20,7 @@ export function SendFailure({ message }: { message: Message }): ReactNode {
       style={styles.failure}
     >
       <Text variant="captionStrong" color="danger" align="right">
-        {t('message.retry')}
+        {t(message.state === 'failed' ? 'message.retry' : 'message.retryUpdate')}
       </Text>
       <Text variant="caption" color="textMuted" align="right">
         {translateError({ code: message.failureCode })}

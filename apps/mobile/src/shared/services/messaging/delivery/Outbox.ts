@@ -10,6 +10,7 @@ import { getHeaderKind, type MessagePayload } from '../payloads';
 import { getConversationRow, type ConversationRow } from '../store/conversations';
 import { assertCanSend } from '../store/members';
 import { PENDING_POSITION, updateMessage, type MessageRow } from '../store/messages';
+import { listUnsentUpdateIds } from '../store/updates';
 import { encryptEntry, prepareRecipients } from './encryptEntry';
 import type { Inbox } from './Inbox';
 import {
@@ -65,17 +66,22 @@ export class Outbox {
     return id;
   }
 
+  /** Queues `message` again if it failed, followed by its unsent updates. */
   async requeue(message: MessageRow): Promise<void> {
     const { context } = this;
-    await context.offlineQueue.add(message.id);
+    const isFailed = message.state === 'failed';
+    const ids = [...(isFailed ? [message.id] : []), ...listUnsentUpdateIds(context, message.id)];
+    // A backup restores `failureCode` but not the outbox.
+    if (ids.length === 0)
+      throw new MessagingError('invalid_message', `Message ${message.id} has no unsent entry`);
+    await Promise.all(ids.map((id) => context.offlineQueue.add(id)));
     context.transactions.run(() =>
       updateMessage(context, message, {
-        state: 'queued',
         failureCode: null,
-        position: PENDING_POSITION,
+        ...(isFailed && { state: 'queued', position: PENDING_POSITION }),
       }),
     );
-    this.appendId(message.conversationId, message.id);
+    for (const id of ids) this.appendId(message.conversationId, id);
   }
 
   scheduleSending(conversationId: string): void {

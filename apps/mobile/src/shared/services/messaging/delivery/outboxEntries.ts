@@ -11,7 +11,12 @@ import {
 } from '../payloads';
 import { getConversationRow, updateConversationSilently } from '../store/conversations';
 import { getMessageRow, insertMessage, PENDING_POSITION, updateMessage } from '../store/messages';
-import { applyTimer, applyUpdate } from '../store/updates';
+import {
+  applyTimer,
+  applyUpdate,
+  clearResolvedFailure,
+  listUnsentUpdateIds,
+} from '../store/updates';
 import { getMessageFields } from './messageFields';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
@@ -121,7 +126,7 @@ export function markEntrySent(
   const message = getMessageRow(context, entry.subjectId);
   // A deletion replaces the entry of its target, which may not have been acknowledged yet.
   const isReplacement = entry.payload.type === 'delete' && message.state === 'queued';
-  if (id !== message.id && !isReplacement) return;
+  if (id !== message.id && !isReplacement) return clearResolvedFailure(context, message);
   const sentAt = Math.min(message.sentAt, storedAt);
   updateMessage(context, message, {
     state: 'sent',
@@ -132,6 +137,7 @@ export function markEntrySent(
   });
 }
 
+/** A refused update sets its target's `failureCode` and leaves the target's `state` unchanged. */
 export function markEntryFailed(context: MessagingContext, id: string, failureCode: string): void {
   const entry = findOutboxEntry(context, id);
   if (entry?.sequence !== null) return;
@@ -140,5 +146,7 @@ export function markEntryFailed(context: MessagingContext, id: string, failureCo
     settlePosition(context, entry, position);
     if (id === entry.subjectId)
       updateMessage(context, entry, { state: 'failed', failureCode, position });
+    else if (listUnsentUpdateIds(context, entry.subjectId).includes(id))
+      updateMessage(context, getMessageRow(context, entry.subjectId), { failureCode });
   });
 }

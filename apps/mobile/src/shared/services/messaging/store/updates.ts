@@ -1,15 +1,43 @@
 /** Changes to an earlier message or to the timer. Of two changes, the higher position wins. */
 
-import { and, eq, lte, ne } from 'drizzle-orm';
+import { and, eq, isNull, lte, ne } from 'drizzle-orm';
 
 import { messageUpdates, outbox } from '../../database/schema';
 import type { MessagingContext } from '../context';
 import type { MessageHeader, UpdatePayload } from '../payloads';
 import { getConversationRow, updateConversation } from './conversations';
-import { findMessage, releaseContent, replaceContent, type MessageRow } from './messages';
+import {
+  findMessage,
+  releaseContent,
+  replaceContent,
+  updateMessage,
+  type MessageRow,
+} from './messages';
 
 export interface UpdateOrigin extends Pick<MessageHeader, 'id' | 'conversationId' | 'senderId'> {
   position: number;
+}
+
+/** The outbox ids of a message's unacknowledged updates that no later update has superseded. */
+export function listUnsentUpdateIds({ sql }: MessagingContext, messageId: string): string[] {
+  return sql
+    .select({ id: outbox.id, payload: outbox.payload, appliedId: messageUpdates.updateId })
+    .from(outbox)
+    .leftJoin(
+      messageUpdates,
+      and(eq(messageUpdates.messageId, messageId), eq(messageUpdates.updateId, outbox.id)),
+    )
+    .where(and(eq(outbox.subjectId, messageId), isNull(outbox.sequence)))
+    .all()
+    .filter(({ payload, appliedId }) => appliedId !== null || payload.type === 'delete')
+    .map(({ id }) => id);
+}
+
+/** Clears the `failureCode` of refused updates once they are all sent or superseded. */
+export function clearResolvedFailure(context: MessagingContext, target: MessageRow): void {
+  if (target.failureCode === null || target.state === 'failed') return;
+  if (listUnsentUpdateIds(context, target.id).length === 0)
+    updateMessage(context, target, { failureCode: null });
 }
 
 function applyDeletion(context: MessagingContext, origin: UpdateOrigin, target: MessageRow): void {
@@ -26,6 +54,7 @@ function applyDeletion(context: MessagingContext, origin: UpdateOrigin, target: 
     { kind: 'deleted' },
     { replyToId: null, isEdited: false, isForwarded: false },
   );
+  clearResolvedFailure(context, target);
 }
 
 /** Also called when a resend fills a gap, because the edit may have arrived first. */
@@ -74,6 +103,7 @@ export function applyUpdate(
     })
     .run();
   if (payload.type === 'edit') applyStoredEdit(context, target.id);
+  if (origin.senderId === context.userId) clearResolvedFailure(context, target);
   context.transactions.notify(`message:${target.id}`);
 }
 
