@@ -29,7 +29,11 @@ async function joinMeeting(attendance = createTestAttendance()) {
 it('connects with the token of the join response, without a second request', async () => {
   const { session, media, http } = await joinMeeting();
 
-  expect(media.execute).toHaveBeenCalledWith({ type: 'connect', ...RELAY_CREDENTIALS });
+  expect(media.execute).toHaveBeenCalledWith({
+    type: 'connect',
+    ...RELAY_CREDENTIALS,
+    preloadMedia: true,
+  });
   expect(http.post).toHaveBeenCalledTimes(1);
   expect(session.getSnapshot().status).toBe('connected');
 });
