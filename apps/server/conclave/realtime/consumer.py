@@ -4,12 +4,15 @@ from typing import Any
 
 from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import DatabaseError
 
 from conclave.common.threads import run_in_thread
 from conclave.realtime.authentication import SocketIdentity, authenticate_socket, update_last_seen
 from conclave.realtime.dispatch import dispatch_frame
 from conclave.realtime.events import CLOSE_CODE_UNAUTHENTICATED, READY, encode_frame
 from conclave.realtime.hub import SendQueue, get_hub
+
+REAUTHENTICATION_INTERVAL_SECONDS = 300
 
 
 class SocketConsumer(AsyncWebsocketConsumer):
@@ -20,7 +23,7 @@ class SocketConsumer(AsyncWebsocketConsumer):
         super().__init__()
         self.identity: SocketIdentity | None = None
         self.send_queue: SendQueue = asyncio.Queue()
-        self.writer: asyncio.Task[None] | None = None
+        self.tasks: list[asyncio.Task[None]] = []
 
     async def __call__(self, *args: Any, **kwargs: Any) -> None:
         try:
@@ -28,8 +31,8 @@ class SocketConsumer(AsyncWebsocketConsumer):
             with suppress(OSError):
                 await super().__call__(*args, **kwargs)
         finally:
-            if self.writer:
-                self.writer.cancel()
+            for task in self.tasks:
+                task.cancel()
             if self.identity:
                 get_hub().unsubscribe(self.identity.recipient_ids, self.send_queue)
 
@@ -50,7 +53,10 @@ class SocketConsumer(AsyncWebsocketConsumer):
             return
         await run_in_thread(update_last_seen, self.identity)
         await self.send(encode_frame(READY.create_frame({})))
-        self.writer = asyncio.create_task(self._write_queued_frames())
+        self.tasks = [
+            asyncio.create_task(self._write_queued_frames()),
+            asyncio.create_task(self._close_when_token_is_invalid()),
+        ]
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.identity and self._is_open():
@@ -59,11 +65,19 @@ class SocketConsumer(AsyncWebsocketConsumer):
                 await self.send(encode_frame(reply))
 
     def _is_open(self) -> bool:
-        return self.writer is not None and not self.writer.done()
+        return bool(self.tasks) and not any(task.done() for task in self.tasks)
 
     async def _authenticate(self) -> SocketIdentity | None:
         header = dict(self.scope["headers"]).get(b"authorization", b"").decode("latin-1")
         return await run_in_thread(authenticate_socket, header)
+
+    async def _close_when_token_is_invalid(self) -> None:
+        """Covers expiry, and a revocation whose close event Redis has lost."""
+        with suppress(DatabaseError):
+            await asyncio.sleep(REAUTHENTICATION_INTERVAL_SECONDS)
+            while await self._authenticate():
+                await asyncio.sleep(REAUTHENTICATION_INTERVAL_SECONDS)
+        self.send_queue.put_nowait(CLOSE_CODE_UNAUTHENTICATED)
 
     async def _write_queued_frames(self) -> None:
         with suppress(OSError):

@@ -1,11 +1,13 @@
 import pytest
 from channels.db import database_sync_to_async
 from django.db import transaction
+from django.utils import timezone
 
 from conclave.accounts.signals import account_deactivated, password_changed
 from conclave.accounts.tokens import issue_tokens
 from conclave.devices.revocation import revoke_devices
 from conclave.devices.tests.factories import DeviceFactory
+from conclave.realtime import consumer
 from conclave.realtime.events import CLOSE_CODE_UNAUTHENTICATED
 
 
@@ -61,5 +63,15 @@ async def test_losing_account_access_closes_the_socket(connect_device, device, s
     socket = await connect_device(device)
 
     await database_sync_to_async(transaction.atomic(signal.send))(sender=None, user=device.user)
+
+    assert await socket.receive_close_code() == CLOSE_CODE_UNAUTHENTICATED
+
+
+async def test_revocation_without_an_event_closes_the_socket(connect_device, device, monkeypatch):
+    monkeypatch.setattr(consumer, "REAUTHENTICATION_INTERVAL_SECONDS", 0.01)
+    socket = await connect_device(device)
+
+    device.revoked_at = timezone.now()
+    await database_sync_to_async(device.save)()
 
     assert await socket.receive_close_code() == CLOSE_CODE_UNAUTHENTICATED
