@@ -8,7 +8,8 @@ import { cryptoProvider } from './crypto';
 jest.mock('react-native-quick-crypto', () => ({
   ...jest.requireActual('node:crypto'),
   Buffer: jest.requireActual('node:buffer').Buffer,
-  hkdfSync: (...args: unknown[]) => new Uint8Array(jest.requireActual('node:crypto').hkdfSync(...args)),
+  hkdfSync: (...args: unknown[]) =>
+    new Uint8Array(jest.requireActual('node:crypto').hkdfSync(...args)),
   createPrivateKey: (options: object) => options,
   createPublicKey: (options: object) => ({
     ...options,

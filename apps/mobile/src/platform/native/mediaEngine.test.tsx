@@ -29,16 +29,14 @@ const VIDEO_VIEWS = [
   },
 ];
 
-jest
-  .mocked(LiveKitSession)
-  .mockImplementation(
-    () =>
-      ({
-        events: new EventEmitter(),
-        trackEvents: new EventEmitter(),
-        getVideoViews: () => VIDEO_VIEWS,
-      }) as never,
-  );
+jest.mocked(LiveKitSession).mockImplementation(
+  () =>
+    ({
+      events: new EventEmitter(),
+      trackEvents: new EventEmitter(),
+      getVideoViews: () => VIDEO_VIEWS,
+    }) as never,
+);
 
 it('leaves the audio session to meetings and the system call screen', () => {
   expect(registerGlobals).toHaveBeenCalledWith({ autoConfigureAudioSession: false });

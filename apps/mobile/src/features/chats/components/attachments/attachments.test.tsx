@@ -22,12 +22,10 @@ const attachment = {
 };
 
 async function pickDocument(size: number) {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'content://survey', name: 'Survey.zip', size, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'content://survey', name: 'Survey.zip', size, lastModified: 0 }],
+  });
   const result = await renderConversation({}, { platform: { mediaFiles: createMockMediaFiles() } });
   await pressButton('Attach');
   await pressButton('File');

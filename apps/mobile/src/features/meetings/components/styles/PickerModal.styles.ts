@@ -4,5 +4,5 @@ import { spacing } from '@/theme';
 
 export const createStyles = () =>
   StyleSheet.create({
-done: { paddingHorizontal: spacing.md },
-});
+    done: { paddingHorizontal: spacing.md },
+  });

@@ -4,5 +4,5 @@ import { spacing } from '@/theme';
 
 export const createStyles = () =>
   StyleSheet.create({
-search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});
+    search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  });
