@@ -1,6 +1,6 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescriptEslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const SOURCE = 'apps/mobile/src';
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/testing/**', 'e2e/**'];
@@ -63,7 +63,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
-      ...Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules)),
+      ...Object.assign({}, ...typescriptConfigs.recommended.map((config) => config.rules)),
       // tsc reports these, without parsing every imported package again.
       'import/default': 'off',
       'import/export': 'off',
