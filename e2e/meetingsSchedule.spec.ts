@@ -41,12 +41,12 @@ test('a weekly meeting in another time zone is scheduled, edited and cancelled',
   await getButton(page, /^Repeat,/).click();
   await page.getByRole('radio', { name: 'Every week' }).click();
   await getButton(page, 'Schedule meeting').click();
-  await expect(page.getByText(/15:00 – 15:30$/)).toBeVisible();
+  await expect(page.getByText('15:00 – 15:30 · 09:00 Nairobi time')).toBeVisible();
 
   await getButton(page, 'Edit').click();
   await pickStart(page, 'Starts', '10:00');
   await getButton(page, 'Save').click();
-  await expect(page.getByText(/16:00 – 16:30$/)).toBeVisible();
+  await expect(page.getByText('16:00 – 16:30 · 10:00 Nairobi time')).toBeVisible();
 
   await getButton(page, 'Cancel this and later meetings').click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel meeting' }).click();
