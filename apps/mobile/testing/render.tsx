@@ -1,7 +1,7 @@
 import type { NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { configure, renderAsync } from '@testing-library/react-native';
 import { Provider as JotaiProvider } from 'jotai';
 import type { ComponentType, ReactElement } from 'react';
 
@@ -10,6 +10,9 @@ import { NavigationRoot } from '@/app/navigation/NavigationRoot';
 import { initI18n } from '@/i18n';
 
 import { createFakeAppServices, type FakeServicesOptions } from './accounts';
+
+// A first render compiles the modules that it loads, which can outlast the default second.
+configure({ asyncUtilTimeout: 15_000 });
 
 const Stack = createNativeStackNavigator();
 

@@ -17,7 +17,13 @@ const DEVICE = {
 };
 
 function CameraView({ onScan }: QrCameraViewProps) {
-  return <Button title="Scan" onPress={() => onScan(`conclave-room:1:${DEVICE.id}:ABCD2345`)} />;
+  return (
+    <Button
+      title="Scan"
+      aria-label="Scan"
+      onPress={() => onScan(`conclave-room:1:${DEVICE.id}:ABCD2345`)}
+    />
+  );
 }
 
 async function renderPairing({ hasPermission = true } = {}) {
