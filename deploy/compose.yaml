@@ -122,6 +122,11 @@ services:
           udp_port: 7882
           # The built-in TURN server. Without an entry, clients are sent to public STUN hosts.
           stun_servers: ["${RELAY_IP:?}:3478"]
+          # A newcomer waits for a keyframe, which by default is requested at most once a second.
+          pli_throttle:
+            low_quality: 200ms
+            mid_quality: 300ms
+            high_quality: 300ms
           congestion_control:
             enabled: true
             allow_pause: true

@@ -18,6 +18,11 @@ rtc:
   # Without an entry here the relay sends clients to public STUN hosts. A local network needs no
   # answer. It must not be udp_port: WebRTC drops media from a STUN address and falls back to TCP.
   stun_servers: ["${HOST}:${RELAY_TCP_PORT}"]
+  # A newcomer waits for a keyframe, which by default is requested at most once a second.
+  pli_throttle:
+    low_quality: 200ms
+    mid_quality: 300ms
+    high_quality: 300ms
   congestion_control:
     enabled: true
     allow_pause: true

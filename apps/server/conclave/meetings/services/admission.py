@@ -152,15 +152,19 @@ def _complete_join(participant: Participant, request: JoinRequest) -> Attendance
     participant.spoken_lang = request.spoken_lang or participant.spoken_lang
     participant.is_hand_raised = False
     save_participant(participant)
-    return _connect_participant(participant)
+    is_occupied = Participant.objects.connected().filter(meeting=participant.meeting).exists()
+    return _connect_participant(participant, is_room_open=is_occupied)
 
 
-def _connect_participant(participant: Participant) -> Attendance:
+def _connect_participant(participant: Participant, *, is_room_open: bool = False) -> Attendance:
     attendance = get_attendance(participant)
     if meeting := attendance.meeting:
         _require_capacity(participant)
-        # On every connection, since a relay that restarted has lost its rooms.
-        relay.create_room(room_name=meeting.room_name, max_participant_count=MAX_PARTICIPANT_COUNT)
+        # Every reconnection creates it, since a relay that restarted has lost its rooms.
+        if not is_room_open:
+            relay.create_room(
+                room_name=meeting.room_name, max_participant_count=MAX_PARTICIPANT_COUNT
+            )
         token = relay.create_token(
             room_name=meeting.room_name,
             identity=str(participant.id),

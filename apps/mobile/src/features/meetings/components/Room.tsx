@@ -1,29 +1,20 @@
 import { useAtomValue } from 'jotai';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Sheet, type SheetProps } from '@/shared/components';
-import { isAiEnabled } from '@/shared/utils/isAiEnabled';
+import type { SheetProps } from '@/shared/components';
+import { useSheetSelection } from '@/shared/hooks';
 import { useStyles } from '@/theme';
 
 import type { RoomProps } from '../hooks/useMeetingSession';
 import { useReportStageFrame } from '../hooks/useReportStageFrame';
 import { areCaptionsHiddenAtom } from '../state';
-import { LANGUAGE_FIELDS, type LanguageField } from '../utils/languageOptions';
-import { AudioRouteSheet } from './AudioRouteSheet';
-import { ConnectionSheet } from './ConnectionSheet';
-import { InvitePanel } from './InvitePanel';
-import { LeaveSheet } from './LeaveSheet';
-import { MoreSheet } from './MoreSheet';
-import { ParticipantsSheet } from './ParticipantsSheet';
+import type { LanguageField } from '../utils/languageOptions';
 import { RoomHeader } from './RoomHeader';
 import { RoomNotices } from './RoomNotices';
 import { RoomToolbar } from './RoomToolbar';
-import { SipPanel } from './sip/SipPanel';
 import { CaptionsPanel } from './speech/CaptionsPanel';
-import { LanguageSheet } from './speech/LanguageSheet';
 import { SpeechNotice } from './speech/SpeechNotice';
 import { createStyles } from './styles/Room.styles';
 
@@ -37,18 +28,13 @@ export interface RoomSectionProps extends RoomProps {
 export type RoomSheetProps = RoomProps & Pick<SheetProps, 'isOpen' | 'onClose'>;
 
 export function Room({ session, snapshot }: RoomProps): ReactNode {
-  const { t } = useTranslation(['meetings', 'rooms']);
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const reportStageFrame = useReportStageFrame();
-  const [openSheet, setOpenSheet] = useState<RoomSheetName | null>(null);
+  const sheet = useSheetSelection<RoomSheetName>();
   const areCaptionsHidden = useAtomValue(areCaptionsHiddenAtom);
 
-  const sectionProps = { session, snapshot, onOpenSheet: setOpenSheet };
-  const getSheetState = (name: RoomSheetName): Pick<SheetProps, 'isOpen' | 'onClose'> => ({
-    isOpen: openSheet === name,
-    onClose: () => setOpenSheet(null),
-  });
+  const sectionProps = { session, snapshot, onOpenSheet: sheet.open };
 
   // The stage area is a direct child of the root, so that its layout is relative to the window.
   return (
@@ -60,22 +46,14 @@ export function Room({ session, snapshot }: RoomProps): ReactNode {
       <RoomNotices {...sectionProps} />
       <RoomToolbar {...sectionProps} />
 
-      <ParticipantsSheet {...sectionProps} {...getSheetState('participants')} />
-      <MoreSheet {...sectionProps} {...getSheetState('more')} />
-      <LeaveSheet {...sectionProps} {...getSheetState('leave')} />
-      <ConnectionSheet quality={snapshot.media.quality} {...getSheetState('connection')} />
-      <AudioRouteSheet {...getSheetState('audio')} />
-      {snapshot.meeting &&
-        isAiEnabled(snapshot.meeting) &&
-        LANGUAGE_FIELDS.map((field) => (
-          <LanguageSheet key={field} field={field} {...sectionProps} {...getSheetState(field)} />
-        ))}
-      <Sheet title={t('invite.title')} isPadded {...getSheetState('invite')}>
-        {snapshot.meeting && <InvitePanel meeting={snapshot.meeting} />}
-      </Sheet>
-      <Sheet title={t('rooms:sip.title')} {...getSheetState('sip')}>
-        <SipPanel meetingId={session.context.preview.id} />
-      </Sheet>
+      {/* Mounted on first use: rendering them while joining delays the first video frame. */}
+      {sheet.item && (
+        <RoomSheets
+          {...sectionProps}
+          openSheet={sheet.isOpen ? sheet.item : null}
+          onClose={sheet.close}
+        />
+      )}
     </View>
   );
 }
