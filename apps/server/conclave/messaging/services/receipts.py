@@ -2,10 +2,9 @@ from collections import defaultdict
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F, QuerySet
+from django.db.models import QuerySet
 from django.utils import timezone
 
-from conclave.contacts.services import get_blocked_ids
 from conclave.messaging.events import CONVERSATION_READ, MESSAGE_ACK
 from conclave.messaging.models import Message
 from conclave.messaging.services.expiry import start_timers
@@ -13,6 +12,28 @@ from conclave.messaging.services.sync import get_visible_memberships
 
 STATUS_FIELDS = ["id", "sender_id", "sequence", "state", "sent_at", "read_at"]
 EARLIER_STATES = {"delivered": ["sent"], "read": ["sent", "delivered"]}
+
+# Raw, because building this query with the ORM costs more than storing the message did. Only the
+# first receipt for a message matches, so the rest of a group causes no writes.
+ADVANCE_STATE_SQL = """
+UPDATE messaging_message SET state = %(state)s, read_at = %(read_at)s
+WHERE conversation_id = %(conversation_id)s
+    AND sequence = ANY(%(sequences)s)
+    AND sequence > (
+        SELECT joined_sequence FROM messaging_membership
+        WHERE conversation_id = %(conversation_id)s
+            AND user_id = %(user_id)s
+            AND left_sequence IS NULL
+    )
+    AND state = ANY(%(earlier_states)s)
+    AND sender_id <> %(user_id)s
+    AND %(user_id)s <> ALL(hidden_from)
+    AND NOT EXISTS (
+        SELECT FROM contacts_contact
+        WHERE owner_id = %(user_id)s AND contact_id = sender_id AND blocked
+    )
+RETURNING id, sender_id, sequence, state, sent_at, read_at
+"""
 
 
 def get_message_statuses(*, sender_id: UUID, message_ids: list[UUID]) -> QuerySet[Message]:
@@ -25,33 +46,16 @@ def record_receipt(
     """Ignores `sequences` that the user cannot see, so that a repeated receipt is harmless."""
     if state == Message.State.READ:
         _advance_read_cursor(user_id, conversation_id, max(sequences))
-    # Only the first receipt for a message matches, so the rest of a group causes no writes.
-    messages = list(
-        Message.objects.filter(
-            conversation_id=conversation_id,
-            sequence__in=sequences,
-            state__in=EARLIER_STATES[state],
-            conversation__memberships__user_id=user_id,
-            conversation__memberships__joined_sequence__lt=F("sequence"),
-            conversation__memberships__left_sequence=None,
-        )
-        .exclude(sender_id=user_id)
-        .exclude(hidden_from__contains=[user_id])
-        .exclude(sender_id__in=get_blocked_ids(user_id=user_id))
-        .only(*STATUS_FIELDS)
-    )
-    if messages:
-        _advance_message_states(conversation_id, messages, state)
-
-
-def _advance_message_states(conversation_id: UUID, messages: list[Message], state: str) -> None:
-    read_at = timezone.now() if state == Message.State.READ else None
-    Message.objects.filter(
-        id__in=[message.id for message in messages], state__in=EARLIER_STATES[state]
-    ).update(state=state, read_at=read_at)
+    parameters = {
+        "conversation_id": conversation_id,
+        "user_id": user_id,
+        "sequences": sequences,
+        "state": state,
+        "earlier_states": EARLIER_STATES[state],
+        "read_at": timezone.now() if state == Message.State.READ else None,
+    }
     messages_by_sender = defaultdict(list)
-    for message in messages:
-        message.state, message.read_at = state, read_at
+    for message in Message.objects.raw(ADVANCE_STATE_SQL, parameters):
         messages_by_sender[message.sender_id].append(message)
     for sender_id, sent_messages in messages_by_sender.items():
         MESSAGE_ACK.publish(

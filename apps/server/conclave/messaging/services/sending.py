@@ -19,7 +19,7 @@ from conclave.uploads.models import Attachment
 
 MAX_UNREAD_RETENTION = timedelta(days=30)
 
-# The project's only raw query. Round trips dominate the cost of a send, and the query builder
+# A raw query, because round trips dominate the cost of a send, and the query builder
 # cannot put an UPDATE and an INSERT in one statement. Every membership change raises
 # `recipient_version` under the same row lock, so a matching version means `member` is current.
 STORE_MESSAGE_SQL = """

@@ -10,7 +10,7 @@ import { deleteMessage, findMessage, updateMessage } from '../store/messages';
 import { markEntrySent } from './outboxEntries';
 
 const BATCH_SIZE = 1000;
-const MIN_DELAY_MS = 200;
+const MIN_DELAY_MS = 500;
 const JITTER_MS_PER_MEMBER = 30;
 const STATE_RANKS = { queued: 0, failed: 0, sent: 1, delivered: 2, read: 3 };
 
