@@ -13,6 +13,7 @@ import { areCaptionsHiddenAtom } from '../state';
 import type { LanguageField } from '../utils/languageOptions';
 import { RoomHeader } from './RoomHeader';
 import { RoomNotices } from './RoomNotices';
+import { RoomSheets } from './RoomSheets';
 import { RoomToolbar } from './RoomToolbar';
 import { CaptionsPanel } from './speech/CaptionsPanel';
 import { SpeechNotice } from './speech/SpeechNotice';
