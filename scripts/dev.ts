@@ -45,8 +45,9 @@ function createBundlerCommands({ host, ports, serverUrl }: StackConfig): Command
 }
 
 function toShellCommand({ executable, args, name, cwd, env }: Command): ConcurrentlyCommandInput {
-  const command = [executable, ...args].map((word) => JSON.stringify(word)).join(' ');
-  return { name, command, cwd, env };
+  const words = [executable, ...args].map((word) => JSON.stringify(word));
+  // `exec` also stops concurrently from stripping the first and last quotation marks.
+  return { name, command: `exec ${words.join(' ')}`, cwd, env };
 }
 
 async function main(): Promise<void> {
