@@ -199,10 +199,13 @@ export class LiveKitSession implements MediaSession {
 
   private addRoomListeners(): void {
     for (const event of STATE_EVENTS) this.room.on(event, this.scheduleRefresh);
-    this.room.on(RoomEvent.DataReceived, (payload, sender) => {
-      const text = new TextDecoder().decode(payload);
-      if (sender) this.events.emit('data', { senderIdentity: sender.identity, text });
-    });
+    this.room.on(
+      RoomEvent.DataReceived,
+      (payload, _sender, _kind, _topic, _type, senderIdentity) => {
+        const text = new TextDecoder().decode(payload);
+        if (senderIdentity) this.events.emit('data', { senderIdentity, text });
+      },
+    );
     this.room.on(RoomEvent.LocalTrackUnpublished, ({ source }) => {
       // While connected, this means that the host withdrew the permission to share.
       if (source === Track.Source.ScreenShare && this.isConnected()) {

@@ -246,9 +246,9 @@ export class MeetingSession extends SnapshotStore<MeetingSnapshot> {
   }
 
   private getChatSender(identity: string): MeetingChatMessage['sender'] {
-    const attendees = this.roster.getAttendees(this.context.media.session.getSnapshot());
-    const sender = attendees.find((attendee) => attendee.identity === identity);
-    if (!sender || (sender.userId && this.context.isUserBlocked(sender.userId))) return null;
-    return { name: sender.name, isGuest: sender.kind === 'guest' };
+    // The server's roster, because the relay announces a participant without tracks seconds late.
+    const sender = this.roster.getParticipants().find(({ id }) => id === identity);
+    if (!sender || (sender.user_id && this.context.isUserBlocked(sender.user_id))) return null;
+    return { name: sender.display_name, isGuest: sender.kind === 'guest' };
   }
 }
