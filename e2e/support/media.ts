@@ -95,3 +95,25 @@ export async function createNetworkShaper(page: Page) {
   await shapeNetwork();
   return shapeNetwork;
 }
+
+/**
+ * Whether a video on the page shows the green picture of Chromium's synthetic camera. A frame count
+ * cannot tell: a VP8 decoder sometimes turns ciphertext into a frame of noise.
+ */
+export function isCameraPictureVisible(page: Page) {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('video')].some((video) => {
+      const context = new OffscreenCanvas(16, 16).getContext('2d')!;
+      context.drawImage(video, 0, 0, 16, 16);
+      const { data } = context.getImageData(0, 0, 16, 16);
+      const greenPixels = data.filter(
+        (red, index) =>
+          index % 4 === 0 &&
+          red < 30 &&
+          Math.abs(data[index + 1]! - 135) < 30 &&
+          data[index + 2]! < 30,
+      );
+      return greenPixels.length > (16 * 16) / 2;
+    }),
+  );
+}
