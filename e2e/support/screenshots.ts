@@ -5,12 +5,18 @@ import { expect, type Page } from '@playwright/test';
 
 import { OUTPUT_DIRECTORY } from '../../scripts/lib/paths';
 
-// The last variant is the default viewport and colour scheme, in which the test continues.
+type ColorScheme = 'light' | 'dark';
+
+const VIEWPORT_HEIGHTS = { 320: 640, 390: 844 };
+type ViewportWidth = keyof typeof VIEWPORT_HEIGHTS;
+
+const DEFAULT_LANGUAGE_TAG = 'en-GB';
+
 const VARIANTS = [
-  { colorScheme: 'light', width: 320, height: 640 },
-  { colorScheme: 'dark', width: 320, height: 640 },
-  { colorScheme: 'dark', width: 390, height: 844 },
-  { colorScheme: 'light', width: 390, height: 844 },
+  { colorScheme: 'light', width: 320 },
+  { colorScheme: 'dark', width: 320 },
+  { colorScheme: 'dark', width: 390 },
+  { colorScheme: 'light', width: 390 },
 ] as const;
 
 const ACCESSIBILITY_RULES = [
@@ -38,14 +44,45 @@ async function findAccessibilityViolations(page: Page) {
   );
 }
 
-/** Saves the screen in each variant, and reports unlabelled controls and low-contrast text. */
+async function showVariant(page: Page, colorScheme: ColorScheme, width: ViewportWidth) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height: VIEWPORT_HEIGHTS[width] });
+  await waitForLayout(page);
+}
+
+async function showLanguage(page: Page, languageTag: string, width: ViewportWidth) {
+  await page.evaluate(
+    (detail) => window.dispatchEvent(new CustomEvent('previewlanguage', { detail })),
+    languageTag,
+  );
+  // A change of theme recreates the styles that depend on the layout direction.
+  await showVariant(page, 'dark', width);
+  await showVariant(page, 'light', width);
+}
+
+function saveScreenshot(page: Page, fileName: string) {
+  return page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'screenshots', fileName) });
+}
+
+/** Saves NAME.LANGUAGE.320.png for each language, then restores English at 390 points. */
+export async function captureLanguages(page: Page, name: string, languages: string[]) {
+  for (const language of languages) {
+    await showLanguage(page, language, 320);
+    await saveScreenshot(page, `${name}.${language}.320.png`);
+  }
+  await showLanguage(page, DEFAULT_LANGUAGE_TAG, 390);
+}
+
+/**
+ * Saves the screen in each variant, in German (the longest text) and in Arabic (right to left).
+ * Reports unlabelled controls and low-contrast text.
+ */
 export async function captureScreen(page: Page, name: string) {
-  for (const { colorScheme, width, height } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height });
-    await waitForLayout(page);
+  for (const { colorScheme, width } of VARIANTS) {
+    await showVariant(page, colorScheme, width);
     const fileName = `${name}.${colorScheme}.${width}.png`;
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'screenshots', fileName) });
+    await saveScreenshot(page, fileName);
     if (width === 390) expect.soft(await findAccessibilityViolations(page), fileName).toEqual([]);
   }
+  await captureLanguages(page, name, ['de', 'ar']);
 }

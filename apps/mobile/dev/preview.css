@@ -16,3 +16,16 @@ textarea {
 body {
   user-select: none;
 }
+
+/* React Native mirrors `textAlign` in a right-to-left layout, and react-native-web does not. */
+html[dir='rtl'] [style*='text-align: left'] {
+  text-align: right !important;
+}
+
+html[dir='rtl'] [style*='text-align: right'] {
+  text-align: left !important;
+}
+
+html [style*='text-align: left'][style*='direction: '] {
+  text-align: start !important;
+}
