@@ -18,7 +18,7 @@ from conclave.meetings.models import CallQuality, Meeting, Participant
 from conclave.meetings.relay_tasks import delete_relay_room
 from conclave.meetings.services.admission import RelayCredentials
 from conclave.messaging.exceptions import UserNotFound
-from conclave.push.tasks import queue_call_push
+from conclave.push.tasks import queue_call_push, queue_ring_end_push
 
 # Longer than a phone keeps trying to connect or reconnect.
 CONNECTION_GRACE_PERIOD = timedelta(seconds=90)
@@ -145,6 +145,7 @@ def _activate_call(call: Call, device: Device) -> Call:
     call.state, call.callee_device, call.answered_at = Call.State.ACTIVE, device, timezone.now()
     call.save(update_fields=["state", "callee_device", "answered_at"])
     CALL_ANSWER.publish(recipient_ids=[call.caller_id, call.callee_id], data=call)
+    queue_ring_end_push(call)
     return call
 
 
@@ -154,6 +155,7 @@ def _finish_call(call: Call, state_if_ringing: Call.State = Call.State.CANCELLED
         transaction.on_commit(lambda: delete_relay_room.delay(room_name=call.room_name))
     else:
         call.state = state_if_ringing if call.remaining_ring_ms else Call.State.UNANSWERED
+        queue_ring_end_push(call)
     call.ended_at = timezone.now()
     call.save(update_fields=["state", "ended_at"])
     recipient_ids = [call.caller_id] if call.is_blocked else [call.caller_id, call.callee_id]

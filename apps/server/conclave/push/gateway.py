@@ -63,11 +63,18 @@ def build_call_notification(
             "push_type": "voip",
             "expiration": int(expires_at.timestamp()),
         }
-    ttl_seconds = max(0, int((expires_at - timezone.now()).total_seconds()))
-    return notification | {
-        "tokens": [subscription.device.push_token],
-        "android": {"ttl": f"{ttl_seconds}s"},
-    }
+    return notification | _build_android_delivery(subscription, expires_at)
+
+
+def build_ring_end_notification(
+    subscription: PushSubscription, *, call_id: str, expires_at: datetime
+) -> Notification:
+    return {
+        "platform": PLATFORM_CODES[subscription.platform],
+        "priority": "high",
+        # The app's patch of expo-callkit-telecom handles this type without starting JavaScript.
+        "data": {"type": "call", "id": call_id, "messageType": "ringEnded"},
+    } | _build_android_delivery(subscription, expires_at)
 
 
 def post_notifications(notifications: list[Notification]) -> None:
@@ -78,3 +85,8 @@ def post_notifications(notifications: list[Notification]) -> None:
             timeout=REQUEST_TIMEOUT_SECONDS,
             trust_env=False,
         ).raise_for_status()
+
+
+def _build_android_delivery(subscription: PushSubscription, expires_at: datetime) -> Notification:
+    ttl_seconds = max(0, int((expires_at - timezone.now()).total_seconds()))
+    return {"tokens": [subscription.device.push_token], "android": {"ttl": f"{ttl_seconds}s"}}

@@ -63,6 +63,24 @@ def push_call(call_id: UUID) -> None:
     )
 
 
+def push_ring_end(call_id: UUID) -> None:
+    """For Android only: on iOS the ring's push starts the app, whose socket stops the ringing."""
+    call = Call.objects.filter(id=call_id).first()
+    if call is None or not call.remaining_ring_ms:
+        return
+    subscriptions = PushSubscription.objects.filter(
+        device__user_id=call.callee_id, platform=PushSubscription.Platform.ANDROID
+    )
+    expires_at = call.created_at + RING_TIMEOUT
+    gateway.post_notifications(
+        [
+            gateway.build_ring_end_notification(target, call_id=str(call.id), expires_at=expires_at)
+            for target in _select_targets(subscriptions, sender_id=call.caller_id, event_id=call.id)
+            if target.device_id != call.callee_device_id
+        ]
+    )
+
+
 def _select_targets(
     subscriptions: QuerySet[PushSubscription], *, sender_id: UUID, event_id: UUID
 ) -> list[PushSubscription]:

@@ -24,6 +24,11 @@ def push_call(call_id: str) -> None:
     services.push_call(UUID(call_id))
 
 
+@shared_task(autoretry_for=(httpx.HTTPError,), retry_backoff=True, max_retries=5)
+def push_ring_end(call_id: str) -> None:
+    services.push_ring_end(UUID(call_id))
+
+
 def queue_message_push(message: Message) -> None:
     if settings.PUSH_GATEWAY_URL and message.kind in ALERTING_KINDS:
         transaction.on_commit(
@@ -38,3 +43,8 @@ def queue_call_push(call: Call) -> None:
             lambda: push_call.apply_async((str(call.id),), countdown=PUSH_DELAY_SECONDS),
             robust=True,
         )
+
+
+def queue_ring_end_push(call: Call) -> None:
+    if settings.PUSH_GATEWAY_URL and not call.is_blocked:
+        transaction.on_commit(lambda: push_ring_end.delay(str(call.id)), robust=True)
