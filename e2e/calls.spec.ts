@@ -1,14 +1,28 @@
 import { pressButton } from './support/accounts';
 import { connectBareClient, createOperatorToken, openBareClient } from './support/bareClient';
+import { dialUser, findCallee, getCallSession, openCallPhone } from './support/calls';
+import type { OpenPhone } from './support/fixtures';
 import {
-  createCallClient,
-  dialUser,
-  findCallee,
-  getCallSession,
-  openCallPhone,
-} from './support/calls';
-import { expectAudioAndVideo, expectIncrease, readInboundStats } from './support/media';
+  createNetworkShaper,
+  expectAudio,
+  expectAudioAndVideo,
+  expectIncrease,
+  expectVideo,
+  readInboundStats,
+} from './support/media';
 import { expect, sendText, test, type NodeClient } from './support/messaging';
+
+const ADAPTATION_TIMEOUT_MS = 90_000;
+
+/** The caller is on New call, with only the callee listed. */
+async function openCallPair(openPhone: OpenPhone) {
+  const [caller, callee] = await Promise.all([
+    openCallPhone(openPhone, 'Amara Okafor'),
+    openCallPhone(openPhone, 'Kenji Sato'),
+  ]);
+  await findCallee(caller.page, callee.user);
+  return { caller, callee };
+}
 
 function sendTextTo(sender: NodeClient, recipientId: string, text: string) {
   const recipient = { ...sender.profile, id: recipientId };
@@ -16,11 +30,7 @@ function sendTextTo(sender: NodeClient, recipientId: string, text: string) {
 }
 
 test('both sides decode audio and video that the relay cannot', async ({ openPhone }) => {
-  const [caller, callee] = await Promise.all([
-    openCallPhone(openPhone, 'Amara Okafor'),
-    openCallPhone(openPhone, 'Kenji Sato'),
-  ]);
-  await findCallee(caller.page, callee.user);
+  const { caller, callee } = await openCallPair(openPhone);
 
   await pressButton(caller.page, 'Video call with Kenji Sato');
   await pressButton(callee.page, 'Accept');
@@ -39,14 +49,33 @@ test('both sides decode audio and video that the relay cannot', async ({ openPho
   await expect(callee.page.getByText(/^Today .* · \d+ (s|min)$/)).toBeVisible();
 });
 
+test('on a 250 kbps uplink a call continues without video, which returns afterwards', async ({
+  openPhone,
+}) => {
+  const { caller, callee } = await openCallPair(openPhone);
+  const shapeNetwork = await createNetworkShaper(caller.page);
+  await pressButton(caller.page, 'Video call with Kenji Sato');
+  await pressButton(callee.page, 'Audio only');
+  await expectVideo(callee.page);
+
+  await shapeNetwork({ uplinkKbps: 250 });
+  const notice = caller.page.getByText(/Video is paused/);
+  await expect(notice).toBeVisible({ timeout: ADAPTATION_TIMEOUT_MS });
+  await expectAudio(callee.page);
+
+  await shapeNetwork();
+  await expect(notice).toBeHidden({ timeout: ADAPTATION_TIMEOUT_MS });
+  await expectVideo(callee.page);
+});
+
 test(
   'a blocked user causes no ringing and no message',
   { tag: '@acceptance-10' },
   async ({ openPhone, clients }) => {
     const [{ page, user }, blockedUser, colleague] = await Promise.all([
       openCallPhone(openPhone, 'Amara Okafor'),
-      createCallClient(clients, 'Kenji Sato'),
-      createCallClient(clients, 'Priya Nair'),
+      clients.create('Kenji Sato'),
+      clients.create('Priya Nair'),
     ]);
     await sendTextTo(blockedUser, user.id, 'Before the block');
     await page.getByRole('button', { name: 'Before the block' }).click();
@@ -78,7 +107,7 @@ test(
 test('a call 20 seconds into a voice recording keeps the draft', async ({ openPhone, clients }) => {
   const [{ page, user }, caller] = await Promise.all([
     openCallPhone(openPhone, 'Amara Okafor'),
-    createCallClient(clients, 'Kenji Sato'),
+    clients.create('Kenji Sato'),
   ]);
   await sendTextTo(caller, user.id, 'Any news?');
   await page.getByRole('button', { name: 'Any news?' }).click();

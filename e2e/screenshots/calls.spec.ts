@@ -1,12 +1,5 @@
 import { pressButton } from '../support/accounts';
-import {
-  createCallClient,
-  dialUser,
-  expectCall,
-  findCallee,
-  getCallSession,
-  openCallPhone,
-} from '../support/calls';
+import { dialUser, expectCall, findCallee, getCallSession, openCallPhone } from '../support/calls';
 import { expectVideo } from '../support/media';
 import { expect, test } from '../support/messaging';
 import { captureScreen } from '../support/screenshots';
@@ -22,8 +15,8 @@ const INSERT_CALL_SQL = `
 test('history and ringing', async ({ openPhone, clients }) => {
   const [{ page, user }, peer, otherPeer] = await Promise.all([
     openCallPhone(openPhone, 'Amara Okafor'),
-    createCallClient(clients, 'Élodie Marchand'),
-    createCallClient(clients, 'Maximiliane Featherstonehaugh-Wiśniewska'),
+    clients.create('Élodie Marchand'),
+    clients.create('Maximiliane Featherstonehaugh-Wiśniewska'),
   ]);
   await page.getByRole('tab', { name: 'Calls' }).click();
   await expect(page.getByText('No calls yet')).toBeVisible();

@@ -1,11 +1,4 @@
-import {
-  createCallClient,
-  dialUser,
-  enableCalls,
-  expectCall,
-  getCallMedia,
-  getCallSession,
-} from '../support/calls';
+import { dialUser, expectCall, getCallMedia, getCallSession } from '../support/calls';
 import {
   addDevice,
   expect,
@@ -17,10 +10,7 @@ import {
 import { queryServerDatabase } from '../support/stack';
 
 function createCallPair(clients: Clients) {
-  return Promise.all([
-    createCallClient(clients, 'Ana Silva'),
-    createCallClient(clients, 'Kenji Sato'),
-  ]);
+  return Promise.all([clients.create('Ana Silva'), clients.create('Kenji Sato')]);
 }
 
 async function expectSharedKey(first: NodeClient, second: NodeClient) {
@@ -38,7 +28,7 @@ async function answerCall(callee: NodeClient) {
 
 async function ringTwoDevices(clients: Clients) {
   const [caller, callee] = await createCallPair(clients);
-  const secondDevice = enableCalls(await addDevice(clients, callee));
+  const secondDevice = await addDevice(clients, callee);
   await dialUser(caller, callee.profile);
   await expectCall(secondDevice, { status: 'incoming' });
   return { caller, callee, secondDevice };

@@ -1,46 +1,10 @@
 import type { Page } from '@playwright/test';
-import { EventEmitter } from 'eventemitter3';
 
-import {
-  INITIAL_MEDIA_SNAPSHOT,
-  type MediaCommand,
-  type MediaEvents,
-  type MediaSession,
-} from '@/shared/services/media';
-
+import type { RecordingMediaSession } from '../../apps/mobile/dev/node/mediaEngine';
 import { createTestUser, openAsUser, pressButton, type TestUser } from './accounts';
 import type { OpenPhone } from './fixtures';
 import { recordPeerConnections } from './media';
-import { expectSoon, type Clients, type NodeClient } from './messaging';
-
-/** Node has no WebRTC, so its calls only record what they would do with the relay. */
-class RecordingMediaSession implements MediaSession {
-  readonly events = new EventEmitter<MediaEvents>();
-  frameKey?: number[];
-  private snapshot = INITIAL_MEDIA_SNAPSHOT;
-
-  getSnapshot = () => this.snapshot;
-
-  async execute(command: MediaCommand) {
-    if (command.type === 'setFrameKey') this.frameKey = command.keyBytes;
-    if (command.type === 'connect') this.snapshot = { ...this.snapshot, connection: 'connected' };
-  }
-
-  async close() {
-    this.snapshot = INITIAL_MEDIA_SNAPSHOT;
-  }
-}
-
-export function enableCalls(client: NodeClient) {
-  client.app.platform.mediaEngine = {
-    createSession: () => ({ session: new RecordingMediaSession(), Surface: () => null }),
-  };
-  return client;
-}
-
-export async function createCallClient(clients: Clients, displayName: string) {
-  return enableCalls(await clients.create(displayName));
-}
+import { expectSoon, type NodeClient } from './messaging';
 
 export function getCallSession(client: NodeClient) {
   return client.app.calls.getSnapshot()!;

@@ -15,6 +15,7 @@ import { FakeCallService } from '../FakeCallService';
 import { nodeCrypto } from './crypto';
 import { createNodeDatabase } from './database';
 import { createNodeFileStore } from './fileStore';
+import { mediaEngine } from './mediaEngine';
 import { FakeNetwork } from './network';
 import { socket } from './socket';
 import { createMemoryStore } from './storage';
@@ -44,6 +45,7 @@ export class NodeClient {
       deviceInfo: { name: 'Node client', createInstallationId: randomUUID },
       fileStore: createNodeFileStore(this.directory),
       keyValueStore: createMemoryStore(),
+      mediaEngine,
       network: this.network,
       secureStore: createMemoryStore(),
       socket: { connect: (options) => this.connectSocket(options) },
