@@ -1484,6 +1484,39 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /meetings/{meeting_id}/participants/{participant_id}/reports:
+    post:
+      operationId: report_guest
+      description: Reports a participant who has no account. `POST /reports` reports
+        a member.
+      parameters:
+      - in: path
+        name: meeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: participant_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuestReportRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /meetings/{meeting_id}/quality:
     post:
       operationId: report_meeting_quality
@@ -3187,6 +3220,22 @@ components:
           maxLength: 1024
       required:
       - guest_name
+    GuestReportRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - spam
+          - abuse
+          - other
+          type: string
+          x-spec-enum-id: 5c4e65de7495e238
+        note:
+          type: string
+          maxLength: 2000
+      required:
+      - note
+      - reason
     IdListRequest:
       type: object
       properties:

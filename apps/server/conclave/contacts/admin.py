@@ -17,7 +17,7 @@ from conclave.contacts.models import Report
 def describe_messages(report: Report) -> list[dict[str, Any]]:
     # Only the two parties are named: the reporter chooses the ids, and could list anyone's.
     names_by_id = {
-        str(user.id): user.display_name for user in (report.reporter, report.target_user)
+        str(user.id): user.display_name for user in (report.reporter, report.target_user) if user
     }
     return [
         {
@@ -38,10 +38,14 @@ class ReportAdmin(OrganisationScopedAdmin):
     organisation_lookup = "reporter__organisation"
     is_open_to_vendor_staff = True
     list_display = ["get_reported_user", "reason", "reporter", "get_status", "created_at"]
-    list_select_related = ["reporter", "target_user", "review"]
+    list_select_related = ["reporter", "target_user", "target_guest__meeting", "review"]
     list_filter = ["reason", "created_at"]
     fields = readonly_fields = [*list_display, "note"]
-    search_fields = ["target_user__display_name__unaccent", "target_user__email"]
+    search_fields = [
+        "target_user__display_name__unaccent",
+        "target_user__email",
+        "target_guest__guest_name__unaccent",
+    ]
     search_help_text = "Search by reported user"
     ordering = ["-review__created_at", "-created_at"]
     actions = ["mark_reviewed"]
@@ -65,7 +69,10 @@ class ReportAdmin(OrganisationScopedAdmin):
 
     @display(description="reported user")
     def get_reported_user(self, report: Report) -> str:
-        user = report.target_user
+        user, guest = report.target_user, report.target_guest
+        if guest:
+            return f"{guest.guest_name} ({guest.get_kind_display()} in “{guest.meeting.title}”)"
+        assert user, "report_has_one_target requires target_user without target_guest"
         return user.display_name if user.is_deleted else f"{user.display_name} ({user.email})"
 
     @display(description="status", label={"Open": "warning", "Reviewed": "success"})

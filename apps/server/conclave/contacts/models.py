@@ -38,7 +38,15 @@ class Report(models.Model):
         settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="filed_reports"
     )
     target_user = models.ForeignKey(
-        settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="received_reports"
+        settings.AUTH_USER_MODEL,
+        null=True,
+        blank=True,
+        on_delete=models.CASCADE,
+        related_name="received_reports",
+    )
+    # A participant without an account: a guest, a SIP caller or a room device.
+    target_guest = models.ForeignKey(
+        "meetings.Participant", null=True, blank=True, on_delete=models.CASCADE, related_name="+"
     )
     reason = models.CharField(max_length=16, choices=Reason)
     note = models.TextField(blank=True)
@@ -47,6 +55,15 @@ class Report(models.Model):
         "messages supplied by the reporter", default=list, blank=True
     )
     created_at = models.DateTimeField("created", auto_now_add=True)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="report_has_one_target",
+                condition=models.Q(target_user=None, target_guest__isnull=False)
+                | models.Q(target_user__isnull=False, target_guest=None),
+            ),
+        ]
 
     def __str__(self) -> str:
         return f"Report of {self.get_reason_display().lower()}"

@@ -12,6 +12,7 @@ meeting_patterns = [
     path("quality", room.QualityReportView.as_view()),
     path("settings", hosting.MeetingSettingsView.as_view()),
     path("participants/<uuid:participant_id>/actions", hosting.ParticipantActionView.as_view()),
+    path("participants/<uuid:participant_id>/reports", room.GuestReportView.as_view()),
     path("mute-all", hosting.MuteAllView.as_view()),
     path("end", hosting.EndMeetingView.as_view()),
 ]

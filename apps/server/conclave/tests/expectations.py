@@ -72,7 +72,7 @@ OPERATION_RULES = {
         """
         answer_call cast_meeting complete_archive complete_upload connect_call create_archive
         delete_backup download_archive_chunk download_part end_call get_call
-        get_conversation_changes get_meeting
+        get_conversation_changes get_meeting report_guest
         join_meeting report_call_quality revoke_device start_meeting_on_room_device stop_casting
         unlock_backup unpair_room_device upload_archive_chunk upload_part
         """,

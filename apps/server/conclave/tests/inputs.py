@@ -100,6 +100,7 @@ INPUT_FACTORIES = {
         "new@example.org", display_name="Ana", organisation_code=scenario.organisation.code
     ),
     "report_call_quality": lambda _: QUALITY_REPORT,
+    "report_guest": lambda _: {"reason": "spam", "note": ""},
     "report_meeting_quality": lambda _: QUALITY_REPORT,
     "request_membership": lambda scenario: {"organisation_code": scenario.organisation.code},
     "request_organisation_setup": lambda _: {

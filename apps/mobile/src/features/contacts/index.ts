@@ -2,6 +2,7 @@ export { BlockedUsersRow } from './components/BlockedUsersRow';
 export { PeopleList } from './components/PeopleList';
 export { PeoplePicker } from './components/PeoplePicker';
 export { PersonRow } from './components/PersonRow';
+export { ReportForm } from './components/ReportForm';
 export { VerifiedBadge } from './components/VerifiedBadge';
 export { useBlockUser } from './hooks/useBlockUser';
 export { useOpenConversation } from './hooks/useOpenConversation';

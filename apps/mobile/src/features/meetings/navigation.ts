@@ -7,10 +7,12 @@ import { MeetingDetailsScreen } from './screens/MeetingDetailsScreen';
 import { MeetingRoomScreen } from './screens/MeetingRoomScreen';
 import { MeetingTranscriptScreen } from './screens/MeetingTranscriptScreen';
 import { PreJoinScreen } from './screens/PreJoinScreen';
+import { ReportGuestScreen } from './screens/ReportGuestScreen';
 import { ScheduleMeetingScreen } from './screens/ScheduleMeetingScreen';
 
 type AccountParamList = {
   MeetingDetails: { meetingId: string };
+  ReportGuest: { meetingId: string; participantId: string; name: string };
   /** With `meetingId`, edits that meeting. */
   ScheduleMeeting: { meetingId: string } | undefined;
 };
@@ -27,6 +29,7 @@ export type MeetingsParamList = AccountParamList & GuestParamList;
 
 export const meetingScreens: ScreenTable<AccountParamList> = {
   MeetingDetails: { component: MeetingDetailsScreen },
+  ReportGuest: { component: ReportGuestScreen },
   ScheduleMeeting: { component: ScheduleMeetingScreen },
 };
 

@@ -4,6 +4,8 @@ from rest_framework import serializers
 
 from conclave.common.fields import CodeField, NameField
 from conclave.common.languages import LANGUAGE_CHOICES
+from conclave.contacts.models import Report
+from conclave.contacts.serializers import MAX_NOTE_LENGTH
 from conclave.meetings.models import AI_FLAGS, CallQuality, Meeting, Participant
 
 MAX_GUEST_NAME_LENGTH = 40
@@ -120,6 +122,11 @@ class MeetingSettingsSerializer(serializers.ModelSerializer):
         model = Meeting
         fields = [*AI_FLAGS, "waiting_room", "screen_sharing_allowed", "admission_statement"]
         extra_kwargs = {"admission_statement": {"max_length": MAX_ADMISSION_STATEMENT_LENGTH}}
+
+
+class GuestReportSerializer(serializers.Serializer):
+    reason = serializers.ChoiceField(Report.Reason.choices)
+    note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True)
 
 
 class CallQualitySerializer(serializers.ModelSerializer):

@@ -60,6 +60,12 @@ def test_removal_fails_if_relay_does_not_confirm(api_client, guest, fake_relay):
     assert reload_row(guest).state == "admitted"
 
 
+def test_mute_reaches_only_its_target(api_client, member, guest, fake_relay):
+    perform_action(api_client, guest, "mute")
+
+    assert fake_relay.mute_microphones.call_args.kwargs["identities"] == [str(guest.id)]
+
+
 def test_mute_all_excludes_host(api_client, meeting, host_participant, guest, fake_relay):
     api_client.post(f"/meetings/{meeting.id}/mute-all")
 

@@ -4,9 +4,10 @@ import pytest
 from django.utils import timezone
 from livekit.api import ParticipantInfo
 
+from conclave.accounts.tests.factories import UserFactory
 from conclave.meetings.tasks import sweep_meetings
 from conclave.meetings.tests.factories import MeetingFactory
-from conclave.meetings.tests.helpers import reload_row, update_row
+from conclave.meetings.tests.helpers import get_recipient_ids, reload_row, update_row
 
 
 @pytest.fixture
@@ -72,3 +73,14 @@ def test_reminder_is_sent_once_when_due(run_sweep, mailoutbox, minutes_ahead, ex
     run_sweep()
 
     assert len(mailoutbox) == expected_count
+
+
+def test_reminder_reaches_phones_of_host_and_invitees(run_sweep, published_events):
+    meeting = MeetingFactory(start_at=get_time(9), is_reminder_pending=True)
+    invitee = UserFactory()
+    meeting.invitees.add(invitee)
+
+    run_sweep()
+
+    expected_ids = {str(meeting.host_id), str(invitee.id)}
+    assert get_recipient_ids(published_events, "meeting.reminder") == expected_ids

@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from conclave.accounts.authentication import get_device
+from conclave.accounts.authentication import get_device, get_user
 from conclave.common.validation import validate_input
 from conclave.common.views import PublicAPIView
 from conclave.meetings import relay
@@ -118,6 +118,25 @@ class QualityReportView(ParticipantAPIView):
         participant = get_participant(request, meeting_id)
         data = validate_input(serializers.CallQualitySerializer, request.data)
         participation.record_quality(participant=participant, **data)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class GuestReportView(APIView):
+    throttle_scope = "report"
+
+    @extend_schema(
+        operation_id="report_guest",
+        request=serializers.GuestReportSerializer,
+        responses={204: None},
+    )
+    def post(self, request: Request, meeting_id: UUID, participant_id: UUID) -> Response:
+        """Reports a participant who has no account. `POST /reports` reports a member."""
+        participation.report_guest(
+            reporter=get_user(request),
+            meeting_id=meeting_id,
+            participant_id=participant_id,
+            **validate_input(serializers.GuestReportSerializer, request.data),
+        )
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

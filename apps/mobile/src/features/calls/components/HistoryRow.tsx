@@ -19,6 +19,7 @@ export function HistoryRow({ call, callCount }: HistoryEntry): ReactNode {
   const isMissed = isMissedCall(call, userId);
   const peer = toProfile(isOutgoing ? call.callee : call.caller);
   const name = peer.displayName;
+  const nameColor = isMissed ? 'danger' : 'text';
   const arrowColor = call.answered_at ? 'success' : 'textMuted';
 
   function openConversation(): void {
@@ -32,9 +33,14 @@ export function HistoryRow({ call, callCount }: HistoryEntry): ReactNode {
         <Touchable disabled={peer.isDeleted} onPress={openConversation} style={styles.summary}>
           <Avatar name={name} />
           <View style={styles.texts}>
-            <Text variant="bodyStrong" color={isMissed ? 'danger' : 'text'} numberOfLines={2}>
-              {callCount > 1 ? t('history.repeated', { name, number: callCount }) : name}
-            </Text>
+            <View style={styles.details}>
+              <Text variant="bodyStrong" color={nameColor} numberOfLines={1} style={styles.text}>
+                {name}
+              </Text>
+              {callCount > 1 && (
+                <Text variant="bodyStrong" color={nameColor}>{`(${callCount})`}</Text>
+              )}
+            </View>
             <View style={styles.details}>
               <Icon
                 name={isOutgoing ? 'arrow-up' : 'arrow-down'}
@@ -42,7 +48,7 @@ export function HistoryRow({ call, callCount }: HistoryEntry): ReactNode {
                 color={isMissed ? 'danger' : arrowColor}
                 label={t(isOutgoing ? 'history.outgoing' : 'history.incoming')}
               />
-              <Text variant="small" color="textMuted" style={styles.description}>
+              <Text variant="small" color="textMuted" style={styles.text}>
                 {describeCall(call, userId)}
               </Text>
             </View>

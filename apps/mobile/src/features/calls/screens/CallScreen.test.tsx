@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 
 import {
   CALL_PEER,
@@ -12,7 +13,7 @@ import { renderScreen } from '../../../../testing/render';
 import { CallScreen } from './CallScreen';
 
 // Its animation frames would update the screen outside `act`.
-jest.mock('react-native-countdown-circle-timer', () => ({ CountdownCircleTimer: () => null }));
+jest.mock('react-native-countdown-circle-timer', () => ({ CountdownCircleTimer: jest.fn() }));
 
 let phone: ReturnType<typeof createCallFixture>;
 
@@ -46,6 +47,29 @@ it.each([
   await pressButton(buttonName);
 
   expect(phone.media.execute.mock.calls.map(([{ type }]) => type)).toEqual(expectedTypes);
+});
+
+it('starts the countdown circle at the time that is left to ring', async () => {
+  const call = createIncomingCall({ remaining_ring_ms: 30_000 });
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+  await act(async () => phone.events.emit('call.ring', call));
+  clock.mockRestore();
+
+  expect(jest.mocked(CountdownCircleTimer).mock.lastCall?.[0]).toMatchObject({
+    isPlaying: true,
+    duration: 45,
+    initialRemainingTime: 30,
+  });
+});
+
+it('flips the camera', async () => {
+  await startCall();
+  await act(async () => phone.media.updateSnapshot({ camera: 'on' }));
+
+  await pressButton('Flip camera');
+
+  expect(phone.media.execute).toHaveBeenCalledWith({ type: 'flipCamera' });
 });
 
 it('switches to the speaker', async () => {

@@ -32,6 +32,12 @@ export function AttendeeActionSheet({
     if (isConfirmed) await session.manageParticipant(identity, action).catch(showError);
   }
 
+  function openReport(): void {
+    const meetingId = session.context.preview.id;
+    if (userId) navigation.navigate('Report', { userId, displayName: name });
+    else navigation.navigate('ReportGuest', { meetingId, participantId: identity, name });
+  }
+
   return (
     <ActionSheet
       isOpen={isOpen}
@@ -50,11 +56,7 @@ export function AttendeeActionSheet({
             icon: 'star-outline',
             onPress: () => confirmAction('make_host'),
           },
-        userId !== null && {
-          label: t('participants.report'),
-          icon: 'flag-outline',
-          onPress: () => navigation.navigate('Report', { userId, displayName: name }),
-        },
+        { label: t('participants.report'), icon: 'flag-outline', onPress: openReport },
         userId !== null && {
           label: t('participants.block'),
           icon: 'ban-outline',

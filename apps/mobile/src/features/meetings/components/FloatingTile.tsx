@@ -29,6 +29,7 @@ export function FloatingTile({ tile, area, corner, onMove }: FloatingTileProps):
   const { x, y, width, height } = tile.video.rectangle;
 
   const dragGesture = Gesture.Pan()
+    .withTestId('tile-drag')
     .runOnJS(true)
     .onChange(({ translationX, translationY }) => setOffset({ x: translationX, y: translationY }))
     .onEnd(({ translationX, translationY }) =>

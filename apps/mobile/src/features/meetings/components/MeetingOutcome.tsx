@@ -14,7 +14,7 @@ const OUTCOMES = {
   guests_not_allowed: { icon: 'business-outline', tone: 'secure', canRetry: false },
   e2ee_requires_account: { icon: 'lock-closed-outline', tone: 'secure', canRetry: false },
   encryption_changed: { icon: 'warning-outline', tone: 'danger', canRetry: false },
-  key_changed: { icon: 'shield-outline', tone: 'danger', canRetry: false },
+  key_changed: { icon: 'shield-outline', tone: 'danger', canRetry: true },
   encryption_unsupported: { icon: 'lock-open-outline', tone: 'warning', canRetry: false },
   joined_elsewhere: { icon: 'phone-portrait-outline', tone: 'secure', canRetry: true },
   relay_unavailable: { icon: 'server-outline', tone: 'warning', canRetry: true },
@@ -35,7 +35,7 @@ interface MeetingOutcomeProps {
   message?: string;
   onRetry: () => void;
   onClose: () => void;
-  /** Further actions. */
+  /** The main action, if it is not to retry or close. */
   children?: ReactNode;
 }
 
@@ -59,7 +59,13 @@ export function MeetingOutcome({
         message={message ?? translateError(cause)}
       >
         {children}
-        {canRetry && <Button label={t('common:actions.retry')} onPress={onRetry} />}
+        {canRetry && (
+          <Button
+            variant={children ? 'neutral' : 'primary'}
+            label={t('common:actions.retry')}
+            onPress={onRetry}
+          />
+        )}
         <Button
           variant={canRetry || children ? 'neutral' : 'primary'}
           label={t('common:actions.done')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { VerifiedBadge } from '@/features/contacts';
-import { Avatar, Button, Icon, IconButton, Text } from '@/shared/components';
+import { Button, Icon, IconButton, Text } from '@/shared/components';
 import { useToast } from '@/shared/hooks';
 import type {
   Attendee,
@@ -15,10 +15,10 @@ import type {
 import { useStyles } from '@/theme';
 
 import { getAttendeeRole } from '../utils/formatMeeting';
+import { AttendeeAvatar } from './AttendeeAvatar';
 import { createStyles } from './styles/ParticipantRows.styles';
 
-interface PersonLineProps {
-  name: string;
+interface PersonLineProps extends Pick<Attendee, 'name' | 'kind'> {
   title?: string;
   role?: string;
   /** The user whose verification is shown. */
@@ -26,11 +26,18 @@ interface PersonLineProps {
   children: ReactNode;
 }
 
-function PersonLine({ name, title = name, role, userId, children }: PersonLineProps): ReactNode {
+function PersonLine({
+  name,
+  kind,
+  title = name,
+  role,
+  userId,
+  children,
+}: PersonLineProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.row}>
-      <Avatar name={name} size={40} />
+      <AttendeeAvatar name={name} kind={kind} size={40} />
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <Text numberOfLines={2} style={styles.title}>
@@ -67,6 +74,7 @@ export function AttendeeRow({
   return (
     <PersonLine
       name={name}
+      kind={attendee.kind}
       title={isLocal ? t('common:you') : name}
       role={getAttendeeRole(attendee)}
       userId={showsVerification ? attendee.userId : null}
@@ -111,7 +119,12 @@ export function WaitingRow({ session, participant }: WaitingRowProps): ReactNode
   // In a high-security room, an admitted participant waits until the host signs their account key.
   const refusal = participant.state === 'admitted' ? 'remove' : 'deny';
   return (
-    <PersonLine name={name} role={getAttendeeRole({ kind, isHost: false })} userId={userId}>
+    <PersonLine
+      name={name}
+      kind={kind}
+      role={getAttendeeRole({ kind, isHost: false })}
+      userId={userId}
+    >
       <Button
         variant="text"
         size="small"

@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, SectionHeader, Sheet } from '@/shared/components';
+import { Button, Sheet } from '@/shared/components';
 import { useSheetSelection, useToast } from '@/shared/hooks';
 import type { Attendee } from '@/shared/services/meetings';
 import { useStyles } from '@/theme';
 
 import { AttendeeActionSheet } from './AttendeeActionSheet';
+import { AttendeeList } from './AttendeeList';
 import { AccessSettings, AiSettings } from './HostSettings';
-import { AttendeeRow, WaitingRow } from './ParticipantRows';
 import type { RoomSectionProps, RoomSheetProps } from './Room';
 import { createStyles } from './styles/ParticipantsSheet.styles';
+import { WaitingList } from './WaitingList';
 
 /** The participant list. For the host it is Host controls. */
 export function ParticipantsSheet({
@@ -25,13 +26,7 @@ export function ParticipantsSheet({
   const styles = useStyles(createStyles);
   const { showToast, showError } = useToast();
   const selection = useSheetSelection<Attendee>();
-  const { isHost, meeting, attendees, waitingParticipants, self } = snapshot;
-  const isMember = self.kind === 'member';
-  const sortedAttendees = [...attendees].sort(
-    (first, second) =>
-      Number(second.isLocal) - Number(first.isLocal) ||
-      Number(second.isHandRaised) - Number(first.isHandRaised),
-  );
+  const { isHost, meeting } = snapshot;
 
   function openActions(attendee: Attendee): void {
     onClose();
@@ -46,27 +41,8 @@ export function ParticipantsSheet({
         title={t(isHost ? 'host.title' : 'participants.title')}
       >
         {isHost && meeting && <AiSettings session={session} meeting={meeting} />}
-        {waitingParticipants.length > 0 && (
-          <SectionHeader
-            title={t('participants.waiting', { number: waitingParticipants.length })}
-          />
-        )}
-        {waitingParticipants.map((participant) => (
-          <WaitingRow key={participant.id} session={session} participant={participant} />
-        ))}
-        <SectionHeader title={t('participants.present', { number: attendees.length })} />
-        {sortedAttendees.map((attendee) => {
-          const hasActions =
-            !attendee.isLocal && (isHost || (isMember && attendee.userId !== null));
-          return (
-            <AttendeeRow
-              key={attendee.identity}
-              attendee={attendee}
-              showsVerification={isMember}
-              onOpenActions={hasActions ? () => openActions(attendee) : undefined}
-            />
-          );
-        })}
+        <WaitingList session={session} snapshot={snapshot} />
+        <AttendeeList snapshot={snapshot} onOpenActions={openActions} />
         {isHost && meeting && (
           <>
             <AccessSettings session={session} meeting={meeting} />

@@ -20,7 +20,7 @@ import { useJoinForm, usePreviewMedia } from '../hooks/usePreJoin';
 import { useLanguageCoverage } from '../hooks/useSpeech';
 import { getLanguageOptions } from '../utils/languageOptions';
 import { CaptureButton, FlipCameraButton } from './CaptureButton';
-import { CaptureNotice } from './CaptureNotice';
+import { CaptureNotices } from './CaptureNotice';
 import { FormOptionField } from './FormOptionField';
 import { PrivacyNote } from './PrivacyNote';
 import { createStyles } from './styles/PreJoinForm.styles';
@@ -68,8 +68,7 @@ export function PreJoinForm({ address, preview, onRefusal }: PreJoinFormProps): 
           <FlipCameraButton media={media.session} backgroundColor="control" size={sizes.control} />
         </View>
       </View>
-      <CaptureNotice media={media.session} device="microphone" />
-      <CaptureNotice media={media.session} device="camera" />
+      <CaptureNotices media={media.session} />
       {isGuest && (
         <FormTextField
           control={form.control}

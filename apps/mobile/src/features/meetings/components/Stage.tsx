@@ -35,6 +35,7 @@ export function Stage({ size, isMinimised, ...room }: StageProps): ReactNode {
   const floatingTile = tiles.find((tile) => tile.video.isFloating);
 
   const panGesture = Gesture.Pan()
+    .withTestId('stage-pan')
     .enabled(isZoomed || pageCount > 1)
     .runOnJS(true)
     .onChange(({ changeX, changeY }) => {
@@ -50,6 +51,7 @@ export function Stage({ size, isMinimised, ...room }: StageProps): ReactNode {
       turnPage(-Math.sign(translationX) * getDirectionSign());
     });
   const pinchGesture = Gesture.Pinch()
+    .withTestId('stage-pinch')
     .enabled(zoom !== null)
     .runOnJS(true)
     .onChange(({ scaleChange }) =>

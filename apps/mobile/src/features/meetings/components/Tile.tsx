@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
-import { Avatar, Icon, Text } from '@/shared/components';
+import { Icon, Text } from '@/shared/components';
 import { useStyles } from '@/theme';
 
 import type { StageTile } from '../hooks/useStageLayout';
 import { getAttendeeRole, joinDetails } from '../utils/formatMeeting';
+import { AttendeeAvatar } from './AttendeeAvatar';
 import { createStyles } from './styles/Tile.styles';
 
-const COMPACT_TILE_WIDTH = 130;
+// In a narrower tile the role has its own badge, since it would leave no room for the name.
+const MIN_INLINE_ROLE_WIDTH = 240;
 const MAX_AVATAR_SIZE = 112;
 
 export function getTileStyle({ video }: StageTile): ViewStyle {
@@ -21,10 +23,11 @@ export function getTileStyle({ video }: StageTile): ViewStyle {
 export function TilePlaceholder({ tile }: { tile: StageTile }): ReactNode {
   const styles = useStyles(createStyles);
   const { width, height } = tile.video.rectangle;
+  const { name, kind } = tile.attendee;
   const avatarSize = Math.min(MAX_AVATAR_SIZE, Math.min(width, height) * 0.42);
   return (
     <View style={styles.placeholder}>
-      {tile.source === 'camera' && <Avatar name={tile.attendee.name} size={avatarSize} />}
+      {tile.source === 'camera' && <AttendeeAvatar name={name} kind={kind} size={avatarSize} />}
     </View>
   );
 }
@@ -43,6 +46,7 @@ export function TileLabels({
   const personName = attendee.isLocal ? t('common:you') : attendee.name;
   const name = source === 'screen' ? t('stage.screen', { name: personName }) : personName;
   const role = getAttendeeRole(attendee);
+  const isRoleInline = attendee.isLocal || video.rectangle.width >= MIN_INLINE_ROLE_WIDTH;
   const label = joinDetails(
     name,
     role,
@@ -64,19 +68,26 @@ export function TileLabels({
       aria-label={label}
       style={[styles.labels, isHighlighted && styles.highlighted]}
     >
-      {attendee.isHandRaised && (
-        <View style={styles.hand}>
-          <Icon name="hand-left" size={16} color="warning" />
-        </View>
-      )}
-      <View style={styles.nameTag}>
+      <View style={styles.badges}>
+        {attendee.isHandRaised && (
+          <View style={styles.hand}>
+            <Icon name="hand-left" size={16} color="warning" />
+          </View>
+        )}
+        {role && !isRoleInline && (
+          <View style={styles.tag}>
+            <Text {...textProps}>{role}</Text>
+          </View>
+        )}
+      </View>
+      <View style={styles.tag}>
         {!attendee.isMicrophoneOn && <Icon name="mic-off-outline" size={14} color="onFill" />}
         {isHighlighted && <Icon name="volume-high" size={14} color="success" />}
         {attendee.hasWeakConnection && <Icon name="cellular-outline" size={14} color="warning" />}
         <Text {...textProps} style={styles.name}>
           {name}
         </Text>
-        {role && video.rectangle.width > COMPACT_TILE_WIDTH && (
+        {role && isRoleInline && !video.isFloating && (
           <Text {...textProps} style={styles.role}>{`· ${role}`}</Text>
         )}
       </View>

@@ -16,16 +16,9 @@ import { useStyles } from '@/theme';
 
 import { useTimeZones } from '../hooks/useMeetingQueries';
 import type { ScheduleValues } from '../hooks/useScheduleForm';
-import { formatTimeZone } from '../utils/formatMeeting';
+import { filterTimeZones, getTimeZoneCity, getTimeZoneRegion } from '../utils/timeZones';
 import { PickerModal } from './PickerModal';
 import { createStyles } from './styles/TimeZoneField.styles';
-
-function normaliseSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\s_/-]/g, '');
-}
 
 function TimeZoneList({
   value,
@@ -40,9 +33,7 @@ function TimeZoneList({
   const [search, setSearch] = useState('');
   if (!timeZones) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />;
 
-  const matches = timeZones.filter((timeZone) =>
-    normaliseSearchText(timeZone).includes(normaliseSearchText(search)),
-  );
+  const matches = filterTimeZones(timeZones, value, search);
   return (
     <>
       <View style={styles.search}>
@@ -69,8 +60,8 @@ function TimeZoneList({
             <ListRow
               role="radio"
               aria-checked={item === value}
-              title={formatTimeZone(item)}
-              subtitle={item}
+              title={getTimeZoneCity(item)}
+              subtitle={getTimeZoneRegion(item)}
               trailing={<SelectionMark isSelected={item === value} />}
               onPress={() => onSelect(item)}
             />
@@ -99,7 +90,7 @@ export function TimeZoneField({ control }: { control: Control<ScheduleValues> })
     <>
       <SelectField
         label={label}
-        value={formatTimeZone(value)}
+        value={getTimeZoneCity(value)}
         icon="globe-outline"
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}

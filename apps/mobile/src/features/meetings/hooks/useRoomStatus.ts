@@ -1,3 +1,4 @@
+import { useStore } from 'jotai';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,9 @@ import { getDisplayedStep } from '@/shared/services/media';
 import type { MeetingSession, OpenMeetingSnapshot } from '@/shared/services/meetings';
 import { formatTimecode } from '@/shared/utils';
 
-import { getEnabledAiFlags, joinDetails } from '../utils/formatMeeting';
+import { stageFrameAtom } from '../state';
+import { findAnnouncement } from '../utils/announcements';
+import { joinDetails } from '../utils/formatMeeting';
 
 /** Returns the elapsed time and the quality step, such as "24:08 · 1080p". */
 export function useRoomStatusText({ status, meeting, media }: OpenMeetingSnapshot): string {
@@ -24,6 +27,7 @@ export function useRoomStatusText({ status, meeting, media }: OpenMeetingSnapsho
 export function useRoomAnnouncements(session: MeetingSession): void {
   const { t } = useTranslation('meetings');
   const { showToast } = useToast();
+  const store = useStore();
 
   useEffect(() => {
     const { events } = session.context.media.session;
@@ -35,18 +39,15 @@ export function useRoomAnnouncements(session: MeetingSession): void {
       const before = previous;
       const after = session.getSnapshot();
       previous = after;
-      if (before.status === 'closed' || after.status === 'closed' || !after.meeting) return;
-      const previousFlags = getEnabledAiFlags(before.meeting ?? session.context.preview);
-      const newFlag = getEnabledAiFlags(after.meeting).find(
-        (flag) => !previousFlags.includes(flag),
-      );
-      if (newFlag && !after.isHost)
-        showToast(t('ai.enabled', { features: t(`ai.names.${newFlag}`) }));
-      if (before.meeting && after.isHost && !before.isHost) showToast(t('announcements.host'));
+      if (before.status === 'closed' || after.status === 'closed') return;
+      const { preview } = session.context;
+      const isMinimised = store.get(stageFrameAtom) === null;
+      const announcement = findAnnouncement({ before, after, preview, isMinimised });
+      if (announcement) showToast(announcement);
     });
     return () => {
       events.off('mutedRemotely', announceMute);
       unsubscribe();
     };
-  }, [session, showToast, t]);
+  }, [session, showToast, store, t]);
 }

@@ -25,12 +25,8 @@ import { InvitePanel } from '../components/InvitePanel';
 import { MeetingTags } from '../components/MeetingCard';
 import { MeetingLoader } from '../components/MeetingLoader';
 import { useCancelMeeting } from '../hooks/useMeetingActions';
-import {
-  formatAttendance,
-  formatTimeRange,
-  formatTimeZone,
-  joinDetails,
-} from '../utils/formatMeeting';
+import { formatAttendance, formatTimeRange, joinDetails } from '../utils/formatMeeting';
+import { getTimeZoneCity } from '../utils/timeZones';
 import { createStyles } from './styles/MeetingDetailsScreen.styles';
 
 export function MeetingDetailsScreen({ route }: ScreenProps<'MeetingDetails'>): ReactNode {
@@ -78,7 +74,7 @@ function DetailsContent({ details }: { details: MeetingDetails }): ReactNode {
             isElsewhere &&
               t('details.timeZone', {
                 time: details.start_time,
-                timeZone: formatTimeZone(meeting.time_zone),
+                timeZone: getTimeZoneCity(meeting.time_zone),
               }),
           )}
         />

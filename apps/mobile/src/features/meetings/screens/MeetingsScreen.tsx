@@ -32,10 +32,9 @@ export function MeetingsScreen(): ReactNode {
   const refresh = useMutation({
     mutationFn: () => Promise.all([upcoming.refetch(), past.refetch()]),
   });
-  const sections = groupMeetings(
-    upcoming.data ?? [],
-    upcoming.hasNextPage ? [] : (past.data ?? []),
-  );
+  // Past meetings alone would suggest that nothing is scheduled.
+  const isUpcomingComplete = upcoming.data !== undefined && !upcoming.hasNextPage;
+  const sections = groupMeetings(upcoming.data ?? [], isUpcomingComplete ? (past.data ?? []) : []);
 
   function loadNextPage(): void {
     const query = upcoming.hasNextPage ? upcoming : past;

@@ -30,11 +30,6 @@ export function formatAttendance({ started_at, ended_at, attendee_count }: Meeti
   );
 }
 
-/** "New York" for `America/New_York`. */
-export function formatTimeZone(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
 /** "123-456-7890". Unlike spaces, hyphens keep the groups in order in right-to-left text. */
 export function formatMeetingCode(code: string): string {
   return [code.slice(0, 3), code.slice(3, 6), code.slice(6)].join('-');

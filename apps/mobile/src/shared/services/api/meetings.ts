@@ -29,6 +29,11 @@ export interface MeetingsApi {
   ): Promise<Schemas['Participant']>;
   leaveWaitingRoom(id: string): Promise<void>;
   reportQuality(id: string, body: Schemas['CallQualityRequest']): Promise<void>;
+  reportGuest(
+    id: string,
+    participantId: string,
+    body: Schemas['GuestReportRequest'],
+  ): Promise<void>;
 
   updateSettings(
     id: string,
@@ -65,6 +70,8 @@ export function createMeetingsApi(http: AxiosInstance): MeetingsApi {
       (await http.patch(`/meetings/${id}/attendance`, body)).data,
     leaveWaitingRoom: async (id) => (await http.delete(`/meetings/${id}/attendance`)).data,
     reportQuality: (id, body) => post(`${id}/quality`, body),
+    reportGuest: (id, participantId, body) =>
+      post(`${id}/participants/${participantId}/reports`, body),
 
     updateSettings: async (id, body) => (await http.patch(`/meetings/${id}/settings`, body)).data,
     manageParticipant: (id, participantId, body) =>

@@ -16,5 +16,5 @@ export const createStyles = () =>
     },
     texts: { flex: 1 },
     details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    description: { flexShrink: 1 },
+    text: { flexShrink: 1 },
   });

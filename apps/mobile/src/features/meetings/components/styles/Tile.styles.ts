@@ -14,19 +14,21 @@ export const createStyles = ({ colors }: Theme) =>
     labels: {
       flex: 1,
       alignItems: 'flex-start',
+      justifyContent: 'space-between',
       padding: 6,
       borderWidth: 2,
       borderColor: 'transparent',
       borderRadius: radii.lg,
     },
     highlighted: { borderColor: colors.success },
+    badges: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
     hand: { padding: 6, borderRadius: radii.full, backgroundColor: colors.warningTint },
-    nameTag: {
+    tag: {
+      flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
       maxWidth: '100%',
-      marginTop: 'auto',
       paddingHorizontal: spacing.sm,
       paddingVertical: spacing.xs,
       borderRadius: radii.sm,
