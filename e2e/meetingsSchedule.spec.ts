@@ -7,6 +7,7 @@ import {
   AUDIO_ONLY,
   expectConnected,
   getButton,
+  getInvitePath,
   joinFromList,
   openMemberPhone,
   scheduleMeeting,
@@ -119,4 +120,13 @@ test('a guest who types the code of an encrypted room is told why they cannot jo
   await expect(
     guest.getByText(/end-to-end encrypted, so guests and SIP room systems can’t join/),
   ).toBeVisible();
+});
+
+test('a mistyped link has a screen of its own', async ({ openPhone }) => {
+  const meeting = await scheduleMeeting(await createTestUser('Amara Okafor'));
+  const guest = await openPhone();
+
+  await openSignedOut(guest, getInvitePath(meeting).slice(0, -1));
+
+  await expect(guest.getByRole('heading', { name: 'Meeting not found' })).toBeVisible();
 });

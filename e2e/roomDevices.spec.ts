@@ -28,24 +28,26 @@ import { runManageCommand } from './support/stack';
 
 test.afterEach(stopSimulators);
 
-test('an expired QR code is refused, and a fresh one adds the device to the list', async ({
-  openPhone,
-}) => {
-  const device = await createRoomDevice('Thames room');
-  const simulator = await startSimulator(device);
-  const { page } = await openSignedInPhone(openPhone, 'Amara Okafor');
-  await openSettingsRow(page, 'Room devices');
-  await pressButton(page, 'Pair room device');
+test(
+  'an expired QR code is refused, and a fresh one adds the device to the list',
+  { tag: '@acceptance-09' },
+  async ({ openPhone }) => {
+    const device = await createRoomDevice('Thames room');
+    const simulator = await startSimulator(device);
+    const { page } = await openSignedInPhone(openPhone, 'Amara Okafor');
+    await openSettingsRow(page, 'Room devices');
+    await pressButton(page, 'Pair room device');
 
-  await scanQrCode(page, (await createPairingCode(device, 301)).qr_content);
-  await expect(page.getByText('Code expired, refresh on device')).toBeVisible();
+    await scanQrCode(page, (await createPairingCode(device, 301)).qr_content);
+    await expect(page.getByText('Code expired, refresh on device')).toBeVisible();
 
-  await scanQrCode(page, await simulator.waitForOutput(/conclave-room:\S+/));
-  await expect(page.getByRole('heading', { name: 'Thames room' })).toBeVisible();
-  await expect(page.getByText('Video bar')).toBeVisible();
-  await pressButton(page, 'Confirm');
-  await expect(page.getByRole('button', { name: 'Thames room' })).toContainText('Online');
-});
+    await scanQrCode(page, await simulator.waitForOutput(/conclave-room:\S+/));
+    await expect(page.getByRole('heading', { name: 'Thames room' })).toBeVisible();
+    await expect(page.getByText('Video bar')).toBeVisible();
+    await pressButton(page, 'Confirm');
+    await expect(page.getByRole('button', { name: 'Thames room' })).toContainText('Online');
+  },
+);
 
 test('a used code, a foreign device and an unrelated QR code each get their own refusal', async ({
   openPhone,

@@ -9,6 +9,7 @@ import { recordPeerConnections } from './media';
 import { stackConfig } from './stack';
 
 type Meeting = Schemas['Meeting'];
+type Plan = Schemas['ScheduleRequest'];
 
 export const AUDIO_ONLY = { hasCamera: false };
 
@@ -31,12 +32,8 @@ export function getInvitePath(meeting: Pick<Meeting, 'invite_url'>) {
   return new URL(meeting.invite_url).pathname;
 }
 
-export async function scheduleMeeting(
-  host: TestUser,
-  plan: Partial<Schemas['ScheduleRequest']> = {},
-  start = new Date(),
-) {
-  const { meeting } = await getMeetingsApi(host).scheduleMeeting({
+export function createMeetingPlan(overrides: Partial<Plan> = {}, start = new Date()): Plan {
+  return {
     title: 'Flood response briefing',
     start_date: start.toISOString().slice(0, 10),
     start_time: start.toISOString().slice(11, 16),
@@ -47,8 +44,12 @@ export async function scheduleMeeting(
     invitee_ids: [],
     recurrence: 'none',
     occurrence_count: 1,
-    ...plan,
-  });
+    ...overrides,
+  };
+}
+
+export async function scheduleMeeting(host: TestUser, plan?: Partial<Plan>, start?: Date) {
+  const { meeting } = await getMeetingsApi(host).scheduleMeeting(createMeetingPlan(plan, start));
   return meeting;
 }
 
@@ -99,7 +100,7 @@ export async function joinFromList(page: Page, title: string, options?: { hasCam
 /** Returns a host who is connected to a new meeting. */
 export async function startMeeting(
   openPhone: OpenPhone,
-  plan: Partial<Schemas['ScheduleRequest']> = {},
+  plan: Partial<Plan> = {},
   options?: { hasCamera: boolean },
 ) {
   const { page, user } = await openMemberPhone(openPhone, 'Amara Okafor');

@@ -22,6 +22,8 @@ import { queryServerDatabase } from './stack';
 
 const WAV_HEADER_BYTES = 44;
 const NOISE_AMPLITUDE = 1200;
+const MIN_CLEAR_CONFIDENCE = 0.6;
+const RECOGNITION_TIMEOUT_MS = 15_000;
 
 export const DECISION = 'We agreed to send the report to the minister on Monday.';
 export const ACTION = 'I will call the police station tomorrow morning.';
@@ -36,6 +38,25 @@ function synthesizeSpeech(text: string) {
 
 export function speakText(page: Page, text: string) {
   return playAudioFile(page, synthesizeSpeech(text));
+}
+
+/** Repeats `text`, as a person would, if a dropout in the real-time audio made it unclear. */
+export async function speakUntilRecognised(
+  page: Page,
+  meetingId: string,
+  text: string,
+  keywords: string,
+) {
+  const findSegments = () =>
+    queryServerDatabase(
+      `SELECT text, confidence FROM speech_transcriptsegment
+       WHERE meeting_id = $1 AND strpos(text, $2) > 0 AND confidence >= $3`,
+      [meetingId, keywords, MIN_CLEAR_CONFIDENCE],
+    );
+  await expect(async () => {
+    await speakText(page, text);
+    await expect.poll(findSegments, { timeout: RECOGNITION_TIMEOUT_MS }).not.toHaveLength(0);
+  }).toPass({ timeout: 4 * RECOGNITION_TIMEOUT_MS });
 }
 
 export function speakTextInNoise(page: Page, text: string) {
