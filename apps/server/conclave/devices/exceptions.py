@@ -1,5 +1,10 @@
 from rest_framework import status
-from rest_framework.exceptions import APIException
+from rest_framework.exceptions import APIException, PermissionDenied
+
+
+class KeysRequired(PermissionDenied):
+    default_code = "keys_required"
+    default_detail = "The device has not published its keys."
 
 
 class StaleDeviceList(APIException):

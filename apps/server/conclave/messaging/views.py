@@ -36,6 +36,7 @@ class EnvelopePagination(CursorPagination):
 class SyncView(ListAPIView):
     """Lists the caller's conversations. A device fetches those that are ahead of its cursors."""
 
+    permission_classes = [IsMember, HasKeys]
     serializer_class = serializers.ConversationStatusSerializer
     pagination_class = SyncPagination
 
@@ -44,6 +45,7 @@ class SyncView(ListAPIView):
 
 
 class DirectConversationView(APIView):
+    permission_classes = [IsMember, HasKeys]
     throttle_scope = "conversation_change"
 
     @extend_schema(
@@ -59,6 +61,8 @@ class DirectConversationView(APIView):
 
 
 class ConversationChangesView(APIView):
+    permission_classes = [IsMember, HasKeys]
+
     @extend_schema(
         operation_id="get_conversation_changes",
         parameters=[serializers.ChangesQuerySerializer],
@@ -90,6 +94,8 @@ class RosterView(APIView):
 
 
 class MessageStatusView(APIView):
+    permission_classes = [IsMember, HasKeys]
+
     @extend_schema(
         operation_id="look_up_message_statuses",
         request=serializers.IdListSerializer,
