@@ -14,6 +14,7 @@ import {
 } from '../database/schema';
 import type { MessagingContext } from '../messaging/context';
 import { refreshSummary } from '../messaging/store/conversations';
+import { insertMember, type MemberRow } from '../messaging/store/members';
 import {
   findMessage,
   insertMessage,
@@ -27,7 +28,7 @@ const MESSAGE_PAGE_SIZE = 200;
 interface ConversationRecord {
   type: 'conversation';
   row: typeof conversations.$inferInsert;
-  members: (typeof members.$inferInsert)[];
+  members: MemberRow[];
 }
 
 interface MessageRecord {
@@ -151,7 +152,7 @@ function importConversation(context: MessagingContext, record: ConversationRecor
   const isNew =
     sql.insert(conversations).values(record.row).onConflictDoNothing().returning().all().length > 0;
   // An existing roster is complete. Merging an older one would bring removed members back.
-  if (isNew) for (const member of record.members) sql.insert(members).values(member).run();
+  if (isNew) for (const member of record.members) insertMember(context, member);
   refreshSummary(context, record.row.id);
 }
 

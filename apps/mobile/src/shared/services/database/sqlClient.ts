@@ -1,5 +1,6 @@
+import { sql as rawSql, type SQL } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
-import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import type { BaseSQLiteDatabase, SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { DatabaseConnection, SqlValue } from '@/platform/database';
 
@@ -35,4 +36,15 @@ export function defineQuery<Query>(
     queries.set(sql, query);
     return query;
   };
+}
+
+/** The `values` or `set` of a `defineQuery` statement: a placeholder named after each column. */
+export function createPlaceholders<Name extends string>(
+  columns: Record<Name, SQLiteColumn>,
+): Record<Name, SQL> {
+  const entries = Object.entries<SQLiteColumn>(columns).map(([name, column]) => [
+    name,
+    rawSql`${rawSql.param(rawSql.placeholder(name), column)}`,
+  ]);
+  return Object.fromEntries(entries);
 }

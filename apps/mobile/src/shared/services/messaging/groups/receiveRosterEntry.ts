@@ -10,6 +10,7 @@ import {
   invalidateRecipients,
   updateConversation,
 } from '../store/conversations';
+import { insertMember } from '../store/members';
 import { insertNotice } from '../store/messages';
 import { applyRosterEntry, type Roster, type RosterChange } from './roster';
 
@@ -40,21 +41,17 @@ function describeChange(change: RosterChange, signerId: string): SystemNotice {
 }
 
 /** `applyRosterEntry` keeps the identity of unchanged members, so only the others are written. */
-function saveMembers({ sql }: MessagingContext, previous: Roster, next: Roster): void {
+function saveMembers(context: MessagingContext, previous: Roster, next: Roster): void {
   const { conversationId } = next;
   const [previousMembers, nextMembers] = [new Set(previous.members), new Set(next.members)];
   for (const { userId } of previous.members.filter((member) => !nextMembers.has(member))) {
-    sql
+    context.sql
       .delete(members)
       .where(and(eq(members.conversationId, conversationId), eq(members.userId, userId)))
       .run();
   }
   for (const member of next.members) {
-    if (!previousMembers.has(member))
-      sql
-        .insert(members)
-        .values({ ...member, conversationId })
-        .run();
+    if (!previousMembers.has(member)) insertMember(context, { ...member, conversationId });
   }
 }
 

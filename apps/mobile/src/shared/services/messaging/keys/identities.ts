@@ -16,7 +16,7 @@ import {
   type SignedDevice,
 } from '../../crypto/identity';
 import { contacts, identities, sessions } from '../../database/schema';
-import { defineQuery } from '../../database/sqlClient';
+import { createPlaceholders, defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import { listSharedConversationIds, saveAnnouncedIdentity } from '../store/contacts';
@@ -121,6 +121,14 @@ function deleteUnlistedSessions(
     .run();
 }
 
+const upsertIdentity = defineQuery((sql) => {
+  const row = createPlaceholders(getTableColumns(identities));
+  return sql
+    .insert(identities)
+    .values(row)
+    .onConflictDoUpdate({ target: identities.userId, set: row });
+});
+
 function pinIdentity(context: MessagingContext, identity: VerifiedIdentity): void {
   const { userId, keyHash } = identity;
   const isOwn = userId === context.userId;
@@ -135,12 +143,7 @@ function pinIdentity(context: MessagingContext, identity: VerifiedIdentity): voi
     ...(pinned?.formerKeyHashes ?? []),
     ...(pinned && isNewKey ? [pinned.keyHash] : []),
   ];
-  const row = { ...identity, formerKeyHashes };
-  context.sql
-    .insert(identities)
-    .values(row)
-    .onConflictDoUpdate({ target: identities.userId, set: row })
-    .run();
+  upsertIdentity(context.sql).run({ ...identity, formerKeyHashes });
   invalidateRecipients(context, isOwn ? undefined : listSharedConversationIds(context, userId));
   if (pinned) deleteUnlistedSessions(context, pinned, identity);
   if (isOwn || !isNewKey) return;

@@ -1,7 +1,8 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql as rawSql } from 'drizzle-orm';
 
 import { deriveDirectConversationId } from '../../crypto/conversationIds';
 import { members } from '../../database/schema';
+import { defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { findContact, updateContact } from '../store/contacts';
 import { findConversation } from '../store/conversations';
@@ -37,17 +38,25 @@ export function recordContactKeyChange(context: MessagingContext, userId: string
   );
 }
 
+const selectMembershipsWithOtherKey = defineQuery((sql) =>
+  sql
+    .select()
+    .from(members)
+    .where(
+      and(
+        eq(members.userId, rawSql.placeholder('userId')),
+        ne(members.keyHash, rawSql.placeholder('keyHash')),
+      ),
+    ),
+);
+
 /** Adds a notice to each shared group whose roster binds a key other than `keyHash`. */
 export function recordMemberKeyChange(
   context: MessagingContext,
   userId: string,
   keyHash: string,
 ): void {
-  const memberships = context.sql
-    .select()
-    .from(members)
-    .where(and(eq(members.userId, userId), ne(members.keyHash, keyHash)))
-    .all();
+  const memberships = selectMembershipsWithOtherKey(context.sql).all({ userId, keyHash });
   for (const { conversationId } of memberships) {
     if (findMember(context, conversationId, context.userId))
       insertKeyChangeNotice(context, conversationId, userId);

@@ -1,6 +1,6 @@
-/** Stores pairwise sessions, and chooses between several with one device as Sesame does. */
+/** Starts pairwise sessions, and chooses between several with one device as Sesame does. */
 
-import { and, desc, eq, inArray, notInArray, type SQL } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import type { Schemas } from '../../api';
 import { decodeBase64 } from '../../crypto/encoding';
@@ -13,43 +13,13 @@ import {
   decryptPairwise,
   encryptPairwise,
   type PairwiseMessage,
-  type Session,
 } from '../../crypto/ratchet';
 import { handshakes, prekeys, sessions } from '../../database/schema';
 import type { MessagingContext } from '../context';
+import { addSession, findActiveSession, findSession, saveActiveSession } from '../store/sessions';
 import { schedulePrekeyCheck } from './prekeys';
 
-/** The active session and five old ones. */
-const MAX_SESSIONS_PER_DEVICE = 6;
 const PREKEY_CHECK_DELAY_MS = 5000;
-
-function isWithDevice({ userId, deviceId }: SignedDevice): SQL | undefined {
-  return and(eq(sessions.userId, userId), eq(sessions.deviceId, deviceId));
-}
-
-function saveActiveSession({ sql }: MessagingContext, device: SignedDevice, state: Session): void {
-  const { userId, deviceId } = device;
-  sql
-    .delete(sessions)
-    .where(and(isWithDevice(device), eq(sessions.sessionId, state.id)))
-    .run();
-  sql.insert(sessions).values({ userId, deviceId, sessionId: state.id, state }).run();
-}
-
-function addSession(context: MessagingContext, device: SignedDevice, state: Session): void {
-  const { sql } = context;
-  saveActiveSession(context, device, state);
-  const retained = sql
-    .select({ rowId: sessions.rowId })
-    .from(sessions)
-    .where(isWithDevice(device))
-    .orderBy(desc(sessions.rowId))
-    .limit(MAX_SESSIONS_PER_DEVICE);
-  sql
-    .delete(sessions)
-    .where(and(isWithDevice(device), notInArray(sessions.rowId, retained)))
-    .run();
-}
 
 function decodePrekey(prekey: Schemas['Prekey']): PublicPrekey {
   return {
@@ -118,20 +88,9 @@ export function encryptToDevice(
   messageContext: Uint8Array,
   plaintext: Uint8Array,
 ): Uint8Array {
-  const active = context.sql
-    .select()
-    .from(sessions)
-    .where(isWithDevice(device))
-    .orderBy(desc(sessions.rowId))
-    .limit(1)
-    .get();
+  const active = findActiveSession(context, device);
   if (!active) throw new ProtocolError(`There is no session with device ${device.deviceId}`);
-  const { session, message } = encryptPairwise(
-    context.crypto,
-    active.state,
-    messageContext,
-    plaintext,
-  );
+  const { session, message } = encryptPairwise(context.crypto, active, messageContext, plaintext);
   saveActiveSession(context, device, session);
   return message;
 }
@@ -175,18 +134,9 @@ export function decryptFromDevice(
   ciphertext: Uint8Array,
 ): Uint8Array {
   const message = decodePairwiseMessage(ciphertext);
-  const existing = context.sql
-    .select()
-    .from(sessions)
-    .where(and(isWithDevice(device), eq(sessions.sessionId, message.sessionId)))
-    .get();
+  const existing = findSession(context, device, message.sessionId);
   if (!existing) return decryptFirstMessage(context, device, messageContext, message);
-  const { session, plaintext } = decryptPairwise(
-    context.crypto,
-    existing.state,
-    messageContext,
-    message,
-  );
+  const { session, plaintext } = decryptPairwise(context.crypto, existing, messageContext, message);
   saveActiveSession(context, device, session);
   return plaintext;
 }

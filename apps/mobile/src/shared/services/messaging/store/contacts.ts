@@ -4,20 +4,24 @@ import { toProfile } from '@/shared/utils/toProfile';
 
 import type { UserProfile } from '../../api';
 import { contacts, conversations, members } from '../../database/schema';
-import { defineQuery } from '../../database/sqlClient';
+import { createPlaceholders, defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import type { Contact, Profile } from '../models';
 
 export type ContactRow = typeof contacts.$inferSelect;
 
-export const CONTACT_COLUMNS = {
-  id: contacts.id,
+const PROFILE_COLUMNS = {
   displayName: contacts.displayName,
   email: contacts.email,
   organisationName: contacts.organisationName,
   isEmailConfirmed: contacts.isEmailConfirmed,
   isDeleted: contacts.isDeleted,
+};
+
+export const CONTACT_COLUMNS = {
+  id: contacts.id,
+  ...PROFILE_COLUMNS,
   isBlocked: contacts.isBlocked,
   verification: contacts.verification,
 };
@@ -48,8 +52,8 @@ export function listBlockedContacts({ sql }: MessagingContext): Contact[] {
     .all();
 }
 
-/** The direct conversation with `userId`, and the groups whose roster names them. */
-export function listSharedConversationIds({ sql }: MessagingContext, userId: string): string[] {
+const selectSharedConversations = defineQuery((sql) => {
+  const userId = rawSql.placeholder('userId');
   const groups = sql
     .select({ id: members.conversationId })
     .from(members)
@@ -58,8 +62,13 @@ export function listSharedConversationIds({ sql }: MessagingContext, userId: str
     .select({ id: conversations.id })
     .from(conversations)
     .where(eq(conversations.peerId, userId))
-    .unionAll(groups)
-    .all()
+    .unionAll(groups);
+});
+
+/** The direct conversation with `userId`, and the groups whose roster names them. */
+export function listSharedConversationIds({ sql }: MessagingContext, userId: string): string[] {
+  return selectSharedConversations(sql)
+    .all({ userId })
     .map(({ id }) => id);
 }
 
@@ -80,20 +89,31 @@ export function updateContact(
   notifyContactChange(context, userId);
 }
 
-export function saveProfile(context: MessagingContext, profile: Profile): void {
-  const { id, displayName, email, organisationName, isEmailConfirmed, isDeleted } = profile;
-  const fields = { displayName, email, organisationName, isEmailConfirmed, isDeleted };
-  context.sql
+const upsertProfile = defineQuery((sql) => {
+  const fields = createPlaceholders(PROFILE_COLUMNS);
+  return sql
     .insert(contacts)
-    .values({ id, ...fields })
-    .onConflictDoUpdate({ target: contacts.id, set: fields })
-    .run();
-  notifyContactChange(context, id);
+    .values({ id: rawSql.placeholder('id'), ...fields })
+    .onConflictDoUpdate({ target: contacts.id, set: fields });
+});
+
+export function saveProfile(context: MessagingContext, profile: Profile): void {
+  upsertProfile(context.sql).run({ ...profile });
+  notifyContactChange(context, profile.id);
 }
 
 export function saveUserProfile(context: MessagingContext, user: UserProfile): void {
   saveProfile(context, toProfile(user));
 }
+
+const updateAnnouncement = defineQuery((sql) => {
+  const { id, announcedRevision, announcedKeyHash } = contacts;
+  const fields = createPlaceholders({ announcedRevision, announcedKeyHash });
+  return sql
+    .update(contacts)
+    .set(fields)
+    .where(and(eq(id, rawSql.placeholder('id')), lte(announcedRevision, fields.announcedRevision)));
+});
 
 export function saveAnnouncedIdentity(
   context: MessagingContext,
@@ -102,9 +122,5 @@ export function saveAnnouncedIdentity(
   announcedKeyHash: string | null,
 ): void {
   saveUserProfile(context, user);
-  context.sql
-    .update(contacts)
-    .set({ announcedRevision, announcedKeyHash })
-    .where(and(eq(contacts.id, user.id), lte(contacts.announcedRevision, announcedRevision)))
-    .run();
+  updateAnnouncement(context.sql).run({ id: user.id, announcedRevision, announcedKeyHash });
 }

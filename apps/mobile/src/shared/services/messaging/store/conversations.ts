@@ -48,6 +48,7 @@ export function updateConversation(
 
 /** Makes the next send check its recipients and encrypt again. Without `ids`, in every conversation. */
 export function invalidateRecipients({ sql }: MessagingContext, ids?: string[]): void {
+  if (ids?.length === 0) return;
   sql
     .update(conversations)
     .set({ recipientEpoch: rawSql`${conversations.recipientEpoch} + 1` })

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, sql as rawSql } from 'drizzle-orm';
 
 import { contacts, members } from '../../database/schema';
-import { defineQuery } from '../../database/sqlClient';
+import { createPlaceholders, defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import type { Contact, SendRestriction } from '../models';
@@ -33,6 +33,14 @@ export function findMember(
   userId: string,
 ): MemberRow | undefined {
   return selectMember(sql).get({ conversationId, userId });
+}
+
+const insertRow = defineQuery((sql) =>
+  sql.insert(members).values(createPlaceholders(getTableColumns(members))),
+);
+
+export function insertMember({ sql }: MessagingContext, member: MemberRow): void {
+  insertRow(sql).run(member);
 }
 
 /** The roster's members whose accounts still exist, in the order in which they joined. */

@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql as rawSql } from 'drizzle-orm';
 
 import { messages, pendingRetries } from '../../database/schema';
-import { defineQuery } from '../../database/sqlClient';
+import { createPlaceholders, defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import type { MessageContent, SystemNotice } from '../models';
@@ -45,15 +45,14 @@ function notifyReplies({ sql, transactions }: MessagingContext, id: string): voi
   for (const reply of replies) transactions.notify(`message:${reply.id}`);
 }
 
-const COLUMN_ENTRIES = Object.entries(getTableColumns(messages));
+const COLUMNS = getTableColumns(messages);
 const DEFAULT_ROW = Object.fromEntries(
-  COLUMN_ENTRIES.map(([name, column]) => [name, column.default ?? null]),
+  Object.entries(COLUMNS).map(([name, column]) => [name, column.default ?? null]),
 );
 
-const insertRow = defineQuery((sql) => {
-  const placeholders = COLUMN_ENTRIES.map(([name]) => [name, rawSql.placeholder(name)]);
-  return sql.insert(messages).values(Object.fromEntries(placeholders)).onConflictDoNothing();
-});
+const insertRow = defineQuery((sql) =>
+  sql.insert(messages).values(createPlaceholders(COLUMNS)).onConflictDoNothing(),
+);
 
 /** Does nothing when a message with the same id exists. */
 export function insertMessage(context: MessagingContext, message: NewMessage): void {
