@@ -51,7 +51,11 @@ export function useMessageSearch(text: string, conversationId?: string): Message
   );
 }
 
-export function useMessageDescription({ content, senderId }: MessageSummary): MessageDescription {
+export function useMessageDescription({
+  content,
+  senderId,
+  state,
+}: MessageSummary): MessageDescription {
   const { userId: ownUserId } = useAccountServices();
   return useMessagingQuery(
     `contact:${senderId}`,
@@ -60,9 +64,10 @@ export function useMessageDescription({ content, senderId }: MessageSummary): Me
         if (content.kind !== 'system') return describeContent(content);
         const findName = (userId: string): string | undefined =>
           queries.getContact(userId)?.displayName;
-        return { text: describeNotice(content.notice, { actorId: senderId, ownUserId, findName }) };
+        const context = { actorId: senderId, ownUserId, isRefused: state === 'failed', findName };
+        return { text: describeNotice(content.notice, context) };
       },
-      [content, senderId, ownUserId],
+      [content, senderId, state, ownUserId],
     ),
   );
 }

@@ -48,6 +48,19 @@ describe('ConversationScreen', () => {
     expect(messaging.messages.retryMessage).toHaveBeenCalledWith('message-1');
   });
 
+  it('retries a refused timer change from its notice', async () => {
+    const notice = { type: 'timerChanged', disappearSeconds: 3600 } as const;
+    const { messaging } = await renderConversation({
+      messages: [
+        createTestMessage({ isOwn: true, state: 'failed', content: { kind: 'system', notice } }),
+      ],
+    });
+
+    await pressButton(/Your timer change wasn’t sent/);
+
+    expect(messaging.messages.retryMessage).toHaveBeenCalledWith('message-1');
+  });
+
   it('shows the offline banner while the socket is disconnected', async () => {
     const realtime = { getStatus: () => 'disconnected' as const, onStatusChange: () => () => {} };
 

@@ -27,6 +27,7 @@ describe('describeNotice', () => {
       describeNotice(notice, {
         actorId: 'kenji',
         ownUserId: 'amara',
+        isRefused: false,
         findName: (userId) => NAMES[userId],
       }),
     ).toBe(expectedText);

@@ -19,6 +19,7 @@ type MemberChange =
 interface NoticeContext {
   actorId: string;
   ownUserId: string;
+  isRefused: boolean;
   findName: (userId: string) => string | undefined;
 }
 
@@ -74,7 +75,7 @@ export function describeContent(content: MessageContent): MessageDescription {
 
 export function describeNotice(
   notice: SystemNotice,
-  { actorId, ownUserId, findName }: NoticeContext,
+  { actorId, ownUserId, isRefused, findName }: NoticeContext,
 ): string {
   const t = i18next.getFixedT(null, 'chats', 'notices');
   const getName = (userId: string): string => findName(userId) ?? t('unknownPerson');
@@ -108,6 +109,7 @@ export function describeNotice(
     case 'memberKeyApproved':
       return describeMemberChange(notice.type, [notice.userId]);
     case 'timerChanged':
+      if (isRefused) return t('timerRefused');
       return notice.disappearSeconds === null
         ? t(`${actorKey}.timerOff`, { actor })
         : t(`${actorKey}.timerSet`, { actor, timer: formatTimer(notice.disappearSeconds) });

@@ -69,7 +69,6 @@ function listConversationRecords({ sql }: MessagingContext): ConversationRecord[
         ...row,
         draft: '',
         recipientVersion: 0,
-        timerSequence: Math.min(row.timerSequence, row.cursor),
       },
       members: sql.select().from(members).where(eq(members.conversationId, row.id)).all(),
     }));

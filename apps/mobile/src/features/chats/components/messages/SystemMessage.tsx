@@ -7,7 +7,12 @@ import type { Message, SystemNotice } from '@/shared/services/messaging/models';
 import { useMembers, useMessageDescription } from '../../hooks/useChatQueries';
 import { NoticeChip } from './NoticeChip';
 
-function KeyChangeNotice({ message, text }: { message: Message; text: string }): ReactNode {
+interface NoticeProps {
+  message: Message;
+  text: string;
+}
+
+function KeyChangeNotice({ message, text }: NoticeProps): ReactNode {
   const { conversationId, senderId: userId } = message;
   const { t } = useTranslation('chats');
   const navigation = useAppNavigation();
@@ -28,6 +33,18 @@ function KeyChangeNotice({ message, text }: { message: Message; text: string }):
   return <NoticeChip icon="shield-outline" text={text} action={action} />;
 }
 
+function TimerNotice({ message, text }: NoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const { messages } = useMessaging();
+  const { showError } = useToast();
+  if (message.state !== 'failed') return <NoticeChip icon="timer-outline" text={text} />;
+  const action = {
+    label: t('actions.retry'),
+    onPress: () => messages.retryMessage(message.id).catch(showError),
+  };
+  return <NoticeChip icon="alert-circle-outline" text={text} action={action} />;
+}
+
 interface SystemMessageProps {
   message: Message;
   notice: SystemNotice;
@@ -36,7 +53,6 @@ interface SystemMessageProps {
 export function SystemMessage({ message, notice }: SystemMessageProps): ReactNode {
   const { text } = useMessageDescription(message);
   if (notice.type === 'keyChanged') return <KeyChangeNotice message={message} text={text} />;
-  return (
-    <NoticeChip icon={notice.type === 'timerChanged' ? 'timer-outline' : undefined} text={text} />
-  );
+  if (notice.type === 'timerChanged') return <TimerNotice message={message} text={text} />;
+  return <NoticeChip text={text} />;
 }

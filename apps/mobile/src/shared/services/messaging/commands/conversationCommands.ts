@@ -12,6 +12,7 @@ import {
 import { assertCanSend } from '../store/members';
 import { PENDING_POSITION } from '../store/messages';
 import { markMessagesRead } from '../store/readState';
+import { getDisappearSeconds } from '../store/timer';
 import type { ConversationCommands } from '../types';
 import { validatePayload } from './messageCommands';
 
@@ -74,7 +75,7 @@ export function createConversationCommands(
     async setTimer(conversationId, disappearSeconds) {
       const conversation = getConversationRow(context, conversationId);
       assertCanSend(context, conversation);
-      if (conversation.disappearSeconds === disappearSeconds) return;
+      if (getDisappearSeconds(context, conversation) === disappearSeconds) return;
       await outbox.enqueue(conversationId, validatePayload({ type: 'timer', disappearSeconds }));
     },
   };

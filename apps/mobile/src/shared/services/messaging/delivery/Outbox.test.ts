@@ -1,10 +1,14 @@
 import { createTestContext, createTestConversation } from '../../../../../testing/messagingContext';
 import { ApiError } from '../../api/ApiError';
+import { outbox as outboxTable } from '../../database/schema';
 import { createMessageCommands } from '../commands/messageCommands';
+import { getConversation } from '../queries/conversations';
 import { getMessage } from '../queries/messageDetails';
 import { updateConversation } from '../store/conversations';
+import { applyTimer } from '../store/timer';
 import { applyUpdate } from '../store/updates';
 import { Outbox } from './Outbox';
+import { findOutboxEntry } from './outboxEntries';
 
 jest.mock('./encryptEntry', () => ({ encryptEntry: () => new Uint8Array(1) }));
 
@@ -58,6 +62,65 @@ describe.each([
 
     expect(request.mock.calls.map(([, { id }]) => id)).toEqual([updateId, updateId]);
     expect(getMessage(context, messageId)).toMatchObject({ state: 'read', failureCode: null });
+  });
+
+  it('is sent again by retryMessage after a restore, which has no outbox', async () => {
+    const { context, conversationId, messageId, outbox, commands } = await createSender();
+    await outbox.enqueue(conversationId, { ...update, messageId });
+    await jest.runAllTimersAsync();
+    context.sql.delete(outboxTable).run();
+
+    await commands.retryMessage(messageId);
+    await jest.runAllTimersAsync();
+
+    expect(context.sql.select().from(outboxTable).all()).toMatchObject([
+      { payload: { ...update, messageId }, sequence: 2 },
+    ]);
+    expect(getMessage(context, messageId)!.failureCode).toBeNull();
+  });
+});
+
+describe('a timer change', () => {
+  const TIMER_CHANGE = { type: 'timer', disappearSeconds: 3600 } as const;
+
+  it('applies to the next message while it is queued', async () => {
+    const { context, conversationId, outbox, commands } = await createSender();
+    context.realtime.getStatus = () => 'disconnected';
+    await outbox.enqueue(conversationId, TIMER_CHANGE);
+
+    const messageId = await commands.sendMessage(conversationId, { kind: 'text', text: 'code' });
+
+    expect(findOutboxEntry(context, messageId)!.disappearSeconds).toBe(3600);
+  });
+
+  it('is undone when the server refuses it', async () => {
+    const { context, conversationId, outbox } = await createSender();
+
+    await outbox.enqueue(conversationId, TIMER_CHANGE);
+    await jest.runAllTimersAsync();
+
+    expect(getConversation(context, conversationId)!.disappearSeconds).toBeNull();
+  });
+
+  it('falls back to a change that arrived while it was queued', async () => {
+    const { context, conversationId, outbox } = await createSender();
+    await outbox.enqueue(conversationId, TIMER_CHANGE);
+
+    applyTimer(context, conversationId, 1, 86_400);
+    await jest.runAllTimersAsync();
+
+    expect(getConversation(context, conversationId)!.disappearSeconds).toBe(86_400);
+  });
+
+  it('applies after a successful retry', async () => {
+    const { context, conversationId, outbox, commands } = await createSender();
+    const noticeId = await outbox.enqueue(conversationId, TIMER_CHANGE);
+    await jest.runAllTimersAsync();
+
+    await commands.retryMessage(noticeId);
+    await jest.runAllTimersAsync();
+
+    expect(getConversation(context, conversationId)!.disappearSeconds).toBe(3600);
   });
 });
 

@@ -10,7 +10,7 @@ import { getHeaderKind, type MessagePayload } from '../payloads';
 import { getConversationRow, type ConversationRow } from '../store/conversations';
 import { assertCanSend } from '../store/members';
 import { PENDING_POSITION, updateMessage, type MessageRow } from '../store/messages';
-import { listUnsentUpdateIds } from '../store/updates';
+import { listOwnUpdates, listUnsentUpdateIds } from '../store/updates';
 import { encryptEntry, prepareRecipients } from './encryptEntry';
 import type { Inbox } from './Inbox';
 import {
@@ -71,9 +71,6 @@ export class Outbox {
     const { context } = this;
     const isFailed = message.state === 'failed';
     const ids = [...(isFailed ? [message.id] : []), ...listUnsentUpdateIds(context, message.id)];
-    // A backup restores `failureCode` but not the outbox.
-    if (ids.length === 0)
-      throw new MessagingError('invalid_message', `Message ${message.id} has no unsent entry`);
     await Promise.all(ids.map((id) => context.offlineQueue.add(id)));
     context.transactions.run(() =>
       updateMessage(context, message, {
@@ -82,6 +79,10 @@ export class Outbox {
       }),
     );
     for (const id of ids) this.appendId(message.conversationId, id);
+    if (ids.length > 0) return;
+    // A backup restores the updates and `failureCode`, but not the outbox.
+    for (const update of listOwnUpdates(context, message))
+      await this.enqueue(message.conversationId, update);
   }
 
   scheduleSending(conversationId: string): void {

@@ -9,14 +9,10 @@ import {
   type MessagePayload,
   type MessagePlaintext,
 } from '../payloads';
-import { getConversationRow, updateConversationSilently } from '../store/conversations';
+import { getConversationRow } from '../store/conversations';
 import { getMessageRow, insertMessage, PENDING_POSITION, updateMessage } from '../store/messages';
-import {
-  applyTimer,
-  applyUpdate,
-  clearResolvedFailure,
-  listUnsentUpdateIds,
-} from '../store/updates';
+import { applyTimer, getDisappearSeconds } from '../store/timer';
+import { applyUpdate, clearResolvedFailure, listUnsentUpdateIds } from '../store/updates';
 import { getMessageFields } from './messageFields';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
@@ -71,7 +67,7 @@ export function createOutboxEntry(
 ): void {
   const conversation = getConversationRow(context, conversationId);
   const origin = { id, conversationId, senderId: context.userId, position: PENDING_POSITION };
-  let { disappearSeconds } = conversation;
+  let disappearSeconds = getDisappearSeconds(context, conversation);
   if ('messageId' in payload) {
     // An edit contains the text, so an update expires on the server as its target does.
     disappearSeconds = getMessageRow(context, payload.messageId).disappearSeconds;
@@ -85,10 +81,7 @@ export function createOutboxEntry(
       state: 'queued',
     });
   }
-  if (payload.type === 'timer') {
-    disappearSeconds = payload.disappearSeconds;
-    applyTimer(context, origin, disappearSeconds);
-  }
+  if (payload.type === 'timer') disappearSeconds = payload.disappearSeconds;
   const subjectId = 'messageId' in payload ? payload.messageId : id;
   context.sql
     .insert(outbox)
@@ -97,19 +90,17 @@ export function createOutboxEntry(
 }
 
 /** Replaces `PENDING_POSITION`, so that later changes by other devices can win again. */
-function settlePosition(context: MessagingContext, entry: OutboxEntry, position: number): void {
-  const { id, conversationId, subjectId, payload } = entry;
-  if (id !== subjectId) {
-    const isThisUpdate = and(
-      eq(messageUpdates.messageId, subjectId),
-      eq(messageUpdates.updateId, id),
-    );
-    context.sql.update(messageUpdates).set({ position }).where(isThisUpdate).run();
-  } else if (payload.type === 'timer') {
-    const isLatest =
-      getConversationRow(context, conversationId).disappearSeconds === payload.disappearSeconds;
-    if (isLatest) updateConversationSilently(context, conversationId, { timerSequence: position });
-  }
+function setUpdatePosition(
+  { sql }: MessagingContext,
+  { id, subjectId }: OutboxEntry,
+  position: number,
+): void {
+  if (id === subjectId) return;
+  const isThisUpdate = and(
+    eq(messageUpdates.messageId, subjectId),
+    eq(messageUpdates.updateId, id),
+  );
+  sql.update(messageUpdates).set({ position }).where(isThisUpdate).run();
 }
 
 /** Does nothing when the entry is gone or already acknowledged. Call it in a transaction. */
@@ -122,7 +113,9 @@ export function markEntrySent(
   const entry = findOutboxEntry(context, id);
   if (entry?.sequence !== null) return;
   updateOutboxEntry(context, id, { sequence, acknowledgedAt: Date.now(), ciphertext: null });
-  settlePosition(context, entry, sequence);
+  setUpdatePosition(context, entry, sequence);
+  if (entry.payload.type === 'timer')
+    applyTimer(context, entry.conversationId, sequence, entry.payload.disappearSeconds);
   const message = getMessageRow(context, entry.subjectId);
   // A deletion replaces the entry of its target, which may not have been acknowledged yet.
   const isReplacement = entry.payload.type === 'delete' && message.state === 'queued';
@@ -143,7 +136,7 @@ export function markEntryFailed(context: MessagingContext, id: string, failureCo
   if (entry?.sequence !== null) return;
   const position = getConversationRow(context, entry.conversationId).cursor;
   context.transactions.run(() => {
-    settlePosition(context, entry, position);
+    setUpdatePosition(context, entry, position);
     if (id === entry.subjectId)
       updateMessage(context, entry, { state: 'failed', failureCode, position });
     else if (listUnsentUpdateIds(context, entry.subjectId).includes(id))

@@ -26,7 +26,8 @@ import { findContact } from '../store/contacts';
 import { getConversationRow, type ConversationRow } from '../store/conversations';
 import { findMember } from '../store/members';
 import { findMessage, insertMessage, replaceContent, type NewMessage } from '../store/messages';
-import { applyStoredEdit, applyTimer, applyUpdate } from '../store/updates';
+import { applyTimer } from '../store/timer';
+import { applyStoredEdit, applyUpdate } from '../store/updates';
 import { getMessageFields } from './messageFields';
 import { markEntrySent } from './outboxEntries';
 import { queueReceipt } from './receipts';
@@ -89,7 +90,8 @@ function storePlaintext(
     throw new ProtocolError(`The payload is not of kind ${header.kind}`);
   const origin = { ...header, position: header.sequence };
   if ('messageId' in payload) return applyUpdate(context, origin, payload);
-  if (payload.type === 'timer') applyTimer(context, origin, payload.disappearSeconds);
+  if (payload.type === 'timer')
+    applyTimer(context, conversation.id, header.sequence, payload.disappearSeconds);
 
   const fields = getMessageFields(
     payload.type === 'content' ? registerAttachment(context, payload) : payload,

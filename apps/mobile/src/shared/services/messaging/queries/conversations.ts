@@ -12,6 +12,7 @@ import {
   listActiveMembers,
 } from '../store/members';
 import { findMessage } from '../store/messages';
+import { getDisappearSeconds } from '../store/timer';
 import type { MessagingQueries } from '../types';
 import { toMessageSummary } from './messageDetails';
 
@@ -69,7 +70,7 @@ function countMembers({ sql }: MessagingContext, conversationId: string): number
 export function getConversation(context: MessagingContext, id: string): Conversation | null {
   const row = findConversation(context, id);
   if (!row) return null;
-  const { type, disappearSeconds, isMuted, isPinned, unreadCount, draft, lastActivityAt } = row;
+  const { type, isMuted, isPinned, unreadCount, draft, lastActivityAt } = row;
   const peer = row.peerId ? findContact(context, row.peerId) : null;
   const lastMessage = row.lastMessageId && findMessage(context, row.lastMessageId);
   const sendRestriction = getSendRestriction(context, row);
@@ -84,7 +85,7 @@ export function getConversation(context: MessagingContext, id: string): Conversa
       !sendRestriction &&
       findMember(context, id, context.userId)?.isAdministrator === true,
     sendRestriction,
-    disappearSeconds,
+    disappearSeconds: getDisappearSeconds(context, row),
     isMuted,
     isPinned,
     unreadCount,

@@ -1,11 +1,10 @@
-/** Changes to an earlier message or to the timer. Of two changes, the higher position wins. */
+/** Changes to an earlier message. Of two changes, the higher position wins. */
 
 import { and, eq, isNull, lte, ne } from 'drizzle-orm';
 
 import { messageUpdates, outbox } from '../../database/schema';
 import type { MessagingContext } from '../context';
 import type { MessageHeader, UpdatePayload } from '../payloads';
-import { getConversationRow, updateConversation } from './conversations';
 import {
   findMessage,
   releaseContent,
@@ -107,12 +106,20 @@ export function applyUpdate(
   context.transactions.notify(`message:${target.id}`);
 }
 
-export function applyTimer(
-  context: MessagingContext,
-  origin: UpdateOrigin,
-  disappearSeconds: number | null,
-): void {
-  const { conversationId, position } = origin;
-  if (position < getConversationRow(context, conversationId).timerSequence) return;
-  updateConversation(context, conversationId, { disappearSeconds, timerSequence: position });
+/** The payloads that reproduce this user's deletion, or their edit, reaction and vote. */
+export function listOwnUpdates(
+  { sql, userId }: MessagingContext,
+  { id: messageId, kind, senderId }: MessageRow,
+): UpdatePayload[] {
+  if (kind === 'deleted' && senderId === userId) return [{ type: 'delete', messageId }];
+  return sql
+    .select()
+    .from(messageUpdates)
+    .where(and(eq(messageUpdates.messageId, messageId), eq(messageUpdates.userId, userId)))
+    .all()
+    .map(({ type, text, optionIndexes }) => {
+      if (type === 'reaction') return { type, messageId, emoji: text };
+      if (type === 'edit') return { type, messageId, text: text ?? '' };
+      return { type, messageId, optionIndexes: optionIndexes ?? [] };
+    });
 }
