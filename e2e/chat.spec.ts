@@ -90,6 +90,13 @@ test(
       await expect(page.getByText(text)).toHaveCount(0);
       await expect(getField(page, 'Message')).toBeVisible();
     }
+    // The server keeps the real time, so its sweep has not run yet.
+    const serverRows = await queryServerDatabase(
+      `SELECT expires_at < now() + interval '61 minutes' AS is_due FROM messaging_message
+       WHERE sender_id = $1 AND kind = 'text'`,
+      [sender.user.id],
+    );
+    expect(serverRows).toEqual([{ is_due: true }]);
   },
 );
 

@@ -1,21 +1,18 @@
 import { randomBytes } from 'node:crypto';
-import { readFile, rm, truncate, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 
 import { pressButton } from './support/accounts';
-import { openChat, openTwoPhones, pickFiles } from './support/chat';
+import { openChat, openTwoPhones, pickFiles, pickOversizedFile } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { queryServerDatabase } from './support/stack';
 
 test(
   'rejects a 5.1 GiB file before uploading',
   { tag: '@acceptance-03' },
-  async ({ openPhone }, testInfo) => {
+  async ({ openPhone }) => {
     const { sender } = await openTwoPhones(openPhone);
-    const sparseFilePath = testInfo.outputPath('Survey.zip');
-    await writeFile(sparseFilePath, '');
-    await truncate(sparseFilePath, Math.round(5.1 * 1024 ** 3));
 
-    await pickFiles(sender.page, 'File', sparseFilePath);
+    await pickOversizedFile(sender.page, 'Survey.zip');
 
     await expect(sender.page.getByRole('alertdialog')).toContainText(
       'Files can be up to 5 GB. “Survey.zip” is over that limit (5.1 GB)',
@@ -25,7 +22,6 @@ test(
         sender.user.id,
       ]),
     ).toEqual([]);
-    await rm(sparseFilePath);
   },
 );
 
@@ -62,4 +58,23 @@ test('plays a voice message recorded by holding the button', async ({ openPhone 
     'aria-valuenow',
     /[1-9]/,
   );
+});
+
+test('keeps a recording as a draft after leaving the chat and restarting', async ({
+  openPhone,
+}) => {
+  const { sender, recipient } = await openTwoPhones(openPhone);
+  await sender.page.getByRole('button', { name: 'Record a voice message' }).hover();
+  await sender.page.mouse.down();
+  await expect(sender.page.getByRole('timer')).toHaveText(/0:(0[1-9]|[1-5]\d)/);
+  await sender.page.mouse.move(360, 600, { steps: 4 });
+  await sender.page.mouse.up();
+
+  await pressButton(sender.page, 'Back');
+  await expect(sender.page.getByText('Draft: Voice message')).toBeVisible();
+  await sender.page.goto('/');
+  await openChat(sender.page, 'Draft: Voice message');
+  await pressButton(sender.page, 'Send');
+
+  await expect(recipient.page.getByRole('button', { name: 'Voice message' })).toBeVisible();
 });

@@ -1,4 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { rm, truncate, writeFile } from 'node:fs/promises';
+
+import { expect, test, type Page } from '@playwright/test';
 
 import { getField, openSignedInPhone, pressButton } from './accounts';
 import type { OpenPhone } from './fixtures';
@@ -61,6 +63,16 @@ export async function pickFiles(
     chooseSheetAction(page, source),
   ]);
   await fileChooser.setFiles(files);
+}
+
+/** Picks a sparse file of 5.1 GiB, and waits for the dialog that refuses it. */
+export async function pickOversizedFile(page: Page, name: string) {
+  const filePath = test.info().outputPath(name);
+  await writeFile(filePath, '');
+  await truncate(filePath, Math.round(5.1 * 1024 ** 3));
+  await pickFiles(page, 'File', filePath);
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await rm(filePath);
 }
 
 export async function selectPerson(page: Page, email: string) {

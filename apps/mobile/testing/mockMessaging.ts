@@ -34,7 +34,11 @@ function createAsyncMock() {
 
 function createQueries(data: MockMessagingData): MessagingQueries {
   return {
-    listConversationIds: jest.fn(() => data.conversations.map(({ id }) => id)),
+    listConversationIds: jest.fn(({ filter }) =>
+      data.conversations
+        .filter(({ isArchived }) => isArchived === (filter === 'archived'))
+        .map(({ id }) => id),
+    ),
     countUnreadConversations: () =>
       data.conversations.filter(({ unreadCount }) => unreadCount > 0).length,
     getConversation: (conversationId) =>
@@ -94,10 +98,17 @@ export function createMockMessaging(initialData: Partial<MockMessagingData> = {}
     conversations: {
       openDirectConversation: jest.fn(),
       markRead: jest.fn(),
-      saveDraft: jest.fn(),
       setMuted: jest.fn(),
       setPinned: jest.fn(),
+      setArchived: jest.fn(),
+      deleteConversation: createAsyncMock(),
       setTimer: createAsyncMock(),
+    },
+    drafts: {
+      saveText: jest.fn(),
+      saveRecording: createAsyncMock(),
+      sendRecording: createAsyncMock(),
+      discardRecording: jest.fn(),
     },
     groups: {
       createGroup: createAsyncMock(),

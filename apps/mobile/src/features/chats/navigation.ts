@@ -1,6 +1,7 @@
 import type { ScreenTable } from '@/app/navigation/types';
 
 import type { PickedFile } from './media/prepareMedia';
+import { ArchivedChatsScreen } from './screens/ArchivedChatsScreen';
 import { ConversationScreen } from './screens/ConversationScreen';
 import { ForwardScreen } from './screens/ForwardScreen';
 import { MediaViewerScreen } from './screens/MediaViewerScreen';
@@ -11,6 +12,7 @@ import { SendFilesScreen } from './screens/SendFilesScreen';
 export type ChatsParamList = {
   /** `messageId` is the message to scroll to and highlight. */
   Conversation: { conversationId: string; messageId?: string };
+  ArchivedChats: undefined;
   SearchMessages: { conversationId: string };
   NewPoll: { conversationId: string };
   SendFiles: { conversationId: string; files: PickedFile[]; replyToId?: string };
@@ -21,6 +23,7 @@ export type ChatsParamList = {
 export const chatScreens: ScreenTable<ChatsParamList> = {
   // A full-screen back gesture would compete with swipe to reply.
   Conversation: { component: ConversationScreen, options: { fullScreenGestureEnabled: false } },
+  ArchivedChats: { component: ArchivedChatsScreen },
   SearchMessages: { component: SearchMessagesScreen },
   NewPoll: { component: NewPollScreen, options: { animation: 'slide_from_bottom' } },
   SendFiles: { component: SendFilesScreen, options: { animation: 'slide_from_bottom' } },

@@ -10,7 +10,7 @@ import {
 } from '@/features/backup';
 import { Button, SubmitButton } from '@/shared/components';
 import { useAppServices } from '@/shared/hooks';
-import type { KeyStatus } from '@/shared/services/messaging/types';
+import type { KeyStatus } from '@/shared/services/messaging/keys/types';
 
 import { useResumeKeys } from '../hooks/useResumeKeys';
 import { useStartFresh } from '../hooks/useStartFresh';

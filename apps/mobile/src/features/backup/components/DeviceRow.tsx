@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { IconButton, IconTile, ListRow, Tag } from '@/shared/components';
-import type { OwnDevice } from '@/shared/services/messaging/types';
+import type { OwnDevice } from '@/shared/services/messaging/keys/types';
 import { formatDay, formatDayAndTime } from '@/shared/utils';
 import { useTheme } from '@/theme';
 

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tan
 import { useTranslation } from 'react-i18next';
 
 import { useAccountServices, useAppNavigation, useConfirm, useToast } from '@/shared/hooks';
-import type { OwnDevice } from '@/shared/services/messaging/types';
+import type { OwnDevice } from '@/shared/services/messaging/keys/types';
 
 import { useRefreshBackups } from './useBackups';
 

@@ -33,9 +33,26 @@ export function useAttachmentUri(attachmentId: string, isEnabled = true): UseQue
   });
 }
 
+type OpenFile = (onReady: (uri: string) => unknown) => void;
+
+/** The function downloads the file if necessary, then calls `onReady`. A failure shows a toast. */
+export function useOpenAttachment(attachmentId: string): OpenFile {
+  const { attachments } = useAccountServices();
+  const { showError } = useToast();
+  return (onReady) => {
+    attachments
+      .download(attachmentId)
+      .then(onReady)
+      .catch((error: unknown) => {
+        const isCancellation =
+          error instanceof AttachmentError && error.code === 'transfer_cancelled';
+        if (!isCancellation) showError(error);
+      });
+  };
+}
+
 interface AttachmentActions {
-  /** Downloads the file if necessary, then calls `onReady`. A failure is shown in a toast. */
-  openFile: (onReady: (uri: string) => unknown) => void;
+  openFile: OpenFile;
   shareFile: () => void;
   /** Stops a download or, after confirmation, removes a message that is still uploading. */
   cancelTransfer: () => Promise<void>;
@@ -50,18 +67,8 @@ export function useAttachmentActions(
   const { mediaFiles } = usePlatform();
   const confirm = useConfirm();
   const { showError } = useToast();
+  const openFile = useOpenAttachment(attachment.id);
   const isUploading = (): boolean => attachments.getState(attachment.id).status === 'uploading';
-
-  const openFile: AttachmentActions['openFile'] = (onReady) => {
-    attachments
-      .download(attachment.id)
-      .then(onReady)
-      .catch((error: unknown) => {
-        const isCancellation =
-          error instanceof AttachmentError && error.code === 'transfer_cancelled';
-        if (!isCancellation) showError(error);
-      });
-  };
 
   return {
     openFile,

@@ -1,7 +1,12 @@
 import { useCallback } from 'react';
 
 import { useAccountServices, useMessagingQuery } from '@/shared/hooks';
-import type { GroupMember, Message, MessageSummary } from '@/shared/services/messaging/models';
+import type {
+  GroupMember,
+  Message,
+  MessageSummary,
+  VoiceContent,
+} from '@/shared/services/messaging/models';
 
 import { describeContent, describeNotice, type MessageDescription } from '../utils/describeMessage';
 
@@ -11,6 +16,16 @@ export function useMessage(messageId: string): Message | null {
   return useMessagingQuery(
     `message:${messageId}`,
     useCallback(({ queries }) => queries.getMessage(messageId), [messageId]),
+  );
+}
+
+export function useVoiceDraft(conversationId: string): VoiceContent | null {
+  return useMessagingQuery(
+    `conversation:${conversationId}`,
+    useCallback(
+      ({ queries }) => queries.getConversation(conversationId)?.voiceDraft ?? null,
+      [conversationId],
+    ),
   );
 }
 
@@ -28,12 +43,12 @@ export function useUnreadConversationCount(): number {
   );
 }
 
-export function useHasConversations(): boolean {
+export function useHasConversations(filter: 'any' | 'archived'): boolean {
   return useMessagingQuery(
     'conversationList',
     useCallback(
-      ({ queries }) => queries.listConversationIds({ filter: 'all', limit: 1 }).length > 0,
-      [],
+      ({ queries }) => queries.listConversationIds({ filter, limit: 1 }).length > 0,
+      [filter],
     ),
   );
 }

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { useAppNavigation, useMessaging, useToast } from '@/shared/hooks';
-import type { OutgoingContent } from '@/shared/services/messaging/types';
+import type { SendOptions } from '@/shared/services/messaging/types';
 
 import { useConversationView, type ComposerTarget } from './useConversationView';
 
@@ -17,19 +17,18 @@ interface Composer {
   clearTarget: () => void;
   /** Sends the text, or saves the edit. A refused text returns to the input. */
   submitText: () => Promise<void>;
-  /** Sends `content`, as a reply if there is a reply target. */
-  sendContent: (content: OutgoingContent) => Promise<void>;
+  sendVoiceDraft: () => Promise<void>;
 }
 
 export function useComposer(): Composer {
   const navigation = useAppNavigation();
-  const { activity, conversations, messages, queries } = useMessaging();
+  const { activity, drafts, messages, queries } = useMessaging();
   const { showError } = useToast();
   const { conversationId, composerTargetAtom, listRef } = useConversationView();
   const [target, setTarget] = useAtom(composerTargetAtom);
   const [draft, setDraft] = useState(() => queries.getConversation(conversationId)?.draft ?? '');
   const saveDraft = useDebouncedCallback(
-    (text: string) => conversations.saveDraft(conversationId, text.trim()),
+    (text: string) => drafts.saveText(conversationId, text.trim()),
     DRAFT_SAVE_DELAY_MS,
   );
 
@@ -40,10 +39,9 @@ export function useComposer(): Composer {
     saveDraft(text);
   };
 
-  const sendContent = async (content: OutgoingContent): Promise<void> => {
-    const replyToId = target?.mode === 'reply' ? target.messageId : undefined;
+  const sendWithReply = async (send: (options: SendOptions) => Promise<unknown>): Promise<void> => {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
-    await messages.sendMessage(conversationId, content, { replyToId });
+    await send({ replyToId: target?.mode === 'reply' ? target.messageId : undefined });
     setTarget(null);
     listRef.current?.scrollToMessage();
   };
@@ -56,7 +54,8 @@ export function useComposer(): Composer {
       } else {
         changeDraft('');
         saveDraft.flush();
-        await sendContent({ kind: 'text', text: draft.trim() });
+        const content = { kind: 'text', text: draft.trim() } as const;
+        await sendWithReply((options) => messages.sendMessage(conversationId, content, options));
       }
     } catch (error) {
       changeDraft(draft);
@@ -74,6 +73,6 @@ export function useComposer(): Composer {
     },
     clearTarget: () => setTarget(null),
     submitText,
-    sendContent,
+    sendVoiceDraft: () => sendWithReply((options) => drafts.sendRecording(conversationId, options)),
   };
 }

@@ -6,7 +6,7 @@ import type { ConversationFilter } from '@/shared/services/messaging/models';
 const PAGE_SIZE = 50;
 
 export function useConversationIds(
-  filter: ConversationFilter,
+  filter: ConversationFilter | 'any',
   search: string,
 ): { conversationIds: string[]; loadMore: () => void } {
   const [limit, setLimit] = useState(PAGE_SIZE);

@@ -1,22 +1,19 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
-import { atom, useAtom } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  useAccountServices,
   useIsAudioSessionReserved,
+  useMessaging,
   usePlatform,
   useSettingsPrompt,
   useToast,
 } from '@/shared/hooks';
-import {
-  VoiceCapture,
-  type CaptureProgress,
-  type VoiceRecording,
-} from '@/shared/services/voice/VoiceCapture';
+import type { VoiceContent } from '@/shared/services/messaging/models';
+import { VoiceCapture, type CaptureProgress } from '@/shared/services/voice/VoiceCapture';
 
+import { useVoiceDraft } from './useChatQueries';
 import { useConversationView } from './useConversationView';
 import { useMicrophone } from './useMicrophone';
 import { useRecordingInterruptions } from './useRecordingInterruptions';
@@ -25,14 +22,11 @@ import { useRecordingInterruptions } from './useRecordingInterruptions';
 const MIN_DURATION_MS = 500;
 const INITIAL_PROGRESS: CaptureProgress = { durationMs: 0, recentAmplitudes: [] };
 
-/** Unsent recordings by device and conversation. They last until the app is closed. */
-const voiceDraftsAtom = atom<Record<string, VoiceRecording | undefined>>({});
-
 export interface VoiceRecorder {
   /** `held`: recording while the button is pressed. `locked`: recording hands-free. */
   status: 'idle' | 'held' | 'locked' | 'draft';
   progress: CaptureProgress;
-  draft: VoiceRecording | undefined;
+  draft: VoiceContent | null;
   start: (mode: 'held' | 'locked') => void;
   lock: () => void;
   saveAsDraft: () => Promise<void>;
@@ -40,9 +34,7 @@ export interface VoiceRecorder {
   discard: () => Promise<void>;
 }
 
-export function useVoiceRecorder(
-  sendRecording: (recording: VoiceRecording) => Promise<void>,
-): VoiceRecorder {
+export function useVoiceRecorder(sendDraft: () => Promise<void>): VoiceRecorder {
   const { t } = useTranslation('attachments');
   const { mediaFiles } = usePlatform();
   const { showToast, showError } = useToast();
@@ -50,23 +42,23 @@ export function useVoiceRecorder(
   const microphone = useMicrophone();
   const isAudioReserved = useIsAudioSessionReserved();
   const { conversationId, voicePlayback } = useConversationView();
-  const draftKey = `${useAccountServices().deviceId}/${conversationId}`;
-  const [drafts, setDrafts] = useAtom(voiceDraftsAtom);
+  const { drafts, queries } = useMessaging();
+  const draft = useVoiceDraft(conversationId);
   const [mode, setMode] = useState<'held' | 'locked' | null>(null);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   // A promise, because the button can be released before the microphone has opened.
   const captureRef = useRef<Promise<VoiceCapture | null> | null>(null);
-  const draft = drafts[draftKey];
 
-  const setDraft = (recording?: VoiceRecording): void =>
-    setDrafts((current) => ({ ...current, [draftKey]: recording }));
-
-  async function finishCapture(): Promise<VoiceRecording | undefined> {
+  /** Stops any recording in progress, and stores it as the draft if `isKept`. */
+  async function finishCapture({ isKept }: { isKept: boolean }): Promise<void> {
     const pendingCapture = captureRef.current;
     captureRef.current = null;
+    voicePlayback.stop();
     try {
       const recording = await (await pendingCapture)?.finish();
-      if (!recording || recording.durationMs >= MIN_DURATION_MS) return recording;
+      if (!recording) return;
+      if (isKept && recording.durationMs >= MIN_DURATION_MS)
+        await drafts.saveRecording(conversationId, recording);
       mediaFiles.deleteCachedFile(recording.file.uri);
     } catch (error) {
       showError(error);
@@ -75,16 +67,7 @@ export function useVoiceRecorder(
     }
   }
 
-  async function saveAsDraft(): Promise<void> {
-    const recording = await finishCapture();
-    if (recording) setDraft(recording);
-  }
-
-  async function takeRecording(): Promise<VoiceRecording | undefined> {
-    voicePlayback.stop();
-    setDraft(undefined);
-    return draft ?? finishCapture();
-  }
+  const saveAsDraft = (): Promise<void> => finishCapture({ isKept: true });
 
   async function openCapture(): Promise<VoiceCapture | null> {
     try {
@@ -124,19 +107,12 @@ export function useVoiceRecorder(
     lock: () => setMode((currentMode) => currentMode && 'locked'),
     saveAsDraft,
     send: async () => {
-      const recording = await takeRecording();
-      if (!recording) return;
-      await sendRecording(recording).then(
-        () => mediaFiles.deleteCachedFile(recording.file.uri),
-        (error: unknown) => {
-          setDraft(recording);
-          showError(error);
-        },
-      );
+      await saveAsDraft();
+      if (queries.getConversation(conversationId)?.voiceDraft) await sendDraft().catch(showError);
     },
     discard: async () => {
-      const recording = await takeRecording();
-      if (recording) mediaFiles.deleteCachedFile(recording.file.uri);
+      await finishCapture({ isKept: false });
+      drafts.discardRecording(conversationId);
     },
   };
 }

@@ -52,6 +52,15 @@ describe('ChatsScreen', () => {
     expect(screen.getByText('Draft: About the visit')).toBeOnTheScreen();
   });
 
+  it('previews a voice draft', async () => {
+    const attachment = { id: 'attachment-1', name: '', mimeType: 'audio/mp4', sizeBytes: 1 };
+    const voiceDraft = { kind: 'voice' as const, attachment, durationMs: 20_000, waveform: [] };
+
+    await renderChats({ conversations: [createTestConversation({ voiceDraft })] });
+
+    expect(screen.getByText('Draft: Voice message · 0:20')).toBeOnTheScreen();
+  });
+
   it('shows who is typing in a group', async () => {
     await renderChats({ conversations: [createTestGroup()], typingUserIds: ['user-kenji'] });
 
@@ -78,6 +87,47 @@ describe('ChatsScreen', () => {
       conversationId: 'conversation-1',
       messageId: 'message-1',
     });
+  });
+
+  it('opens the archive from the end of the list', async () => {
+    const { onNavigate } = await renderChats({
+      conversations: [createTestConversation(), createTestGroup({ id: 'group', isArchived: true })],
+    });
+
+    await pressButton('Archived chats');
+
+    expect(onNavigate).toHaveBeenCalledWith('ArchivedChats', undefined);
+  });
+
+  it('archives a conversation from its menu', async () => {
+    const { messaging } = await renderChats();
+
+    await userEvent.longPress(screen.getByText('Kenji Sato'));
+    await pressButton('Archive');
+
+    expect(messaging.conversations.setArchived).toHaveBeenCalledWith('conversation-1', true);
+  });
+
+  it('deletes a conversation after confirmation', async () => {
+    const { messaging } = await renderChats();
+
+    await userEvent.longPress(screen.getByText('Kenji Sato'));
+    await pressButton('Delete chat');
+    await pressButton('Delete');
+
+    expect(messaging.conversations.deleteConversation).toHaveBeenCalledWith('conversation-1');
+  });
+
+  it('keeps a group that could not be left', async () => {
+    const { messaging } = await renderChats({ conversations: [createTestGroup()] });
+    messaging.groups.leaveGroup.mockRejectedValue({ code: 'network_error' });
+
+    await userEvent.longPress(screen.getByText('Flood response'));
+    await pressButton('Leave and delete');
+    await pressButton('Leave and delete');
+
+    expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
+    expect(messaging.conversations.deleteConversation).not.toHaveBeenCalled();
   });
 
   it('pins a conversation from its menu', async () => {

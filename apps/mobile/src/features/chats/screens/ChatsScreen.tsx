@@ -21,13 +21,13 @@ import { ConversationList } from '../components/list/ConversationList';
 import { useHasConversations } from '../hooks/useChatQueries';
 import { createStyles } from './styles/ChatsScreen.styles';
 
-const FILTERS: ConversationFilter[] = ['all', 'unread', 'groups'];
+const FILTERS = ['all', 'unread', 'groups'] as const;
 
 export function ChatsScreen(): ReactNode {
   const { t } = useTranslation(['chats', 'common']);
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
-  const hasConversations = useHasConversations();
+  const hasConversations = useHasConversations('any');
   const [selectedFilter, setSelectedFilter] = useState<ConversationFilter>('all');
   const [searchInput, setSearchInput] = useState('');
   const search = useDeferredValue(searchInput.trim());

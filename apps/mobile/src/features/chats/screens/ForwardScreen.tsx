@@ -49,7 +49,7 @@ export function ForwardScreen({ navigation, route }: ScreenProps<'Forward'>): Re
   const { showToast, showError } = useToast();
   const [search, setSearch] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const { conversationIds, loadMore } = useConversationIds('all', search.trim());
+  const { conversationIds, loadMore } = useConversationIds('any', search.trim());
   const { mutate: forwardMessage, isPending } = useMutation({
     mutationFn: () => messages.forwardMessage(route.params.messageId, selectedIds),
     onError: showError,

@@ -1,4 +1,5 @@
 import type { Profile } from '@/shared/services/messaging/models';
+import { containsAllWords } from '@/shared/utils/containsAllWords';
 
 const EMAIL_PATTERN = /[^\s<>()",;:@]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+/u;
 
@@ -7,14 +8,6 @@ export function extractEmailAddress(text: string): string | null {
   return text.match(EMAIL_PATTERN)?.[0].toLowerCase() ?? null;
 }
 
-function normalizeForSearch(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
-
-/** Whether each word of `search` occurs in the name or e-mail address, ignoring case and accents. */
-export function matchesSearch(profile: Profile, search: string): boolean {
-  const searchableText = normalizeForSearch(`${profile.displayName} ${profile.email}`);
-  return normalizeForSearch(search)
-    .split(/\s+/)
-    .every((word) => searchableText.includes(word));
+export function matchesSearch({ displayName, email }: Profile, search: string): boolean {
+  return containsAllWords(`${displayName} ${email}`, search);
 }

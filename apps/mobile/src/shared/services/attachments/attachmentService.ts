@@ -55,7 +55,7 @@ export function createAttachmentService(options: AttachmentServiceOptions): Atta
     getDescriptor,
     getState: store.getState,
     subscribe: store.subscribe,
-    stage: (file) => stageFile(context, file),
+    stage: (file, stagingOptions) => stageFile(context, file, stagingOptions),
     copy: async (id) => stageFile(context, { ...getRow(context, id), uri: await download(id) }),
     async upload(id) {
       await uploads.run(id, (signal) => uploadFile(context, id, signal));

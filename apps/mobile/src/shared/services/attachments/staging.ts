@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from './descriptor';
 import { AttachmentError } from './errors';
 import { getDisplayName } from './fileName';
 import { MAX_FILE_BYTES } from './layout';
-import type { SourceFile, StoredAttachment } from './types';
+import type { SourceFile, StagingOptions, StoredAttachment } from './types';
 
 function checkSizeLimit(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) {
@@ -17,9 +17,10 @@ function checkSizeLimit(sizeBytes: number): void {
 export async function stageFile(
   { crypto, files, store }: AttachmentContext,
   source: SourceFile,
+  { checksFreeSpace = true }: StagingOptions = {},
 ): Promise<StoredAttachment> {
   checkSizeLimit(source.sizeBytes);
-  await files.checkFreeSpace(source.sizeBytes);
+  if (checksFreeSpace) await files.checkFreeSpace(source.sizeBytes);
 
   const name = getDisplayName(source.name).slice(-MAX_NAME_LENGTH);
   const file = { id: crypto.createUuid(), name, mimeType: source.mimeType };

@@ -11,6 +11,11 @@ export interface StoredAttachment extends Omit<SourceFile, 'uri'> {
   id: string;
 }
 
+export interface StagingOptions {
+  /** True by default. */
+  checksFreeSpace?: boolean;
+}
+
 export interface AttachmentState {
   /**
    * `uploading` lasts from staging until the server has every part. `remote` means not, or not
@@ -25,7 +30,7 @@ export interface AttachmentState {
 /** Methods are safe to pass unbound. */
 export interface AttachmentService {
   /** Copies the file into the app. Works offline; throws `file_too_large` or `storage_full`. */
-  stage(file: SourceFile): Promise<StoredAttachment>;
+  stage(file: SourceFile, options?: StagingOptions): Promise<StoredAttachment>;
   /** Stages a copy with its own key and lifetime, downloading the original first if needed. */
   copy(id: string): Promise<StoredAttachment>;
   /** Resumes from the last acknowledged part. Call it again after a transient `ApiError`. */

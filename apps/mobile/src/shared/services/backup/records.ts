@@ -13,7 +13,11 @@ import {
   pendingRetries,
 } from '../database/schema';
 import type { MessagingContext } from '../messaging/context';
-import { refreshSummary } from '../messaging/store/conversations';
+import {
+  getConversationRow,
+  insertConversation,
+  refreshSummary,
+} from '../messaging/store/conversations';
 import { insertMember, type MemberRow } from '../messaging/store/members';
 import {
   findMessage,
@@ -68,6 +72,7 @@ function listConversationRecords({ sql }: MessagingContext): ConversationRecord[
       row: {
         ...row,
         draft: '',
+        voiceDraft: null,
         recipientVersion: 0,
       },
       members: sql.select().from(members).where(eq(members.conversationId, row.id)).all(),
@@ -147,9 +152,7 @@ export function* readRecords(context: MessagingContext): Generator<ArchiveRecord
 }
 
 function importConversation(context: MessagingContext, record: ConversationRecord): void {
-  const { sql } = context;
-  const isNew =
-    sql.insert(conversations).values(record.row).onConflictDoNothing().returning().all().length > 0;
+  const isNew = insertConversation(context, record.row);
   // An existing roster is complete. Merging an older one would bring removed members back.
   if (isNew) for (const member of record.members) insertMember(context, member);
   refreshSummary(context, record.row.id);
@@ -160,7 +163,9 @@ function importMessage(
   { row, updates, descriptor }: MessageRecord,
 ): void {
   const { sql, attachments } = context;
-  if (findMessage(context, row.id)) return;
+  const { deletedSequence } = getConversationRow(context, row.conversationId);
+  const isDeleted = deletedSequence !== null && row.position <= deletedSequence;
+  if (isDeleted || findMessage(context, row.id)) return;
   if (descriptor && 'attachment' in row.content)
     attachments.register(descriptor, row.content.attachment.id);
   insertMessage(context, row);

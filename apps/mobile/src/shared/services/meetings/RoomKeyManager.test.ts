@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { nodeCrypto } from '../../../../dev/node/crypto';
 import type { MediaCommand } from '../media';
 import { MessagingError } from '../messaging/errors';
-import type { ReceivedSecret, SecretService } from '../messaging/types';
+import type { ReceivedSecret, SecretService } from '../messaging/secretTypes';
 import { signAdmissionList } from './admissionList';
 import { ROOM_KEY_SECRET, RoomKeyManager } from './RoomKeyManager';
 

@@ -6,7 +6,7 @@ import { decodeBase64, encodeBase64 } from '../crypto/encoding';
 import { KEY_BYTES } from '../crypto/primitives';
 import { FRAME_KEY_INDEX_COUNT, type MediaSession } from '../media';
 import { MessagingError } from '../messaging/errors';
-import type { ReceivedSecret, SecretService } from '../messaging/types';
+import type { ReceivedSecret, SecretService } from '../messaging/secretTypes';
 import { SerialQueue } from '../session/SerialQueue';
 import { signAdmissionList, verifyAdmissionList, type AdmissionList } from './admissionList';
 import { RoomChatCipher } from './RoomChatCipher';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { SecretService } from '../messaging/types';
+import type { SecretService } from '../messaging/secretTypes';
 
 const STATEMENT_LABEL = 'v1/meeting-admission';
 

@@ -13,13 +13,8 @@ import {
 } from './keys/identities';
 import type { EnvelopePayload } from './payloads';
 import { assertKeyAccepted, findContact } from './store/contacts';
-import type {
-  ReceivedSecret,
-  SecretRecipient,
-  SecretService,
-  SecretType,
-  Unsubscribe,
-} from './types';
+import type { ReceivedSecret, SecretRecipient, SecretService, SecretType } from './secretTypes';
+import type { Unsubscribe } from './types';
 
 const STATEMENT_LABEL = 'v1/statement';
 /** How long a secret stays in memory, for a late handler or a retry request. */

@@ -1,6 +1,7 @@
 import { Activity } from './Activity';
 import { createContactCommands } from './commands/contactCommands';
 import { createConversationCommands } from './commands/conversationCommands';
+import { createDraftCommands } from './commands/draftCommands';
 import { createMessageCommands } from './commands/messageCommands';
 import type { MessagingContext } from './context';
 import { Inbox } from './delivery/Inbox';
@@ -15,6 +16,7 @@ import { createKeySetup } from './keys/deviceList';
 import { OwnDevices } from './keys/ownDevices';
 import { schedulePrekeyCheck } from './keys/prekeys';
 import type { IncomingMessage } from './models';
+import { schedulePreferenceSync } from './preferences/preferenceSync';
 import { createQueries } from './queries';
 import { getIncomingMessage } from './queries/conversations';
 import { Secrets } from './Secrets';
@@ -48,7 +50,10 @@ export function createMessagingService(context: MessagingContext): MessagingServ
     scheduleAllReceipts(context);
     scheduleRetryRequests(context);
     schedulePrekeyCheck(context);
-    jobs.schedule('deviceList', () => devices.reconcileDeviceList());
+    jobs.schedule('deviceList', async () => {
+      await devices.reconcileDeviceList();
+      schedulePreferenceSync(context);
+    });
     jobs.schedule('cleanup', async () => deleteOldDeliveryRecords(context));
     activity.queryWatchedUsers();
   }
@@ -107,6 +112,7 @@ export function createMessagingService(context: MessagingContext): MessagingServ
   events.on('recipientsChanged', (conversationId) => {
     outbox.scheduleSending(conversationId);
     claimSuccessionIfDue(context, inbox, conversationId);
+    schedulePreferenceSync(context);
   });
 
   return {
@@ -115,6 +121,7 @@ export function createMessagingService(context: MessagingContext): MessagingServ
     queries: createQueries(context),
     messages: createMessageCommands(context, outbox),
     conversations: createConversationCommands(context, outbox),
+    drafts: createDraftCommands(context, outbox),
     groups: createGroupCommands(context, inbox),
     contacts: createContactCommands(context),
     activity,

@@ -164,13 +164,16 @@ export interface Conversation {
   disappearSeconds: number | null;
   isMuted: boolean;
   isPinned: boolean;
+  isArchived: boolean;
   unreadCount: number;
   draft: string;
+  voiceDraft: VoiceContent | null;
   lastMessage: MessageSummary | null;
   lastActivityAt: number;
 }
 
-export type ConversationFilter = 'all' | 'unread' | 'groups';
+/** Only `archived` has archived conversations. */
+export type ConversationFilter = 'all' | 'unread' | 'groups' | 'archived';
 
 export interface GroupMember extends Contact {
   isAdministrator: boolean;

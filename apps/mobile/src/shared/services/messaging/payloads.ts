@@ -10,6 +10,7 @@ import { processUntrustedInput } from '../crypto/primitives';
 
 const MAX_EMOJI_LENGTH = 32;
 export const MAX_RETRY_BATCH_SIZE = 200;
+export const MAX_PREFERENCE_BATCH_SIZE = 500;
 
 export function isTextWithinLimit(text: string): boolean {
   return encodeUtf8(text).length <= limits.MAX_TEXT_BYTES;
@@ -90,6 +91,28 @@ export type MessagePayload = z.infer<typeof messagePayloadSchema>;
 export type ContentPayload = Extract<MessagePayload, { type: 'content' }>;
 export type UpdatePayload = Extract<MessagePayload, { messageId: string }>;
 
+/** `subjectId` is a user for `verification`, and otherwise a conversation. */
+const preferenceSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('mute'), subjectId: idSchema, isMuted: z.boolean() }),
+  z.object({
+    type: z.literal('placement'),
+    subjectId: idSchema,
+    isPinned: z.boolean(),
+    archivedSequence: z.int().nullable(),
+  }),
+  z.object({ type: z.literal('deletion'), subjectId: idSchema, deletedSequence: z.int() }),
+  z.object({
+    type: z.literal('verification'),
+    subjectId: idSchema,
+    keyHash: z.base64(),
+    isVerified: z.boolean(),
+  }),
+]);
+const preferenceChangeSchema = z.object({ preference: preferenceSchema, changedAt: z.int() });
+
+export type Preference = z.infer<typeof preferenceSchema>;
+export type PreferenceChange = z.infer<typeof preferenceChangeSchema>;
+
 /** The plaintext of an envelope, which goes from one device to another outside a conversation. */
 export const envelopePayloadSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('senderKey'), conversationId: idSchema, distribution: z.base64() }),
@@ -105,6 +128,10 @@ export const envelopePayloadSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('secret'), name: z.string(), value: z.unknown() }),
   z.object({ type: z.literal('accountKey'), seed: z.base64() }),
   z.object({ type: z.literal('archiveKey'), backupId: idSchema, key: z.base64() }),
+  z.object({
+    type: z.literal('preferences'),
+    changes: z.array(preferenceChangeSchema).max(MAX_PREFERENCE_BATCH_SIZE),
+  }),
 ]);
 
 export type EnvelopePayload = z.infer<typeof envelopePayloadSchema>;

@@ -1,5 +1,4 @@
-import type { ZodType } from 'zod';
-
+import type { DeviceCommands, KeySetup } from './keys/types';
 import type {
   Contact,
   Conversation,
@@ -15,7 +14,9 @@ import type {
   SafetyNumber,
   TextContent,
   VerificationResult,
+  VoiceContent,
 } from './models';
+import type { SecretService } from './secretTypes';
 
 export type Unsubscribe = () => void;
 
@@ -33,13 +34,16 @@ export type ChangeScope =
 
 /** Synchronous, indexed reads of the local database. */
 export interface MessagingQueries {
-  /** Scope `conversationList`. Pinned first, then by last activity. `search` matches titles. */
+  /**
+   * Scope `conversationList`. Pinned first, then by last activity. `search` matches titles.
+   * The filters `any` and `muted` include archived conversations, and `muted` deleted ones too.
+   */
   listConversationIds(options: {
-    filter: ConversationFilter | 'muted';
+    filter: ConversationFilter | 'any' | 'muted';
     search?: string;
     limit: number;
   }): string[];
-  /** Scope `conversationList`. Counts conversations that are unread and not muted. */
+  /** Scope `conversationList`. Counts conversations that are unread, and neither muted nor archived. */
   countUnreadConversations(): number;
   /** Scope `conversation:ID`. */
   getConversation(conversationId: string): Conversation | null;
@@ -78,11 +82,17 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
+export type VoiceRecording = Omit<VoiceContent, 'attachment'> & { file: LocalFile };
+
 export type OutgoingContent =
   | TextContent
   | PollContent
   | { kind: 'file'; file: LocalFile; caption: string; media?: MediaPreview }
-  | { kind: 'voice'; file: LocalFile; durationMs: number; waveform: number[] };
+  | VoiceRecording;
+
+export interface SendOptions {
+  replyToId?: string;
+}
 
 /** These work offline: they resolve once the change is stored and queued. */
 export interface MessageCommands {
@@ -90,7 +100,7 @@ export interface MessageCommands {
   sendMessage(
     conversationId: string,
     content: OutgoingContent,
-    options?: { replyToId?: string },
+    options?: SendOptions,
   ): Promise<string>;
   forwardMessage(messageId: string, conversationIds: string[]): Promise<void>;
   /** Replaces the text of an own text message, or the caption of an own file. */
@@ -106,16 +116,29 @@ export interface MessageCommands {
   castVote(messageId: string, optionIndexes: number[]): Promise<void>;
 }
 
-/** These work offline. */
+/** These work offline. Mute, pin, archive and deletion also reach this user's other devices. */
 export interface ConversationCommands {
   /** Returns the conversation id. It joins the Chats list with its first message or draft. */
   openDirectConversation(peer: Profile): string;
   /** Marks every received message as read and starts their timers. Cheap when none is unread. */
   markRead(conversationId: string): void;
-  saveDraft(conversationId: string, text: string): void;
   setMuted(conversationId: string, isMuted: boolean): void;
   setPinned(conversationId: string, isPinned: boolean): void;
+  /** Sending a message unarchives, and so does receiving one unless the conversation is muted. */
+  setArchived(conversationId: string, isArchived: boolean): void;
+  /** Deletes the history and cancels queued messages. The next message lists the chat again. */
+  deleteConversation(conversationId: string): Promise<void>;
   setTimer(conversationId: string, disappearSeconds: number | null): Promise<void>;
+}
+
+/** A conversation has at most one unsent text and one unsent recording, on this device only. */
+export interface DraftCommands {
+  saveText(conversationId: string, text: string): void;
+  /** Copies the recording's file. */
+  saveRecording(conversationId: string, recording: VoiceRecording): Promise<void>;
+  /** The recording stays a draft when this rejects. */
+  sendRecording(conversationId: string, options?: SendOptions): Promise<void>;
+  discardRecording(conversationId: string): void;
 }
 
 /** These need the server. All but `createGroup` and `leaveGroup` are for administrators. */
@@ -162,95 +185,13 @@ export interface ActivityService {
   isOnline(userId: string): boolean;
 }
 
-/** `schema` validates the JSON value on arrival. */
-export interface SecretType<Value> {
-  name: string;
-  schema: ZodType<Value>;
-}
-
-export interface ReceivedSecret<Value> {
-  value: Value;
-  senderId: string;
-  senderDeviceId: string;
-  /** The hash of the account key that signed the sending device, in base64. */
-  senderKeyHash: string;
-  /** Secrets pass a block, for shared meetings. A handler for calls must drop these. */
-  isSenderBlocked: boolean;
-}
-
-export interface SecretRecipient {
-  userId: string;
-  /** When given, the user is skipped unless their account key has this hash. */
-  keyHash?: string;
-}
-
-/** Pairwise key distribution and account signatures, for meetings and calls. */
-export interface SecretService {
-  /** Encrypts `value` to each signed device of `recipients`, except this one. Needs the server. */
-  sendSecret<Value>(
-    type: SecretType<Value>,
-    recipients: SecretRecipient[],
-    value: Value,
-  ): Promise<void>;
-  /** A secret that arrived before a handler was registered is delivered on registration. */
-  onSecret<Value>(
-    type: SecretType<Value>,
-    handler: (secret: ReceivedSecret<Value>) => void,
-  ): Unsubscribe;
-  /** Base64 hashes of the current account keys, by user id. Omits users without keys. */
-  fetchKeyHashes(userIds: string[]): Promise<Map<string, string>>;
-  /** Like `fetchKeyHashes`, for keys that this user signs. Rejects with `key_changed`. */
-  fetchAcceptedKeyHashes(userIds: string[]): Promise<Map<string, string>>;
-  /** Returns a base64 Ed25519 and ML-DSA-87 signature (4,691 bytes) over `label` and `fields`. */
-  signStatement(label: string, fields: string[]): string;
-  verifyStatement(
-    signerId: string,
-    label: string,
-    fields: string[],
-    signature: string,
-  ): Promise<boolean>;
-}
-
-export interface KeyStatus {
-  /** The account has published a key before, so `startFresh` replaces it and needs a warning. */
-  hasAccountKey: boolean;
-  /** This phone still holds the current account key, from before it was signed out. */
-  canResume: boolean;
-}
-
-export interface KeySetup {
-  /** Whether this device has published its keys. Until then the app shows Device keys. */
-  hasKeys(): boolean;
-  fetchKeyStatus(): Promise<KeyStatus>;
-  /** Creates and publishes new account and device keys, and signs the other devices out. */
-  startFresh(): Promise<void>;
-  /** Publishes new device keys under the account key on this phone. Needs `canResume`. */
-  resume(): Promise<void>;
-}
-
-export interface OwnDevice {
-  id: string;
-  name: string;
-  isCurrent: boolean;
-  /** False for a device that has signed in but not finished Device keys. */
-  hasKeys: boolean;
-  addedAt: number;
-  lastSeenAt: number;
-}
-
-export interface DeviceCommands {
-  /** This device first, then the most recently seen. */
-  listDevices(): Promise<OwnDevice[]>;
-  /** Signs another device out. If it has keys, also replaces the account key, which it holds. */
-  revokeDevice(device: Pick<OwnDevice, 'id' | 'hasKeys'>): Promise<void>;
-}
-
 export interface MessagingService {
   keys: KeySetup;
   devices: DeviceCommands;
   queries: MessagingQueries;
   messages: MessageCommands;
   conversations: ConversationCommands;
+  drafts: DraftCommands;
   groups: GroupCommands;
   contacts: ContactCommands;
   activity: ActivityService;

@@ -1,12 +1,10 @@
 import { MAX_VOICE_DURATION_MS } from '@/shared/utils/messageLimits';
 import { resampleWaveform, toAmplitude } from '@/shared/utils/waveform';
 
-import type { LocalFile, OutgoingContent } from '../messaging/types';
+import type { LocalFile, VoiceRecording } from '../messaging/types';
 
 const SAMPLE_INTERVAL_MS = 100;
 const WAVEFORM_LENGTH = 56;
-
-export type VoiceRecording = Extract<OutgoingContent, { kind: 'voice' }>;
 
 export interface Microphone {
   start(): Promise<void>;

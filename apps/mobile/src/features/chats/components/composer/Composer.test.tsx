@@ -63,8 +63,7 @@ describe('Composer', () => {
     await userEvent.paste(getInput(), 'About');
 
     await waitFor(
-      () =>
-        expect(messaging.conversations.saveDraft).toHaveBeenCalledWith('conversation-1', 'About'),
+      () => expect(messaging.drafts.saveText).toHaveBeenCalledWith('conversation-1', 'About'),
       { timeout: 5000 },
     );
   });

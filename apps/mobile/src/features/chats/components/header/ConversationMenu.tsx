@@ -15,7 +15,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const { t } = useTranslation(['chats', 'contacts', 'groups', 'common']);
   const navigation = useAppNavigation();
   const { blockUser, unblockUser } = useBlockUser();
-  const sharedActions = useConversationActions(conversation);
+  const { listActions, deleteAction } = useConversationActions(conversation, navigation.goBack);
   const [openSheet, setOpenSheet] = useState<'menu' | 'timer' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -80,8 +80,9 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
             value: formatTimer(conversation.disappearSeconds),
             onPress: () => setOpenSheet('timer'),
           },
-          ...sharedActions,
+          ...listActions,
           ...(peer && !peer.isDeleted ? createPeerActions(peer) : []),
+          deleteAction,
         ]}
       />
       <TimerSheet conversation={conversation} isOpen={openSheet === 'timer'} onClose={closeSheet} />

@@ -2,13 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import {
-  ActionSheet,
-  Button,
-  EmptyState,
-  FLOATING_BUTTON_INSET,
-  SectionHeader,
-} from '@/shared/components';
+import { ActionSheet, FLOATING_BUTTON_INSET, SectionHeader } from '@/shared/components';
 import { useAppNavigation, useSheetSelection } from '@/shared/hooks';
 import type {
   Conversation,
@@ -20,7 +14,9 @@ import { useMessageSearch } from '../../hooks/useChatQueries';
 import { useConversationActions } from '../../hooks/useConversationActions';
 import { useConversationIds } from '../../hooks/useConversationIds';
 import type { ConversationSheetProps } from '../TimerSheet';
+import { ArchiveRow } from './ArchiveRow';
 import { ConversationRow } from './ConversationRow';
+import { NoFilterResults } from './NoFilterResults';
 import { NoSearchResults } from './NoSearchResults';
 import { SearchResultRow } from './SearchResultRow';
 
@@ -34,41 +30,22 @@ function addHeading(id: 'chats' | 'messages', items: ListItem[]): ListItem[] {
 }
 
 function RowMenu({ conversation, ...sheetProps }: ConversationSheetProps): ReactNode {
-  const actions = useConversationActions(conversation);
+  const { listActions, deleteAction } = useConversationActions(conversation);
+  const actions = [...listActions, deleteAction];
   return <ActionSheet {...sheetProps} title={conversation.title} actions={actions} />;
-}
-
-function NoFilterResults({ filter }: { filter: ConversationFilter }): ReactNode {
-  const { t } = useTranslation('chats');
-  const navigation = useAppNavigation();
-  return filter === 'groups' ? (
-    <EmptyState
-      icon="people-outline"
-      title={t('list.noGroups')}
-      message={t('list.noGroupsMessage')}
-    >
-      <Button label={t('list.newGroup')} onPress={() => navigation.navigate('NewGroup')} />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon="checkmark-done-outline"
-      title={t('list.noUnread')}
-      message={t('list.noUnreadMessage')}
-    />
-  );
 }
 
 interface ConversationListProps {
   filter: ConversationFilter;
   /** When not empty, the list holds matching conversations and messages. */
-  search: string;
+  search?: string;
 }
 
-export function ConversationList({ filter, search }: ConversationListProps): ReactNode {
+export function ConversationList({ filter, search = '' }: ConversationListProps): ReactNode {
   const { t } = useTranslation('chats');
   const navigation = useAppNavigation();
   const menu = useSheetSelection<Conversation>();
-  const { conversationIds, loadMore } = useConversationIds(search ? 'all' : filter, search);
+  const { conversationIds, loadMore } = useConversationIds(search ? 'any' : filter, search);
   const conversationItems = conversationIds.map((id): ListItem => ({ type: 'conversation', id }));
   const messageItems = useMessageSearch(search).map((message): ListItem => ({
     type: 'message',
@@ -95,18 +72,23 @@ export function ConversationList({ filter, search }: ConversationListProps): Rea
     }
   };
 
-  if (items.length === 0) return search ? <NoSearchResults /> : <NoFilterResults filter={filter} />;
+  const emptyState = search ? <NoSearchResults /> : <NoFilterResults filter={filter} />;
   return (
     <>
-      <FlatList
-        data={items}
-        keyExtractor={({ id }) => id}
-        renderItem={renderItem}
-        onEndReached={loadMore}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_INSET }}
-      />
+      {items.length === 0 ? (
+        emptyState
+      ) : (
+        <FlatList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={renderItem}
+          ListFooterComponent={filter === 'all' && !search ? ArchiveRow : null}
+          onEndReached={loadMore}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_INSET }}
+        />
+      )}
       {menu.item && <RowMenu conversation={menu.item} isOpen={menu.isOpen} onClose={menu.close} />}
     </>
   );

@@ -10,13 +10,15 @@ import { formatTimeOrDay } from '@/shared/utils';
 import { useStyles } from '@/theme';
 
 import { useTypingLabel } from '../../hooks/useActivity';
+import { describeContent } from '../../utils/describeMessage';
 import { MessagePreview } from './MessagePreview';
 import { createStyles } from './styles/ConversationRow.styles';
 
 function ConversationPreview({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation('chats');
   const typingLabel = useTypingLabel(conversation);
-  const { draft, lastMessage, type, unreadCount } = conversation;
+  const { lastMessage, type, unreadCount, voiceDraft } = conversation;
+  const draft = voiceDraft ? describeContent(voiceDraft).text : conversation.draft;
 
   if (typingLabel)
     return (

@@ -4,23 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, IconButton, Text } from '@/shared/components';
-import type { VoiceRecording } from '@/shared/services/voice/VoiceCapture';
+import type { VoiceContent } from '@/shared/services/messaging/models';
 import { formatTimecode } from '@/shared/utils';
 import { useStyles } from '@/theme';
 
+import { useOpenAttachment } from '../../hooks/useAttachment';
 import { useVoicePlayback } from '../../hooks/useVoicePlayback';
 import type { VoiceRecorder } from '../../hooks/useVoiceRecorder';
 import { createStyles } from './styles/RecordingBar.styles';
 import { Waveform } from './Waveform';
 
 function DraftPreview({
-  draft: { file, durationMs, waveform },
+  draft: { attachment, durationMs, waveform },
 }: {
-  draft: VoiceRecording;
+  draft: VoiceContent;
 }): ReactNode {
   const { t } = useTranslation('attachments');
   const styles = useStyles(createStyles);
-  const { isPlaying, positionMs, play, pause } = useVoicePlayback(file.uri);
+  const { isPlaying, positionMs, play, pause } = useVoicePlayback(attachment.id);
+  const openFile = useOpenAttachment(attachment.id);
   return (
     <View style={[styles.field, styles.draftField]}>
       <IconButton
@@ -29,7 +31,7 @@ function DraftPreview({
         color="primary"
         size={32}
         iconSize={20}
-        onPress={isPlaying ? pause : () => play(file.uri)}
+        onPress={isPlaying ? pause : () => openFile(play)}
       />
       <Waveform amplitudes={waveform} playedFraction={positionMs / durationMs} />
       <Text variant="label" style={styles.duration}>
@@ -92,7 +94,7 @@ export function RecordingBar({ recorder }: { recorder: VoiceRecorder }): ReactNo
           onPress={recorder.discard}
         />
       )}
-      {recorder.draft ? (
+      {recorder.status === 'draft' && recorder.draft ? (
         <DraftPreview draft={recorder.draft} />
       ) : (
         <ActiveRecording recorder={recorder} />

@@ -5,6 +5,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/shared/components';
 import { MAX_VOICE_DURATION_MS } from '@/shared/utils/messageLimits';
 
+import { createTestConversation } from '../../../../../testing/chatFactories';
 import { createMockMediaFiles } from '../../../../../testing/mockMediaFiles';
 import { connectedRealtime, createMockMessaging } from '../../../../../testing/mockMessaging';
 import { renderScreen } from '../../../../../testing/render';
@@ -43,6 +44,13 @@ async function holdRecordButton({ durationMillis = 20_000, granted = true } = {}
   (Audio.getRecordingPermissionsAsync as jest.Mock).mockResolvedValue({ granted });
   (Audio.requestRecordingPermissionsAsync as jest.Mock).mockResolvedValue({ granted });
   const messaging = createMockMessaging();
+  messaging.drafts.saveRecording.mockImplementation(async (_id, { file, ...fields }) => {
+    const voiceDraft = { ...fields, attachment: { id: 'attachment-1', ...file } };
+    messaging.updateData(
+      { conversations: [createTestConversation({ voiceDraft })] },
+      'conversation:conversation-1',
+    );
+  });
   const mediaFiles = createMockMediaFiles();
   await renderScreen(ConversationWithCallTrigger, {
     params: { conversationId: 'conversation-1' },
@@ -50,7 +58,7 @@ async function holdRecordButton({ durationMillis = 20_000, granted = true } = {}
     services: { messaging, realtime: connectedRealtime },
   });
   await fireTouch('onResponderGrant');
-  return { sendMessage: messaging.messages.sendMessage, mediaFiles };
+  return { drafts: messaging.drafts, mediaFiles };
 }
 
 function expectDraft(expectedDuration: string) {
@@ -60,23 +68,24 @@ function expectDraft(expectedDuration: string) {
 
 describe('voice recording', () => {
   it('sends on release', async () => {
-    const { sendMessage } = await holdRecordButton();
+    const { drafts } = await holdRecordButton();
 
     await fireTouch('onResponderRelease', { timestamp: 20_000 });
 
-    expect(sendMessage.mock.calls[0][1]).toMatchObject({
+    expect(drafts.saveRecording.mock.calls[0][1]).toMatchObject({
       kind: 'voice',
       durationMs: 20_000,
       file: { uri: RECORDING_URI },
     });
+    expect(drafts.sendRecording).toHaveBeenCalledWith('conversation-1', {});
   });
 
   it('deletes the recording on a sideways slide', async () => {
-    const { sendMessage, mediaFiles } = await holdRecordButton();
+    const { drafts, mediaFiles } = await holdRecordButton();
 
     await fireTouch('onResponderMove', { pageX: 200 });
 
-    expect(sendMessage).not.toHaveBeenCalled();
+    expect(drafts.saveRecording).not.toHaveBeenCalled();
     expect(mediaFiles.deleteCachedFile).toHaveBeenCalledWith(RECORDING_URI);
   });
 
@@ -99,6 +108,14 @@ describe('voice recording', () => {
     expectDraft('0:20');
   });
 
+  it('sends nothing after an accidental press', async () => {
+    const { drafts } = await holdRecordButton({ durationMillis: 400 });
+
+    await fireTouch('onResponderRelease', { timestamp: 400 });
+
+    expect(drafts.sendRecording).not.toHaveBeenCalled();
+  });
+
   it('stops at 15 minutes and keeps a draft', async () => {
     await holdRecordButton({ durationMillis: MAX_VOICE_DURATION_MS + 50 });
 
@@ -108,8 +125,8 @@ describe('voice recording', () => {
   });
 
   it('keeps a draft when sending fails', async () => {
-    const { sendMessage } = await holdRecordButton();
-    sendMessage.mockRejectedValue({ code: 'storage_full' });
+    const { drafts } = await holdRecordButton();
+    drafts.sendRecording.mockRejectedValue({ code: 'send_restricted' });
 
     await fireTouch('onResponderRelease', { timestamp: 20_000 });
 

@@ -1,6 +1,11 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { MessageContent, MessageState, VerificationState } from '../../messaging/models';
+import type {
+  MessageContent,
+  MessageState,
+  VerificationState,
+  VoiceContent,
+} from '../../messaging/models';
 
 export const contacts = sqliteTable('contacts', {
   id: text().primaryKey(),
@@ -41,9 +46,15 @@ export const conversations = sqliteTable(
     lastMessageId: text(),
     lastActivityAt: integer().notNull().default(0),
     draft: text().notNull().default(''),
+    /** An unsent recording, whose file is a staged attachment. */
+    voiceDraft: text({ mode: 'json' }).$type<VoiceContent>(),
     isListed: integer({ mode: 'boolean' }).notNull().default(false),
     isMuted: integer({ mode: 'boolean' }).notNull().default(false),
     isPinned: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The cursor when the conversation was archived. Null while it is not archived. */
+    archivedSequence: integer(),
+    /** The cursor when the conversation was last deleted. No message up to it is kept. */
+    deletedSequence: integer(),
   },
   (table) => [
     index('conversations_by_activity').on(table.isListed, table.isPinned, table.lastActivityAt),

@@ -1,6 +1,6 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
 
-import type { MessageHeader, MessagePayload } from '../../messaging/payloads';
+import type { MessageHeader, MessagePayload, Preference } from '../../messaging/payloads';
 import { messages } from './chat';
 import { bytes, jsonWithBytes } from './columns';
 
@@ -58,6 +58,20 @@ export const receivedEnvelopes = sqliteTable('received_envelopes', {
   id: text().primaryKey(),
   receivedAt: integer().notNull(),
 });
+
+/** The newest value of each preference that this user's devices share. */
+export const preferences = sqliteTable(
+  'preferences',
+  {
+    /** A row is inserted again on each change, so this orders the changes that a device lacks. */
+    revision: integer().primaryKey({ autoIncrement: true }),
+    subjectId: text().notNull(),
+    type: text().$type<Preference['type']>().notNull(),
+    changedAt: integer().notNull(),
+    preference: text({ mode: 'json' }).$type<Preference>().notNull(),
+  },
+  (table) => [unique('preferences_by_subject').on(table.subjectId, table.type)],
+);
 
 export const settings = sqliteTable('settings', {
   key: text().primaryKey(),

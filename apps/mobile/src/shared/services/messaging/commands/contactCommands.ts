@@ -1,16 +1,15 @@
 import { and, desc, eq, inArray } from 'drizzle-orm';
 
 import type { Schemas } from '../../api';
-import { deriveDirectConversationId } from '../../crypto/conversationIds';
 import { decodeUtf8, encodeUtf8 } from '../../crypto/encoding';
 import { compareSafetyNumber, computeSafetyNumber } from '../../crypto/safetyNumber';
 import { messages } from '../../database/schema';
 import type { MessagingContext } from '../context';
-import { ensureIdentities, findIdentity, requireIdentity } from '../keys/identities';
-import type { SafetyNumber, VerificationState } from '../models';
+import { ensureIdentities, findIdentity, requireIdentity, type Identity } from '../keys/identities';
+import type { SafetyNumber } from '../models';
+import { changePreference } from '../preferences/preferenceSync';
 import { findContact, saveUserProfile, updateContact } from '../store/contacts';
 import { getPlainText } from '../store/searchText';
-import { recordLocalChange } from '../store/settings';
 import type { ContactCommands } from '../types';
 
 const REPORTED_MESSAGE_COUNT = 10;
@@ -40,11 +39,17 @@ function listReportedMessages(
 }
 
 export function createContactCommands(context: MessagingContext): ContactCommands {
-  const { api, crypto, events, keyStore } = context;
+  const { api, crypto, keyStore } = context;
 
   async function ensurePinnedKey(userId: string): Promise<void> {
     if (!findIdentity(context, userId))
       requireIdentity(context, await ensureIdentities(context, [userId]), userId);
+  }
+
+  function getPinnedIdentity(userId: string): Identity {
+    const identity = findIdentity(context, userId);
+    if (!identity) throw new Error(`No key is pinned for user ${userId}`);
+    return identity;
   }
 
   function computePinnedNumber(userId: string): SafetyNumber {
@@ -52,17 +57,12 @@ export function createContactCommands(context: MessagingContext): ContactCommand
       userId: context.userId,
       accountKey: keyStore.getOwnKeys().account.publicKey,
     };
-    const identity = findIdentity(context, userId);
-    if (!identity) throw new Error(`No key is pinned for user ${userId}`);
-    return computeSafetyNumber(crypto, ownIdentity, identity);
+    return computeSafetyNumber(crypto, ownIdentity, getPinnedIdentity(userId));
   }
 
-  function setVerification(userId: string, verification: VerificationState): void {
-    context.transactions.run(() => {
-      updateContact(context, userId, { verification });
-      recordLocalChange(context);
-    });
-    events.emit('recipientsChanged', deriveDirectConversationId(crypto, context.userId, userId));
+  function setVerified(userId: string, isVerified: boolean): void {
+    const { keyHash } = getPinnedIdentity(userId);
+    changePreference(context, { type: 'verification', subjectId: userId, keyHash, isVerified });
   }
 
   return {
@@ -74,13 +74,12 @@ export function createContactCommands(context: MessagingContext): ContactCommand
       await ensurePinnedKey(userId);
       // No wait between the comparison and the write, during which the pinned key could change.
       const result = compareSafetyNumber(computePinnedNumber(userId), input);
-      if (result === 'match') setVerification(userId, 'verified');
+      if (result === 'match') setVerified(userId, true);
       return result;
     },
-    clearVerification: (userId) => setVerification(userId, 'unverified'),
+    clearVerification: (userId) => setVerified(userId, false),
     acceptKeyChange(userId) {
-      if (findContact(context, userId)?.verification === 'changed')
-        setVerification(userId, 'unverified');
+      if (findContact(context, userId)?.verification === 'changed') setVerified(userId, false);
     },
     async setBlocked(userId, isBlocked) {
       if (!findContact(context, userId)) saveUserProfile(context, await api.users.getUser(userId));

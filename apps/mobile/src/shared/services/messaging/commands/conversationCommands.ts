@@ -1,14 +1,17 @@
 import { deriveDirectConversationId } from '../../crypto/conversationIds';
-import { conversations } from '../../database/schema';
 import type { MessagingContext } from '../context';
 import type { Outbox } from '../delivery/Outbox';
 import { queueReceipt } from '../delivery/receipts';
+import { MessagingError } from '../errors';
+import { applyStoredPreferences } from '../preferences/applyPreference';
+import { changePlacement, changePreference } from '../preferences/preferenceSync';
 import { saveProfile } from '../store/contacts';
 import {
   getConversationRow,
-  updateConversation,
+  insertConversation,
   updateConversationSilently,
 } from '../store/conversations';
+import { deleteHistory, listPendingDeletionIds } from '../store/history';
 import { assertCanSend } from '../store/members';
 import { PENDING_POSITION } from '../store/messages';
 import { markMessagesRead } from '../store/readState';
@@ -36,18 +39,19 @@ function markRead(context: MessagingContext, conversationId: string): void {
   });
 }
 
-function saveDraft(context: MessagingContext, conversationId: string, draft: string): void {
-  const conversation = getConversationRow(context, conversationId);
-  if (conversation.draft === draft) return;
-  if (!conversation.isListed) {
-    return updateConversation(context, conversationId, {
-      draft,
-      isListed: true,
-      lastActivityAt: Date.now(),
-    });
+function deleteConversation(context: MessagingContext, id: string): void {
+  const { cursor, voiceDraft } = getConversationRow(context, id);
+  if (listPendingDeletionIds(context, id).length > 0) {
+    throw new MessagingError('deletion_pending', `Conversation ${id} has a queued deletion`);
   }
-  updateConversationSilently(context, conversationId, { draft });
-  context.transactions.notify(`conversation:${conversationId}`);
+  context.transactions.run(() => {
+    // Drafts and queued messages are deleted only on this device.
+    if (voiceDraft) context.attachments.delete(voiceDraft.attachment.id);
+    updateConversationSilently(context, id, { draft: '', voiceDraft: null });
+    deleteHistory(context, id, PENDING_POSITION);
+    changePlacement(context, id, 'default');
+    changePreference(context, { type: 'deletion', subjectId: id, deletedSequence: cursor });
+  });
 }
 
 export function createConversationCommands(
@@ -58,20 +62,23 @@ export function createConversationCommands(
     openDirectConversation(peer) {
       const id = deriveDirectConversationId(context.crypto, context.userId, peer.id);
       context.transactions.run(() => {
-        context.sql
-          .insert(conversations)
-          .values({ id, type: 'direct', peerId: peer.id })
-          .onConflictDoNothing()
-          .run();
+        if (insertConversation(context, { id, type: 'direct', peerId: peer.id }))
+          applyStoredPreferences(context, id);
         saveProfile(context, peer);
       });
       return id;
     },
     markRead: (conversationId) => markRead(context, conversationId),
-    saveDraft: (conversationId, text) => saveDraft(context, conversationId, text),
-    setMuted: (conversationId, isMuted) => updateConversation(context, conversationId, { isMuted }),
-    setPinned: (conversationId, isPinned) =>
-      updateConversation(context, conversationId, { isPinned }),
+    setMuted: (subjectId, isMuted) =>
+      changePreference(context, { type: 'mute', subjectId, isMuted }),
+    setPinned: (id, isPinned) => changePlacement(context, id, isPinned ? 'pinned' : 'default'),
+    setArchived: (id, isArchived) =>
+      changePlacement(context, id, isArchived ? 'archived' : 'default'),
+    async deleteConversation(conversationId) {
+      deleteConversation(context, conversationId);
+      // Removes the ids of the cancelled messages from the queue.
+      outbox.scheduleSending(conversationId);
+    },
     async setTimer(conversationId, disappearSeconds) {
       const conversation = getConversationRow(context, conversationId);
       assertCanSend(context, conversation);

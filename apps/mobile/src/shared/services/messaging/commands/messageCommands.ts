@@ -1,8 +1,5 @@
-import { and, eq, isNull } from 'drizzle-orm';
-
 import { MAX_TEXT_BYTES } from '@/shared/utils/messageLimits';
 
-import { outbox } from '../../database/schema';
 import type { MessagingContext } from '../context';
 import type { Outbox } from '../delivery/Outbox';
 import { findOutboxEntry } from '../delivery/outboxEntries';
@@ -17,6 +14,7 @@ import {
 } from '../payloads';
 import { isValidVote } from '../queries/messageDetails';
 import { getConversationRow } from '../store/conversations';
+import { listPendingDeletionIds, truncateWriteAheadLog } from '../store/history';
 import { assertCanSend } from '../store/members';
 import { deleteMessage, getMessageRow, type MessageRow } from '../store/messages';
 import { recordLocalChange } from '../store/settings';
@@ -42,7 +40,7 @@ function assertApplicable(isApplicable: boolean, command: string, message: Messa
 }
 
 export function createMessageCommands(context: MessagingContext, queue: Outbox): MessageCommands {
-  const { attachments, sql, userId } = context;
+  const { attachments, userId } = context;
 
   function assertCanSendTo(conversationId: string): void {
     assertCanSend(context, getConversationRow(context, conversationId));
@@ -80,11 +78,7 @@ export function createMessageCommands(context: MessagingContext, queue: Outbox):
 
   async function deleteLocally(messageId: string): Promise<void> {
     const message = getMessageRow(context, messageId);
-    const isUnsent = and(eq(outbox.subjectId, messageId), isNull(outbox.sequence));
-    const deletion =
-      message.kind === 'deleted' &&
-      sql.select({ id: outbox.id }).from(outbox).where(isUnsent).get();
-    if (deletion && context.offlineQueue.listIds().includes(deletion.id)) {
+    if (listPendingDeletionIds(context, message.conversationId).includes(messageId)) {
       throw new MessagingError(
         'deletion_pending',
         `The deletion of message ${messageId} is still queued`,
@@ -93,6 +87,7 @@ export function createMessageCommands(context: MessagingContext, queue: Outbox):
     context.transactions.run(() => {
       deleteMessage(context, message);
       recordLocalChange(context);
+      truncateWriteAheadLog(context);
     });
     queue.scheduleSending(message.conversationId);
   }

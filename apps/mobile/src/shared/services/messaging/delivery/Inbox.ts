@@ -9,6 +9,7 @@ import {
   invalidateRecipients,
   updateConversationSilently,
 } from '../store/conversations';
+import { reconcileHistory } from '../store/history';
 import { fetchChangedIdentities, saveConversationDetails } from './conversationChanges';
 import { applyMessageStatus } from './receipts';
 import { receiveMessage, type Prerequisite, type ReceivedMessage } from './receiveMessage';
@@ -170,7 +171,8 @@ export class Inbox {
     let index = 0;
     do {
       const prerequisite = context.transactions.run(() => {
-        let { cursor } = getConversationRow(context, conversationId);
+        const conversation = getConversationRow(context, conversationId);
+        let { cursor } = conversation;
         let missing: Prerequisite | null = null;
         for (const message of messages.slice(index, index + MAX_MESSAGES_PER_TRANSACTION)) {
           if (message.sequence > cursor)
@@ -181,6 +183,7 @@ export class Inbox {
         }
         if (index === messages.length) cursor = Math.max(cursor, finalCursor);
         updateConversationSilently(context, conversationId, { cursor });
+        reconcileHistory(context, conversation);
         return missing;
       });
       const nextMessage = messages[index];

@@ -11,6 +11,7 @@ import { saveSenderKey } from '../keys/groupKeys';
 import { fetchIdentities, findSignedDevice } from '../keys/identities';
 import { adoptReceivedKeys, stageReceivedKeys } from '../keys/ownDevices';
 import type { EnvelopePayload } from '../payloads';
+import { mergePreference } from '../preferences/preferenceSync';
 import type { Secrets } from '../Secrets';
 import { decryptEnvelope } from './envelopes';
 import { receiveResend } from './receiveMessage';
@@ -105,6 +106,9 @@ export class Mailbox {
         return context.transactions.runAfterCommit(() =>
           this.secrets.receiveSecret(sender, payload),
         );
+      case 'preferences':
+        if (isOwnDevice) payload.changes.forEach((change) => mergePreference(context, change));
+        return;
       case 'accountKey':
         if (isOwnDevice)
           stageReceivedKeys(context, { accountSeed: decodeBase64(payload.seed), archiveKey: null });

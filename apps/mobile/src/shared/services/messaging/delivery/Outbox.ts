@@ -7,6 +7,7 @@ import { MessagingError } from '../errors';
 import { getCurrentIdentities } from '../keys/identities';
 import type { AttachmentInfo } from '../models';
 import { getHeaderKind, type MessagePayload } from '../payloads';
+import { changePlacement } from '../preferences/preferenceSync';
 import { getConversationRow, type ConversationRow } from '../store/conversations';
 import { assertCanSend } from '../store/members';
 import { PENDING_POSITION, updateMessage, type MessageRow } from '../store/messages';
@@ -61,7 +62,12 @@ export class Outbox {
     const id = context.crypto.createUuid();
     // The id goes first: an id without a row is skipped, but a row without an id would never send.
     await context.offlineQueue.add(id);
-    context.transactions.run(() => createOutboxEntry(context, id, conversationId, payload));
+    context.transactions.run(() => {
+      createOutboxEntry(context, id, conversationId, payload);
+      const isArchived = getConversationRow(context, conversationId).archivedSequence !== null;
+      if (isArchived && payload.type === 'content')
+        changePlacement(context, conversationId, 'default');
+    });
     this.appendId(conversationId, id);
     return id;
   }

@@ -7,6 +7,7 @@ import type { MessagingContext } from '../context';
 import { markSenderKeyLost } from '../keys/groupKeys';
 import { fetchRecipientDevice } from '../keys/identities';
 import { encodeMessageContext } from '../payloads';
+import { resendPreferences } from '../preferences/preferenceSync';
 import type { Secrets } from '../Secrets';
 import { findContact } from '../store/contacts';
 import { getConversationRow } from '../store/conversations';
@@ -88,6 +89,7 @@ export class SessionRepair {
     const { context } = this;
     const device = await fetchRecipientDevice(context, requester.userId, requester.deviceId);
     if (!device) return;
+    if (device.userId === context.userId) resendPreferences(context);
     const conversations = context.sql
       .selectDistinct({ id: outbox.conversationId })
       .from(outbox)

@@ -2,11 +2,12 @@ import { and, eq, inArray, isNull, lt, ne, or } from 'drizzle-orm';
 
 import type { Schemas } from '../../api';
 import { deriveDirectConversationId } from '../../crypto/conversationIds';
-import { contacts, conversations, identities, members } from '../../database/schema';
+import { contacts, identities, members } from '../../database/schema';
 import type { MessagingContext } from '../context';
 import { fetchIdentities } from '../keys/identities';
+import { applyStoredPreferences } from '../preferences/applyPreference';
 import { saveAnnouncedIdentity } from '../store/contacts';
-import { getConversationRow, updateConversation } from '../store/conversations';
+import { getConversationRow, insertConversation, updateConversation } from '../store/conversations';
 import { applyReadCursor } from '../store/readState';
 
 /** Stores everything in a page of changes except its messages. */
@@ -14,7 +15,7 @@ export function saveConversationDetails(
   context: MessagingContext,
   changes: Schemas['ConversationChanges'],
 ): void {
-  const { sql, crypto, userId } = context;
+  const { crypto, userId } = context;
   const { id, type, disappear_seconds: disappearSeconds } = changes.conversation;
   context.transactions.run(() => {
     for (const member of changes.members) {
@@ -32,11 +33,8 @@ export function saveConversationDetails(
         user.id !== userId &&
         deriveDirectConversationId(crypto, userId, user.id) === id,
     );
-    sql
-      .insert(conversations)
-      .values({ id, type: peer ? 'direct' : 'group', peerId: peer?.user.id })
-      .onConflictDoNothing()
-      .run();
+    const row = { id, type: peer ? 'direct' : 'group', peerId: peer?.user.id } as const;
+    if (insertConversation(context, row)) applyStoredPreferences(context, id);
     // A newcomer cannot decrypt the message that set the timer.
     const { recipientVersion, timerSequence } = getConversationRow(context, id);
     if (recipientVersion === 0 && timerSequence === 0)

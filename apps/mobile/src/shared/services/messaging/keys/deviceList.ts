@@ -17,10 +17,10 @@ import { identities, ownSenderKeys, prekeys, sessions } from '../../database/sch
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import { invalidateRecipients } from '../store/conversations';
-import type { KeySetup } from '../types';
 import { verifyIdentity, type VerifiedIdentity } from './identities';
 import type { ArchiveKey } from './KeyStore';
 import { createPrekeyUpload, recordPrekeyUpload, TARGET_ONE_TIME_PREKEY_COUNT } from './prekeys';
+import type { KeySetup } from './types';
 
 const MAX_RETIRED_DEVICE_COUNT = 10;
 

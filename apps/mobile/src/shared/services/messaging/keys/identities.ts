@@ -19,6 +19,7 @@ import { contacts, identities, sessions } from '../../database/schema';
 import { createPlaceholders, defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
+import { applyStoredPreferences } from '../preferences/applyPreference';
 import { listSharedConversationIds, saveAnnouncedIdentity } from '../store/contacts';
 import { invalidateRecipients } from '../store/conversations';
 import { recordContactKeyChange, recordMemberKeyChange } from './keyChanges';
@@ -149,6 +150,7 @@ function pinIdentity(context: MessagingContext, identity: VerifiedIdentity): voi
   if (isOwn || !isNewKey) return;
   if (pinned) recordContactKeyChange(context, userId);
   recordMemberKeyChange(context, userId, keyHash);
+  applyStoredPreferences(context, userId);
 }
 
 export function saveIdentity(context: MessagingContext, remote: Schemas['Identity']): void {

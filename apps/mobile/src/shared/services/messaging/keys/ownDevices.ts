@@ -7,7 +7,6 @@ import { SerialQueue } from '../../session/SerialQueue';
 import type { MessagingContext } from '../context';
 import { sendEnvelopes } from '../delivery/envelopes';
 import { deleteSetting, getSetting, setSetting } from '../store/settings';
-import type { DeviceCommands, OwnDevice } from '../types';
 import {
   fetchOwnIdentity,
   hasAccountKey,
@@ -23,6 +22,7 @@ import {
   verifyIdentity,
 } from './identities';
 import type { StoredKeys } from './KeyStore';
+import type { DeviceCommands, OwnDevice } from './types';
 
 /** Joins the transaction that decrypts `keys`. `adoptReceivedKeys` completes the transfer. */
 export function stageReceivedKeys(context: MessagingContext, keys: StoredKeys): void {

@@ -1,4 +1,6 @@
-import { and, count, desc, eq, gt } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNotNull, isNull } from 'drizzle-orm';
+
+import { containsAllWords } from '@/shared/utils/containsAllWords';
 
 import { contacts, conversations, members } from '../../database/schema';
 import type { MessagingContext } from '../context';
@@ -17,19 +19,15 @@ import type { MessagingQueries } from '../types';
 import { toMessageSummary } from './messageDetails';
 
 const IS_LISTED = eq(conversations.isListed, true);
+const IS_UNARCHIVED = and(IS_LISTED, isNull(conversations.archivedSequence));
 const FILTER_CONDITIONS = {
-  all: undefined,
-  unread: gt(conversations.unreadCount, 0),
-  groups: eq(conversations.type, 'group'),
+  all: IS_UNARCHIVED,
+  unread: and(IS_UNARCHIVED, gt(conversations.unreadCount, 0)),
+  groups: and(IS_UNARCHIVED, eq(conversations.type, 'group')),
+  archived: and(IS_LISTED, isNotNull(conversations.archivedSequence)),
+  any: IS_LISTED,
   muted: eq(conversations.isMuted, true),
 };
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 export function listConversationIds(
   { sql }: MessagingContext,
@@ -39,21 +37,18 @@ export function listConversationIds(
     .select({ id: conversations.id, name: conversations.name, peerName: contacts.displayName })
     .from(conversations)
     .leftJoin(contacts, eq(contacts.id, conversations.peerId))
-    .where(and(IS_LISTED, FILTER_CONDITIONS[filter]))
+    .where(FILTER_CONDITIONS[filter])
     .orderBy(desc(conversations.isPinned), desc(conversations.lastActivityAt));
-  const words = foldText(search).split(/\s+/).filter(Boolean);
   // SQLite folds neither accents nor the case of non-ASCII letters, so titles are matched here.
-  return (words.length > 0 ? query : query.limit(limit))
+  return (search ? query : query.limit(limit))
     .all()
-    .filter(({ name, peerName }) =>
-      words.every((word) => foldText(peerName ?? name).includes(word)),
-    )
+    .filter(({ name, peerName }) => containsAllWords(peerName ?? name, search))
     .slice(0, limit)
     .map(({ id }) => id);
 }
 
 export function countUnreadConversations({ sql }: MessagingContext): number {
-  const isCounted = and(IS_LISTED, FILTER_CONDITIONS.unread, eq(conversations.isMuted, false));
+  const isCounted = and(FILTER_CONDITIONS.unread, eq(conversations.isMuted, false));
   return sql.select({ count: count() }).from(conversations).where(isCounted).get()?.count ?? 0;
 }
 
@@ -70,7 +65,7 @@ function countMembers({ sql }: MessagingContext, conversationId: string): number
 export function getConversation(context: MessagingContext, id: string): Conversation | null {
   const row = findConversation(context, id);
   if (!row) return null;
-  const { type, isMuted, isPinned, unreadCount, draft, lastActivityAt } = row;
+  const { type, isMuted, isPinned, unreadCount, draft, voiceDraft, lastActivityAt } = row;
   const peer = row.peerId ? findContact(context, row.peerId) : null;
   const lastMessage = row.lastMessageId && findMessage(context, row.lastMessageId);
   const sendRestriction = getSendRestriction(context, row);
@@ -88,8 +83,10 @@ export function getConversation(context: MessagingContext, id: string): Conversa
     disappearSeconds: getDisappearSeconds(context, row),
     isMuted,
     isPinned,
+    isArchived: row.archivedSequence !== null,
     unreadCount,
     draft,
+    voiceDraft,
     lastMessage: lastMessage ? toMessageSummary(context, lastMessage) : null,
     lastActivityAt,
   };

@@ -28,6 +28,14 @@ export function getConversationRow(context: MessagingContext, id: string): Conve
   return conversation;
 }
 
+/** Returns false, and changes nothing, when a conversation with the same id exists. */
+export function insertConversation(
+  { sql }: MessagingContext,
+  row: typeof conversations.$inferInsert,
+): boolean {
+  return sql.insert(conversations).values(row).onConflictDoNothing().returning().all().length > 0;
+}
+
 /** For fields that no query shows. */
 export function updateConversationSilently(
   { sql }: MessagingContext,

@@ -1,7 +1,8 @@
-import { lt, lte, sql as rawSql } from 'drizzle-orm';
+import { lt, lte } from 'drizzle-orm';
 
 import { messages, outbox, pendingRetries, receivedEnvelopes } from '../../database/schema';
 import type { MessagingContext } from '../context';
+import { truncateWriteAheadLog } from './history';
 import { deleteMessage } from './messages';
 
 export const SWEEP_INTERVAL_MS = 2000;
@@ -17,8 +18,7 @@ export function deleteExpiredMessages(context: MessagingContext): void {
     .all();
   if (expiredMessages.length === 0) return;
   transactions.run(() => expiredMessages.forEach((message) => deleteMessage(context, message)));
-  // The write-ahead log still holds the earlier versions of the overwritten pages.
-  sql.run(rawSql`PRAGMA wal_checkpoint(TRUNCATE)`);
+  truncateWriteAheadLog(context);
 }
 
 export function deleteOldDeliveryRecords({ sql, transactions }: MessagingContext): void {

@@ -11,6 +11,8 @@ interface Settings {
   lastBackup: { createdAt: number; sizeBytes: number; changeCount: number };
   /** Counts the changes to backed-up data that do not pass through the server. */
   localChangeCount: number;
+  /** The last revision of the `preferences` table that each own device was sent, by its address. */
+  sentPreferenceRevisions: Record<string, number>;
 }
 
 export function getSetting<Key extends keyof Settings>(
