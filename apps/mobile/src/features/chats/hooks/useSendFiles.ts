@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { RootStackParamList } from '@/app/navigation/types';
-import { useAppNavigation, useMessaging, usePlatform } from '@/shared/hooks';
+import { useAppNavigation, useDiscardGuard, useMessaging, usePlatform } from '@/shared/hooks';
 
 import type { PickedFile } from '../media/prepareMedia';
 
@@ -43,12 +43,12 @@ export function useSendFiles({
     },
   });
 
-  useEffect(() => {
-    if (isPending) return;
-    return navigation.addListener('beforeRemove', () =>
-      files.forEach(({ file }) => mediaFiles.deleteCachedFile(file.uri)),
-    );
-  }, [files, isPending, mediaFiles, navigation]);
+  // While sending, the mutation still needs the files and deletes each one itself.
+  const deleteUnsentFiles = useEffectEvent(() => {
+    if (!isPending) pendingFiles.forEach(({ file }) => mediaFiles.deleteCachedFile(file.uri));
+  });
+  useEffect(() => () => deleteUnsentFiles(), []);
+  useDiscardGuard(caption.trim() !== '' && !isPending);
 
   return {
     pendingFiles,

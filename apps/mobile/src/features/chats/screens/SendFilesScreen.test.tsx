@@ -10,11 +10,11 @@ const files = ['First.pdf', 'Second.pdf'].map((name) => ({
   file: { uri: `file:///${name}`, name, mimeType: 'application/pdf', sizeBytes: 1 },
 }));
 
-async function renderSendFiles() {
+async function renderSendFiles(mediaFiles = createMockMediaFiles()) {
   const messaging = createMockMessaging();
   await renderScreen(SendFilesScreen, {
     params: { conversationId: 'conversation-1', files },
-    platform: { mediaFiles: createMockMediaFiles() },
+    platform: { mediaFiles },
     services: { messaging },
   });
   return messaging.messages.sendMessage;
@@ -31,6 +31,15 @@ describe('SendFilesScreen', () => {
       '',
       'Both reports',
     ]);
+  });
+
+  it('deletes the picked copies when it closes', async () => {
+    const mediaFiles = createMockMediaFiles();
+    await renderSendFiles(mediaFiles);
+
+    await screen.unmountAsync();
+
+    expect(mediaFiles.deleteCachedFile).toHaveBeenCalledTimes(files.length);
   });
 
   it('retries only the file that failed', async () => {

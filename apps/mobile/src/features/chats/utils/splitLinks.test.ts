@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { splitLinks } from './splitLinks';
+import { splitLinks, splitTruncatedLinks } from './splitLinks';
 
 describe('splitLinks', () => {
   it.each([
@@ -35,5 +35,13 @@ describe('splitLinks', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('splitTruncatedLinks', () => {
+  it('does not link an address whose host is cut short', () => {
+    const segments = splitTruncatedLinks('See https://agency.com', 'See https://agency.co'.length);
+
+    expect(segments).toEqual([{ text: 'See ' }, { text: 'https://agency.co … ' }]);
   });
 });

@@ -16,3 +16,9 @@ export function splitLinks(text: string): TextSegment[] {
       : { text: token.toString() };
   });
 }
+
+/** The segments of the first `maxLength` characters. A link that is cut short is not a link. */
+export function splitTruncatedLinks(text: string, maxLength: number): TextSegment[] {
+  const wholeWords = text.slice(0, maxLength).replace(/\S*$/, '');
+  return [...splitLinks(wholeWords), { text: `${text.slice(wholeWords.length, maxLength)} … ` }];
+}

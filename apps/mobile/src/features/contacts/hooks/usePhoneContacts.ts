@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useAccountServices, usePlatform } from '@/shared/hooks';
 import type { Profile } from '@/shared/services/messaging/models';
+import { splitIntoBatches } from '@/shared/utils/splitIntoBatches';
 import { toProfile } from '@/shared/utils/toProfile';
 
 import { extractEmailAddress } from '../utils/people';
@@ -19,8 +20,8 @@ export function usePhoneContacts(): UseMutationResult<Profile[] | 'denied', Erro
       const entries = await contacts.listEmailAddresses();
       const emails = [...new Set(entries.flatMap((entry) => extractEmailAddress(entry) ?? []))];
       const profiles: Profile[] = [];
-      for (let start = 0; start < emails.length; start += LOOKUP_BATCH_SIZE) {
-        const users = await api.users.lookUpUsers(emails.slice(start, start + LOOKUP_BATCH_SIZE));
+      for (const batch of splitIntoBatches(emails, LOOKUP_BATCH_SIZE)) {
+        const users = await api.users.lookUpUsers(batch);
         profiles.push(...users.filter(({ id }) => id !== userId).map(toProfile));
       }
       return profiles.sort((first, second) => first.displayName.localeCompare(second.displayName));

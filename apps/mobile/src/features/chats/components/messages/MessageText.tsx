@@ -7,7 +7,7 @@ import { useToast } from '@/shared/hooks';
 import { useStyles } from '@/theme';
 
 import { isShortEmojiText } from '../../utils/isShortEmojiText';
-import { splitLinks } from '../../utils/splitLinks';
+import { splitLinks, splitTruncatedLinks } from '../../utils/splitLinks';
 import { createStyles } from './styles/MessageText.styles';
 
 const COLLAPSED_TEXT_LENGTH = 1000;
@@ -19,8 +19,10 @@ export function MessageText({ text }: { text: string }): ReactNode {
   // Holds the text instead of a boolean, because the list recycles this component.
   const [expandedText, setExpandedText] = useState<string | null>(null);
   const isCollapsed = text.length > COLLAPSED_TEXT_LENGTH && expandedText !== text;
-  const visibleText = isCollapsed ? `${text.slice(0, COLLAPSED_TEXT_LENGTH)} … ` : text;
-  const segments = useMemo(() => splitLinks(visibleText), [visibleText]);
+  const segments = useMemo(
+    () => (isCollapsed ? splitTruncatedLinks(text, COLLAPSED_TEXT_LENGTH) : splitLinks(text)),
+    [text, isCollapsed],
+  );
 
   if (!text) return null;
   return (

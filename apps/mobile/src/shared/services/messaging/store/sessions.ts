@@ -1,4 +1,4 @@
-import { and, desc, eq, notInArray, sql as rawSql } from 'drizzle-orm';
+import { and, desc, eq, notInArray } from 'drizzle-orm';
 
 import type { SignedDevice } from '../../crypto/identity';
 import type { Session } from '../../crypto/ratchet';
