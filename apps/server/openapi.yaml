@@ -2467,11 +2467,22 @@ components:
           type: string
           x-spec-enum-id: 57b8cbda453140bc
           readOnly: true
+        interface_language:
+          enum:
+          - ar
+          - de
+          - en
+          - es
+          - fr
+          type: string
+          x-spec-enum-id: c729b5ad9f2bc248
+          readOnly: true
       required:
       - caption_language
       - display_name
       - email
       - id
+      - interface_language
       - is_email_confirmed
       - is_membership_required
       - organisation
@@ -4917,6 +4928,15 @@ components:
           - zh-Hant
           type: string
           x-spec-enum-id: 57b8cbda453140bc
+        interface_language:
+          enum:
+          - ar
+          - de
+          - en
+          - es
+          - fr
+          type: string
+          x-spec-enum-id: c729b5ad9f2bc248
     PatchedMeetingSettingsRequest:
       type: object
       properties:
@@ -5323,6 +5343,15 @@ components:
         display_name:
           type: string
           minLength: 1
+        interface_language:
+          enum:
+          - ar
+          - de
+          - en
+          - es
+          - fr
+          type: string
+          x-spec-enum-id: c729b5ad9f2bc248
       required:
       - device_name
       - display_name

@@ -29,6 +29,7 @@ export function createTestAccount(overrides: Partial<Account> = {}): Account {
     },
     caption_language: 'en',
     spoken_language: 'en',
+    interface_language: 'en',
     ...overrides,
   };
 }

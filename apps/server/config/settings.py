@@ -89,6 +89,7 @@ ASGI_APPLICATION = "config.asgi.application"
 APPEND_SLASH = False
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 LANGUAGE_CODE = "en-gb"
+LOCALE_PATHS = [BASE_DIR / "conclave" / "locale"]
 TIME_ZONE = env.str("TIME_ZONE", default="UTC")
 DATA_UPLOAD_MAX_MEMORY_SIZE = 10 * 1024 * 1024
 

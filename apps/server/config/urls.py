@@ -13,7 +13,6 @@ urlpatterns = [
     # Empty unless DEBUG is set. In production the proxy serves STATIC_ROOT.
     *staticfiles_urlpatterns(),
     path("", include("conclave.accounts.urls")),
-    path("", include("conclave.audit.urls")),
     path("", include("conclave.backups.urls")),
     path("", include("conclave.calls.urls")),
     path("", include("conclave.contacts.urls")),

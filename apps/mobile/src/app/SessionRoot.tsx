@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ConsentScreen } from '@/features/auth';
 import { CallOverlay } from '@/features/calls';
 import { MeetingOverlay } from '@/features/meetings';
-import { AppLockGate, useAppliedLanguage } from '@/features/settings';
+import { AppLockGate, useAppliedLanguage, useMailLanguage } from '@/features/settings';
 import { ErrorState, Screen } from '@/shared/components';
 import { useAppServices, useSession } from '@/shared/hooks';
 
@@ -20,6 +20,7 @@ export function SessionRoot(): ReactNode {
   const isLoading = snapshot.status === 'loading';
   const isSignedIn = 'services' in snapshot;
   useAppliedLanguage();
+  useMailLanguage();
 
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();

@@ -1,2 +1,3 @@
+export { getInterfaceLanguage } from './getInterfaceLanguage';
 export { initI18n } from './initI18n';
 export { translateError } from './translateError';

@@ -6,7 +6,7 @@ from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 from django.db.models.functions import Lower
 
-from conclave.common.languages import DEFAULT_LANGUAGE, LANGUAGE_CHOICES
+from conclave.common.languages import DEFAULT_LANGUAGE, INTERFACE_LANGUAGE_CHOICES, LANGUAGE_CHOICES
 from conclave.common.text import normalise_email
 from conclave.organisations.models import Organisation, Policy
 
@@ -48,6 +48,9 @@ class User(AbstractBaseUser):
     )
     spoken_language = models.CharField(
         max_length=16, choices=LANGUAGE_CHOICES, default=DEFAULT_LANGUAGE
+    )
+    interface_language = models.CharField(
+        max_length=16, choices=INTERFACE_LANGUAGE_CHOICES, default=DEFAULT_LANGUAGE
     )
     created_at = models.DateTimeField("created", auto_now_add=True)
     deleted_at = models.DateTimeField(null=True, blank=True)

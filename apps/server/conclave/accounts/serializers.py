@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from conclave.accounts.models import MAX_DISPLAY_NAME_LENGTH, Consent, User
 from conclave.common.fields import CodeField, EmailField, NameField
-from conclave.common.languages import CAPTION_LANGUAGES
+from conclave.common.languages import CAPTION_LANGUAGES, INTERFACE_LANGUAGES
 from conclave.common.text import normalise_password
 from conclave.organisations.serializers import (
     OrganisationCodeField,
@@ -66,6 +66,7 @@ class AccountSerializer(serializers.ModelSerializer):
             "policy",
             "caption_language",
             "spoken_language",
+            "interface_language",
         ]
         read_only_fields = fields
 
@@ -74,6 +75,7 @@ class AccountUpdateSerializer(serializers.Serializer):
     display_name = NameField(max_graphemes=MAX_DISPLAY_NAME_LENGTH, required=False)
     caption_language = serializers.ChoiceField(CAPTION_LANGUAGES, required=False)
     spoken_language = serializers.ChoiceField(CAPTION_LANGUAGES, required=False)
+    interface_language = serializers.ChoiceField(INTERFACE_LANGUAGES, required=False)
 
 
 class CredentialsSerializer(serializers.Serializer):
@@ -93,6 +95,7 @@ class SignInSerializer(CredentialsSerializer):
 class RegistrationSerializer(CredentialsSerializer):
     password = PasswordField(validators=[validate_password])
     display_name = NameField(max_graphemes=MAX_DISPLAY_NAME_LENGTH)
+    interface_language = serializers.ChoiceField(INTERFACE_LANGUAGES, required=False)
 
 
 class TokenPairSerializer(serializers.Serializer):

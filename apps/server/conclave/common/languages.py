@@ -7,3 +7,7 @@ CAPTION_LANGUAGES = [
 
 LANGUAGE_CHOICES = [(language, language) for language in CAPTION_LANGUAGES]
 DEFAULT_LANGUAGE = "en"
+
+# The languages of the app's interface, and so of the mail that the server sends.
+INTERFACE_LANGUAGES = ["ar", "de", "en", "es", "fr"]
+INTERFACE_LANGUAGE_CHOICES = [(language, language) for language in INTERFACE_LANGUAGES]

@@ -24,8 +24,9 @@ def normalise_email(email: str) -> str:
 
 
 def normalise_code(code: str) -> str:
-    """Returns the letters and digits of `code` in upper case."""
-    return regex.sub(r"[^\p{L}\p{N}]", "", unicodedata.normalize("NFKC", code)).upper()
+    """Returns the letters of `code` in upper case, and its digits of any script in ASCII."""
+    characters = regex.sub(r"[^\p{L}\p{N}]", "", unicodedata.normalize("NFKC", code)).upper()
+    return "".join(str(unicodedata.decimal(character, character)) for character in characters)
 
 
 def normalise_password(password: str) -> str:

@@ -5,7 +5,6 @@ from uuid import UUID
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db import transaction
 from django.db.models import F, OuterRef, QuerySet
-from django.template.loader import render_to_string
 from django.utils import timezone
 
 from conclave.accounts.models import User
@@ -77,9 +76,9 @@ def _complete_key_replacement(*, user: User, device: Device, listed_device_ids: 
     revoke_devices(user=user, device_ids=unlisted_ids, actor=user)
     record_event(action="account.key_replaced", actor=user, target=device)
     queue_mail(
-        recipient=user.email,
-        subject="Your Conclave encryption keys were replaced",
-        body=render_to_string("devices/account_key_replaced.txt", {"device_name": device.name}),
+        recipient=user,
+        template_name="devices/account_key_replaced.txt",
+        context={"device_name": device.name},
     )
     account_key_replaced.send(sender=Identity, user=user)
 

@@ -5,7 +5,7 @@ from typing import Literal
 from zoneinfo import ZoneInfo
 
 from django.conf import settings
-from django.utils import timezone
+from django.utils import timezone, translation
 from icalendar import Alarm, Calendar, Event
 
 from conclave.accounts.models import User
@@ -57,7 +57,9 @@ def _build_event(meeting: Meeting, attendee: User, method: CalendarMethod) -> Ev
         return event
     event.add("location", meeting.invite_url)
     event.add("url", meeting.invite_url)
-    event.add("description", f"Join: {meeting.invite_url}\nMeeting code: {meeting.code}")
+    with translation.override(attendee.interface_language):
+        description = translation.gettext("Join: %(url)s\nMeeting code: %(code)s")
+    event.add("description", description % {"url": meeting.invite_url, "code": meeting.code})
     alarm = Alarm()
     alarm.add("action", "DISPLAY")
     alarm.add("description", meeting.title)

@@ -109,6 +109,9 @@ class Organisation(OrganisationIdentity):
     def server_url(self) -> str:
         return settings.PUBLIC_URL
 
+    def has_email_domain(self, email: str) -> bool:
+        return email.rpartition("@")[2] in {domain.lower() for domain in self.email_domains}
+
 
 class DirectoryEntry(OrganisationIdentity):
     """An organisation that runs its own server, listed so that its short code resolves here."""

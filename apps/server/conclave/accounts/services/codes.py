@@ -4,7 +4,6 @@ import secrets
 from datetime import timedelta
 
 from django.db.models import F
-from django.template.loader import render_to_string
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import ValidationError
@@ -15,10 +14,6 @@ from conclave.common.mail import queue_mail
 
 CODE_LIFETIME_MINUTES = 30
 MAX_ATTEMPT_COUNT = 5
-MAIL_SUBJECTS = {
-    OneTimeCode.Purpose.EMAIL_CONFIRMATION: "Confirm your e-mail address for Conclave",
-    OneTimeCode.Purpose.PASSWORD_RESET: "Reset your Conclave password",
-}
 
 
 def send_code(*, user: User, purpose: OneTimeCode.Purpose) -> None:
@@ -32,10 +27,11 @@ def send_code(*, user: User, purpose: OneTimeCode.Purpose) -> None:
             "expires_at": timezone.now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
         },
     )
-    body = render_to_string(
-        f"accounts/{purpose}.txt", {"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES}
+    queue_mail(
+        recipient=user,
+        template_name=f"accounts/{purpose}.txt",
+        context={"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES},
     )
-    queue_mail(recipient=user.email, subject=MAIL_SUBJECTS[purpose], body=body)
 
 
 def consume_code(*, user: User, purpose: OneTimeCode.Purpose, code: str) -> None:

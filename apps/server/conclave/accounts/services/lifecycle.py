@@ -77,7 +77,7 @@ def erase_account(*, user_id: UUID) -> None:
     user.one_time_codes.all().delete()
     user.devices.update(name="", identity_public_key=b"", pq_public_key=b"")
     user.organisation = None
-    user.caption_language = user.spoken_language = DEFAULT_LANGUAGE
+    user.caption_language = user.spoken_language = user.interface_language = DEFAULT_LANGUAGE
     user.last_login = None
     user.erased_at = timezone.now()
     user.save()

@@ -15,11 +15,14 @@ def request_membership(*, user: User, organisation: Organisation) -> None:
     """Makes `user` an applicant. A member of any organisation is left unchanged."""
     if user.organisation_id is not None:
         return
-    if user.requested_organisation_id != organisation.id:
+    is_new_request = user.requested_organisation_id != organisation.id
+    if is_new_request:
         user.requested_organisation = organisation
         user.save(update_fields=["requested_organisation"])
         record_event(action="membership.requested", actor=user, organisation=organisation)
-    _process_request(user=user)
+    # Every sign-in with the code repeats the request, and the domain may have been added since.
+    if is_new_request or organisation.has_email_domain(user.email):
+        _process_request(user=user)
 
 
 def _process_request(*, user: User) -> None:
@@ -27,20 +30,20 @@ def _process_request(*, user: User) -> None:
     organisation = user.requested_organisation
     if organisation is None or not user.is_email_confirmed:
         return
-    email_domain = user.email.rpartition("@")[2]
-    if email_domain in {domain.lower() for domain in organisation.email_domains}:
+    if organisation.has_email_domain(user.email):
         approve_membership(user=user, actor=None)
         return
-    for administrator in organisation.members.filter(
-        role=User.Role.ADMIN, status=User.Status.ACTIVE
-    ):
+    administrators = organisation.members.filter(role=User.Role.ADMIN, status=User.Status.ACTIVE)
+    for administrator in administrators:
         queue_mail(
-            recipient=administrator.email,
-            subject="Someone is waiting for your approval in Conclave",
-            body=(
-                f"{user.display_name} ({user.email}) has asked to join {organisation.name}.\n\n"
-                f"Approve or decline the request at {settings.PUBLIC_URL}/console/\n"
-            ),
+            recipient=administrator,
+            template_name="accounts/membership_requested.txt",
+            context={
+                "name": user.display_name,
+                "email": user.email,
+                "organisation": organisation,
+                "console_url": f"{settings.PUBLIC_URL}/console/",
+            },
         )
 
 
@@ -51,9 +54,9 @@ def approve_membership(*, user: User, actor: User | None) -> None:
     _close_request(user=user, actor=actor, action="membership.approved")
     if actor is not None:
         queue_mail(
-            recipient=user.email,
-            subject="Your Conclave account has been approved",
-            body=f"You are now a member of {user.organisation}. Open Conclave to continue.\n",
+            recipient=user,
+            template_name="accounts/membership_approved.txt",
+            context={"organisation": user.organisation},
         )
 
 

@@ -32,8 +32,12 @@ def create_account(*, email: str, password: str, display_name: str) -> User:
 
 
 @transaction.atomic
-def register_account(*, email: str, password: str, display_name: str) -> User:
+def register_account(
+    *, email: str, password: str, display_name: str, interface_language: str
+) -> User:
     user = create_account(email=email, password=password, display_name=display_name)
+    user.interface_language = interface_language
+    user.save(update_fields=["interface_language"])
     send_code(user=user, purpose=OneTimeCode.Purpose.EMAIL_CONFIRMATION)
     return user
 

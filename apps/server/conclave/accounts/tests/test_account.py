@@ -15,6 +15,14 @@ def test_update_stores_name_and_languages(api_client, user):
     assert (user.display_name, user.caption_language) == ("Ana Lima", "pt")
 
 
+def test_update_changes_the_language_of_later_mail(api_client, mailoutbox):
+    api_client.patch("/account", {"interface_language": "de"})
+
+    api_client.post("/account/email-confirmation/code")
+
+    assert mailoutbox[0].body.startswith("Ihr Conclave-Bestätigungscode lautet")
+
+
 def test_update_cannot_change_the_role(api_client):
     assert api_client.patch("/account", {"role": "admin"}).json()["role"] == "member"
 

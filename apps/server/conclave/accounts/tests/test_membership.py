@@ -110,6 +110,24 @@ def test_administrators_are_mailed_about_a_confirmed_applicant(
     assert mailoutbox[-1].to == [administrator.email]
 
 
+def test_repeated_request_mails_administrators_once(anonymous_client, organisation, mailoutbox):
+    UserFactory(organisation=organisation, role="admin")
+    applicant = UserFactory(email="ben@contractor.example")
+
+    for _ in range(2):
+        post_sign_in(anonymous_client, applicant.email, organisation_code=organisation.code)
+
+    assert len(mailoutbox) == 1
+
+
+def test_repeated_request_is_approved_once_the_domain_is_listed(anonymous_client, organisation):
+    applicant = UserFactory(email="ben@agency.example", requested_organisation=organisation)
+
+    response = post_sign_in(anonymous_client, applicant.email, organisation_code=organisation.code)
+
+    assert response.json()["account"]["organisation"]["id"] == str(organisation.id)
+
+
 def test_markup_in_an_applicant_name_stays_text_in_mail(create_client, organisation, mailoutbox):
     UserFactory(organisation=organisation, role="admin")
     client = create_client(DeviceFactory(user__display_name="<script>"))

@@ -19,6 +19,12 @@ def test_registration_mails_a_confirmation_code(anonymous_client, mailoutbox):
     assert [message.to for message in mailoutbox] == [["ana@example.org"]]
 
 
+def test_confirmation_code_is_mailed_in_the_interface_language(anonymous_client, mailoutbox):
+    post_registration(anonymous_client, interface_language="fr")
+
+    assert mailoutbox[0].subject == "Confirmez votre adresse e-mail pour Conclave"
+
+
 def test_registration_ignores_privileged_fields(anonymous_client, organisation):
     post_registration(
         anonymous_client, role="admin", organisation=str(organisation.id), is_vendor_staff=True

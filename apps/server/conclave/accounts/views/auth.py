@@ -12,6 +12,7 @@ from conclave.accounts.models import User
 from conclave.accounts.permissions import IsSignedIn
 from conclave.accounts.services import passwords, sessions
 from conclave.accounts.tokens import issue_tokens
+from conclave.common.languages import DEFAULT_LANGUAGE
 from conclave.common.throttles import AddressRateThrottle, EmailRateThrottle
 from conclave.common.validation import validate_input
 from conclave.common.views import PublicAPIView, get_ip_address
@@ -42,7 +43,10 @@ class RegistrationView(PublicAPIView):
     def post(self, request: Request) -> Response:
         data = validate_input(serializers.RegistrationSerializer, request.data)
         user = sessions.register_account(
-            email=data["email"], password=data["password"], display_name=data["display_name"]
+            email=data["email"],
+            password=data["password"],
+            display_name=data["display_name"],
+            interface_language=data.get("interface_language", DEFAULT_LANGUAGE),
         )
         return Response(_create_session_body(request, user, data), status=status.HTTP_201_CREATED)
 

@@ -53,3 +53,8 @@ def test_email_field_ignores_case_and_spaces():
 
 def test_code_field_ignores_case_spaces_and_dashes():
     assert CodeField().run_validation(" rivers – 7k2m ") == "RIVERS7K2M"
+
+
+@pytest.mark.parametrize("code", ["٠٤٢ ١٩٧", "۰۴۲۱۹۷", "０４２１９７"])
+def test_code_field_converts_digits_to_ascii(code):
+    assert CodeField().run_validation(code) == "042197"

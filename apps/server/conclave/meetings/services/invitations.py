@@ -6,45 +6,44 @@ from django.core.mail import EmailMultiAlternatives
 from django.db import transaction
 
 from conclave.accounts.models import User
-from conclave.common.mail import queue_mail
+from conclave.common.mail import queue_mail, render_mail
 from conclave.meetings.ical import CalendarMethod, build_calendar
 from conclave.meetings.models import Meeting
 
 
 def mail_invitation(*, occurrences: list[Meeting], recipients: Iterable[User]) -> None:
-    _queue_calendar_mail(occurrences, recipients, "Invitation", "REQUEST")
+    _queue_calendar_mail(occurrences, recipients, "meetings/mail/invitation.txt", "REQUEST")
 
 
 def mail_update(*, occurrences: list[Meeting], recipients: Iterable[User]) -> None:
-    _queue_calendar_mail(occurrences, recipients, "Updated invitation", "REQUEST")
+    _queue_calendar_mail(occurrences, recipients, "meetings/mail/update.txt", "REQUEST")
 
 
 def mail_cancellation(*, occurrences: list[Meeting], recipients: Iterable[User]) -> None:
-    _queue_calendar_mail(occurrences, recipients, "Cancelled", "CANCEL")
+    _queue_calendar_mail(occurrences, recipients, "meetings/mail/cancellation.txt", "CANCEL")
 
 
 def mail_reminder(*, meeting: Meeting, recipients: Iterable[User]) -> None:
     for recipient in filter(_can_receive_mail, recipients):
         queue_mail(
-            recipient=recipient.email,
-            subject=f"Starting soon: {meeting.title}",
-            body=_format_body(meeting, "REQUEST"),
+            recipient=recipient,
+            template_name="meetings/mail/reminder.txt",
+            context={"meeting": meeting},
         )
 
 
 @shared_task(autoretry_for=(OSError,), retry_backoff=True, max_retries=8)
 def deliver_calendar_mail(
-    *, meeting_ids: list[str], recipient_id: str, subject_prefix: str, method: CalendarMethod
+    *, meeting_ids: list[str], recipient_id: str, template_name: str, method: CalendarMethod
 ) -> None:
     recipient = User.objects.get(id=recipient_id)
     meetings = Meeting.objects.filter(id__in=meeting_ids).select_related("host")
     occurrences = list(meetings.order_by("original_start_at"))
     calendar = build_calendar(occurrences=occurrences, attendee=recipient, method=method)
-    message = EmailMultiAlternatives(
-        subject=f"{subject_prefix}: {occurrences[0].title}",
-        body=_format_body(occurrences[0], method),
-        to=[recipient.email],
+    subject, body = render_mail(
+        recipient=recipient, template_name=template_name, context={"meeting": occurrences[0]}
     )
+    message = EmailMultiAlternatives(subject=subject, body=body, to=[recipient.email])
     # Outlook reads the alternative part; other mail clients offer the attachment.
     message.attach_alternative(calendar, f"text/calendar; method={method}")
     message.attach("invite.ics", calendar.encode(), "application/ics")
@@ -54,7 +53,7 @@ def deliver_calendar_mail(
 def _queue_calendar_mail(
     occurrences: list[Meeting],
     recipients: Iterable[User],
-    subject_prefix: str,
+    template_name: str,
     method: CalendarMethod,
 ) -> None:
     for recipient in filter(_can_receive_mail, recipients):
@@ -62,7 +61,7 @@ def _queue_calendar_mail(
             deliver_calendar_mail.delay,
             meeting_ids=[str(occurrence.id) for occurrence in occurrences],
             recipient_id=str(recipient.id),
-            subject_prefix=subject_prefix,
+            template_name=template_name,
             method=method,
         )
         transaction.on_commit(queue_delivery)
@@ -71,15 +70,3 @@ def _queue_calendar_mail(
 def _can_receive_mail(user: User) -> bool:
     # An unconfirmed address may belong to a third party, and the mail holds the invite link.
     return user.is_active and user.is_email_confirmed
-
-
-def _format_body(meeting: Meeting, method: CalendarMethod) -> str:
-    start = meeting.local_start
-    summary = (
-        f"{meeting.title}\n"
-        f"{start:%A} {start.day} {start:%B %Y, %H:%M} ({meeting.time_zone})\n"
-        f"Hosted by {meeting.host.display_name}\n\n"
-    )
-    if method == "CANCEL":
-        return f"{summary}This meeting is no longer in your schedule.\n"
-    return f"{summary}Join: {meeting.invite_url}\nMeeting code: {meeting.code}\n"

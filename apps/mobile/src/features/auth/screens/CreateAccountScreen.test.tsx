@@ -42,3 +42,11 @@ it("shows the server's field error beside that field", async () => {
     screen.getByLabelText('E-mail'),
   );
 });
+
+it('registers with the interface language, for the confirmation mail', async () => {
+  const register = await renderFilledForm();
+
+  await pressButton('Create account');
+
+  expect(register).toHaveBeenCalledWith(expect.objectContaining({ interfaceLanguage: 'en' }));
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { getInterfaceLanguage } from '@/i18n';
 import { FormScreen, Header } from '@/shared/components';
 import { useApiForm, useAppServices, useDiscardGuard } from '@/shared/hooks';
 
@@ -22,7 +23,13 @@ export function CreateAccountScreen({
     schema: createAccountSchema,
     defaultValues: { display_name: '', email: params.email, password: '' },
     onSubmit: ({ display_name: displayName, email, password }) =>
-      auth.register({ displayName, email, password, organisation: lookup.organisation }),
+      auth.register({
+        displayName,
+        email,
+        password,
+        organisation: lookup.organisation,
+        interfaceLanguage: getInterfaceLanguage(),
+      }),
   });
   useDiscardGuard(form.isDirty);
 

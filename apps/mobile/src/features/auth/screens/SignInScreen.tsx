@@ -94,8 +94,9 @@ export function SignInScreen(): ReactNode {
         label={t('fields.password')}
         isPassword
         autoComplete="current-password"
-        // The return key does not submit: the organisation code, which selects the server, follows.
-        returnKeyType="done"
+        // The organisation code follows and selects the server, so Return submits only after it.
+        returnKeyType={lookup.organisation ? 'go' : 'done'}
+        onSubmitEditing={lookup.organisation && form.submit}
         footerAction={
           <Touchable hitSlop={spacing.md} onPress={() => openWithInput('ResetPassword')}>
             <Text variant="smallStrong" color="primary">

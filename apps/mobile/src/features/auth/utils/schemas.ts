@@ -1,19 +1,28 @@
 import { z } from 'zod';
 
 import { createNameSchema, withMessage } from '@/shared/utils/schemas';
+import { toAsciiDigits } from '@/shared/utils/toAsciiDigits';
 
 const MIN_PASSWORD_LENGTH = 12;
 const MAX_PASSWORD_LENGTH = 256;
 
+/** Removes what pasting and autocorrection add. A space between two words stays, and is refused. */
+function normaliseEmail(text: string): string {
+  return (/<(.+)>/.exec(text)?.[1] ?? text)
+    .normalize('NFKC')
+    .replace(/mailto:|\p{Cf}/giu, '')
+    .replace(/\s*([.@])\s*/g, '$1')
+    .replace(/^\s+|[\s.,;]+$/g, '');
+}
+
 const emailSchema = z
   .string()
-  .trim()
+  .overwrite(normaliseEmail)
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]{2,}$/, withMessage('email_invalid'));
 
 const codeSchema = z
   .string()
-  .normalize('NFKC')
-  .overwrite((code) => code.replace(/\D/g, ''))
+  .overwrite((code) => toAsciiDigits(code).replace(/\D/g, ''))
   .length(6, withMessage('code_format'));
 
 export const displayNameSchema = createNameSchema(40);

@@ -66,3 +66,12 @@ export function convertAxiosError({ response, message }: AxiosError): ApiError {
   }
   return new ApiError({ code: firstError.code, status, message: firstError.detail, fieldErrors });
 }
+
+/** Resolves when the server is unreachable, or has ended the session, as well as on success. */
+export async function allowOffline(request: Promise<unknown>): Promise<void> {
+  try {
+    await request;
+  } catch (error) {
+    if (!isTransientError(error) && !isUnauthorizedError(error)) throw error;
+  }
+}

@@ -13,7 +13,7 @@ import { createSipApi, type SipApi } from './sip';
 import { createUploadsApi, type UploadsApi } from './uploads';
 import { createUsersApi, type UsersApi } from './users';
 
-export { ApiError, hasErrorCode, isTransientError } from './ApiError';
+export { allowOffline, ApiError, hasErrorCode, isTransientError } from './ApiError';
 export { createHttpClient } from './httpClient';
 export type { Account, Schemas, UserProfile } from './types';
 

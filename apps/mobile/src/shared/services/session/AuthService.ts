@@ -3,7 +3,7 @@ import type { PlatformServices } from '@/platform';
 import { createAuthApi, type AuthApi } from '../api/auth';
 import { createHttpClient } from '../api/httpClient';
 import { createOrganisationsApi } from '../api/organisations';
-import type { Schemas } from '../api/types';
+import type { Account, Schemas } from '../api/types';
 import { resolveOrganisation, type ResolvedOrganisation } from './organisationDirectory';
 import type { Session } from './Session';
 import type { SessionStorage } from './SessionStorage';
@@ -17,6 +17,11 @@ export interface AccountLocator {
 
 export interface Credentials extends AccountLocator {
   password: string;
+}
+
+interface Registration extends Credentials {
+  displayName: string;
+  interfaceLanguage: Account['interface_language'];
 }
 
 type CredentialsBody = Omit<Schemas['SignInRequest'], 'replace_oldest_device'>;
@@ -34,9 +39,9 @@ export class AuthService {
     return resolveOrganisation(input, this.config);
   }
 
-  register(credentials: Credentials & { displayName: string }): Promise<void> {
+  register({ displayName, interfaceLanguage, ...credentials }: Registration): Promise<void> {
     return this.authenticate(credentials, (api, body) =>
-      api.register({ ...body, display_name: credentials.displayName }),
+      api.register({ ...body, display_name: displayName, interface_language: interfaceLanguage }),
     );
   }
 

@@ -2,7 +2,7 @@ import type { PlatformServices } from '@/platform';
 
 import type { AccountServices } from '../accountServices';
 import { createAccountApi } from '../api/account';
-import { isTransientError, isUnauthorizedError } from '../api/ApiError';
+import { allowOffline } from '../api/ApiError';
 import { createAuthApi } from '../api/auth';
 import { createAccountHttpClient, createHttpClient } from '../api/httpClient';
 import { TokenManager } from '../api/TokenManager';
@@ -17,15 +17,6 @@ interface ActiveSession {
   services: AccountServices;
   isStarted: boolean;
   pendingWipe?: Promise<void>;
-}
-
-/** Resolves when the server is unreachable, or has ended the session, as well as on success. */
-async function allowOffline(request: Promise<void>): Promise<void> {
-  try {
-    await request;
-  } catch (error) {
-    if (!isTransientError(error) && !isUnauthorizedError(error)) throw error;
-  }
 }
 
 async function getSetupStatus(active: ActiveSession): Promise<SignedInSnapshot['status']> {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { toAsciiDigits } from '../../utils/toAsciiDigits';
 import { ApiError, isTransientError } from '../api/ApiError';
 import { createHttpClient } from '../api/httpClient';
 import { createOrganisationsApi } from '../api/organisations';
@@ -28,7 +29,7 @@ const locationSchema = z.object({
 }) satisfies z.ZodType<Schemas['OrganisationLocation']>;
 
 export function parseOrganisationInput(input: string, config: AppConfig): OrganisationQuery {
-  const text = input.normalize('NFKC').toLowerCase().replace(/\S*@/, '');
+  const text = toAsciiDigits(input).normalize('NFKC').toLowerCase().replace(/\S*@/, '');
   const [, typedScheme, host] = DOMAIN_PATTERN.exec(text) ?? [];
   if (host) {
     const scheme = config.allowInsecureServers && typedScheme ? typedScheme : 'https://';
