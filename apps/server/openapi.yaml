@@ -888,6 +888,7 @@ paths:
   /devices:
     get:
       operationId: list_devices
+      description: Lists the active devices, and the revoked ones with `is_key_exposed`.
       tags:
       - devices
       security:
@@ -2991,6 +2992,11 @@ components:
         has_keys:
           type: boolean
           readOnly: true
+        is_key_exposed:
+          type: boolean
+          readOnly: true
+          description: An administrator revoked the device, and its account key is
+            still in use.
         created_at:
           type: string
           format: date-time
@@ -3004,6 +3010,7 @@ components:
       - created_at
       - has_keys
       - id
+      - is_key_exposed
       - last_seen
       - name
     DeviceListRequest:

@@ -8,7 +8,7 @@ from conclave.console.actions import confirmed_action
 from conclave.console.base import OrganisationScopedAdmin
 from conclave.console.site import console_site
 from conclave.devices.models import Device
-from conclave.devices.revocation import revoke_devices
+from conclave.devices.revocation import revoke_device_as_administrator
 
 
 @admin.register(Device, site=console_site)
@@ -31,10 +31,13 @@ class DeviceAdmin(OrganisationScopedAdmin):
 
     @confirmed_action(
         label="Revoke",
-        explanation="These devices will be signed out at once. This cannot be undone.",
+        explanation=(
+            "These devices will be signed out at once, and their users will be asked to replace "
+            "their encryption keys. This cannot be undone."
+        ),
     )
     def revoke_device(self, device: Device, actor: User) -> None:
-        revoke_devices(user=device.user, device_ids=[device.id], actor=actor)
+        revoke_device_as_administrator(device=device, actor=actor)
 
     @display(description="status", label={"Signed in": "success", "Revoked": "danger"})
     def get_status(self, device: Device) -> str:

@@ -74,6 +74,7 @@ def _save_device_list(identity: Identity, device_list: DeviceList) -> None:
 def _complete_key_replacement(*, user: User, device: Device, listed_device_ids: list[UUID]) -> None:
     unlisted_ids = user.devices.exclude(id__in=listed_device_ids).values_list("id", flat=True)
     revoke_devices(user=user, device_ids=unlisted_ids, actor=user)
+    user.devices.update(is_key_exposed=False)
     record_event(action="account.key_replaced", actor=user, target=device)
     queue_mail(
         recipient=user,

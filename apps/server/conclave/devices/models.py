@@ -31,6 +31,10 @@ class Device(models.Model):
     last_seen = models.DateTimeField(default=timezone.now)
     created_at = models.DateTimeField("added", auto_now_add=True)
     revoked_at = models.DateTimeField("revoked", null=True, blank=True)
+    is_key_exposed = models.BooleanField(
+        default=False,
+        help_text="An administrator revoked the device, and its account key is still in use.",
+    )
 
     objects = DeviceQuerySet.as_manager()
 

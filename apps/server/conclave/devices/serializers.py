@@ -84,5 +84,5 @@ class IdentitySerializer(serializers.Serializer):
 class DeviceSerializer(serializers.ModelSerializer):
     class Meta:
         model = Device
-        fields = ["id", "name", "has_keys", "created_at", "last_seen"]
+        fields = ["id", "name", "has_keys", "is_key_exposed", "created_at", "last_seen"]
         read_only_fields = fields

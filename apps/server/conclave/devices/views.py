@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import Q
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -21,7 +22,9 @@ from conclave.devices.revocation import revoke_devices
 class DeviceListView(APIView):
     @extend_schema(operation_id="list_devices", responses=serializers.DeviceSerializer(many=True))
     def get(self, request: Request) -> Response:
-        devices = Device.objects.active().filter(user=get_user(request)).order_by("-last_seen")
+        """Lists the active devices, and the revoked ones with `is_key_exposed`."""
+        is_listed = Q(revoked_at=None) | Q(is_key_exposed=True)
+        devices = Device.objects.filter(is_listed, user=get_user(request)).order_by("-last_seen")
         return Response(serializers.DeviceSerializer(devices, many=True).data)
 
 

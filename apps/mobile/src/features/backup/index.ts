@@ -1,3 +1,4 @@
+export { ExposedKeyBanner } from './components/ExposedKeyBanner';
 export { NewPassphraseFields } from './components/NewPassphraseFields';
 export { RestoreFields } from './components/RestoreFields';
 export { OwnDevicesRow, RecoveryBackupRow } from './components/SettingsRows';

@@ -55,7 +55,12 @@ export function EmailConfirmationForm({
         title={t('confirmEmail.title')}
         message={t('confirmEmail.message', { email })}
       />
-      <CodeField control={form.control} name="code" onSubmitEditing={form.submit} />
+      <CodeField
+        control={form.control}
+        name="code"
+        hint={t('confirmEmail.hint')}
+        onSubmitEditing={form.submit}
+      />
     </FormScreen>
   );
 }

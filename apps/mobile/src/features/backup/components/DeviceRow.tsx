@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -25,18 +26,22 @@ function RevokeButton({ device }: { device: OwnDevice }): ReactNode {
   );
 }
 
+function getActivityText(device: OwnDevice, t: TFunction<'backup'>): string {
+  if (device.isKeyExposed) return t('devices.exposed');
+  if (!device.hasKeys) return t('devices.unfinished');
+  return t('devices.lastSeen', { time: formatDayAndTime(device.lastSeenAt) });
+}
+
 export function DeviceRow({ device }: { device: OwnDevice }): ReactNode {
   const { t } = useTranslation('backup');
-  const { name, isCurrent, hasKeys } = device;
+  const { name, isCurrent, hasKeys, isKeyExposed } = device;
   const added = t('devices.added', { day: formatDay(device.addedAt) });
-  const activity = hasKeys
-    ? t('devices.lastSeen', { time: formatDayAndTime(device.lastSeenAt) })
-    : t('devices.unfinished');
+  const tone = hasKeys && !isKeyExposed ? 'secure' : 'warning';
   return (
     <ListRow
-      leading={<IconTile icon="phone-portrait-outline" tone={hasKeys ? 'secure' : 'warning'} />}
+      leading={<IconTile icon="phone-portrait-outline" tone={tone} />}
       title={name}
-      subtitle={isCurrent ? added : `${added}\n${activity}`}
+      subtitle={isCurrent ? added : `${added}\n${getActivityText(device, t)}`}
       trailing={isCurrent ? <Tag label={t('devices.current')} /> : <RevokeButton device={device} />}
     />
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useSignOut } from '@/features/auth';
-import { OwnDevicesRow, RecoveryBackupRow } from '@/features/backup';
+import { ExposedKeyBanner, OwnDevicesRow, RecoveryBackupRow } from '@/features/backup';
 import { BlockedUsersRow } from '@/features/contacts';
 import { NotificationsRow } from '@/features/notifications';
 import { RoomDevicesRow } from '@/features/room-devices';
@@ -61,6 +61,7 @@ export function SettingsScreen(): ReactNode {
             style={styles.banner}
           />
         )}
+        <ExposedKeyBanner style={styles.banner} />
 
         <Divider variant="section" />
         <MeetingLanguageRows />

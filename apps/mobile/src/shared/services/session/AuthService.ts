@@ -21,7 +21,7 @@ export interface Credentials extends AccountLocator {
 
 interface Registration extends Credentials {
   displayName: string;
-  interfaceLanguage: Account['interface_language'];
+  interfaceLanguage?: Account['interface_language'];
 }
 
 type CredentialsBody = Omit<Schemas['SignInRequest'], 'replace_oldest_device'>;

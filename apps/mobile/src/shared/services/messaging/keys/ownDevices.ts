@@ -76,6 +76,7 @@ export class OwnDevices implements DeviceCommands {
       name: device.name,
       isCurrent: device.id === this.context.deviceId,
       hasKeys: device.has_keys,
+      isKeyExposed: device.is_key_exposed,
       addedAt: Date.parse(device.created_at),
       lastSeenAt: Date.parse(device.last_seen),
     }));

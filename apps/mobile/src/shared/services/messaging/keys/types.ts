@@ -21,6 +21,8 @@ export interface OwnDevice {
   isCurrent: boolean;
   /** False for a device that has signed in but not finished Device keys. */
   hasKeys: boolean;
+  /** An administrator revoked the device, and it holds the current account key. */
+  isKeyExposed: boolean;
   addedAt: number;
   lastSeenAt: number;
 }
