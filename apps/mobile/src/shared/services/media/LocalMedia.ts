@@ -34,6 +34,14 @@ function isPermissionError(error: unknown): boolean {
   return /NotAllowedError|SecurityError/.test(`${name} ${message}`);
 }
 
+/**
+ * react-native-webrtc's `stop()` only disables a track. Its `release()` frees the capturer and ends
+ * Android's screen-sharing service, and must not be called while the track is on a sender.
+ */
+function releaseNativeTrack(track: MediaStreamTrack & { release?: () => void }): void {
+  track.release?.();
+}
+
 /** This phone's tracks. They outlive a connection, so the mute state survives a rejoin. */
 export class LocalMedia {
   private microphone?: LocalAudioTrack;
@@ -90,8 +98,8 @@ export class LocalMedia {
       .catch((error: unknown) => (isPermissionError(error) ? [] : Promise.reject(error)));
     const [track] = tracks;
     if (!isVideoTrack(track)) return;
-    if (this.isStopped) return track.stop();
     this.screen = track;
+    if (this.isStopped) return this.stopScreenShare();
     track.once(TrackEvent.Ended, () => this.stopScreenShare().catch(this.options.onError));
     setTimeout(
       () => this.stopScreenWithoutFrames(track).catch(this.options.onError),
@@ -112,6 +120,7 @@ export class LocalMedia {
     track.stop();
     this.options.onChange();
     if (this.isPublished(track)) await this.options.participant.unpublishTrack(track);
+    releaseNativeTrack(track.mediaStreamTrack);
   }
 
   async publishTracks(): Promise<void> {
@@ -145,7 +154,14 @@ export class LocalMedia {
   stopTracks(): void {
     this.isStopped = true;
     for (const track of [this.microphone, this.camera, this.screen]) track?.stop();
-    this.screen = undefined;
+  }
+
+  /** Call after `stopTracks`, once the room has disconnected. */
+  releaseTracks(): void {
+    for (const track of [this.microphone, this.camera, this.screen]) {
+      if (track) releaseNativeTrack(track.mediaStreamTrack);
+    }
+    this.microphone = this.camera = this.screen = undefined;
   }
 
   private async changeCapture(device: Device, applyChange: () => Promise<void>): Promise<void> {
@@ -195,7 +211,12 @@ export class LocalMedia {
 
   private async createCameraTrack(): Promise<LocalVideoTrack> {
     const track = await createLocalVideoTrack(this.getCameraOptions());
-    track.on(TrackEvent.Restarted, this.options.onChange);
+    let capturedTrack = track.mediaStreamTrack;
+    track.on(TrackEvent.Restarted, () => {
+      releaseNativeTrack(capturedTrack);
+      capturedTrack = track.mediaStreamTrack;
+      this.options.onChange();
+    });
     return track;
   }
 
