@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SheetProps } from '@/shared/components';
@@ -42,9 +42,12 @@ export function Room({ session, snapshot }: RoomProps): ReactNode {
     <View style={[styles.room, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <RoomHeader {...sectionProps} />
       <View style={styles.stageArea} onLayout={reportStageFrame} />
-      {snapshot.meeting?.ai_captions && !areCaptionsHidden && <CaptionsPanel {...sectionProps} />}
-      <SpeechNotice {...sectionProps} />
-      <RoomNotices {...sectionProps} />
+      {/* Scrolls at large text sizes, so that the toolbar stays on screen. */}
+      <ScrollView style={styles.notices} alwaysBounceVertical={false}>
+        {snapshot.meeting?.ai_captions && !areCaptionsHidden && <CaptionsPanel {...sectionProps} />}
+        <SpeechNotice {...sectionProps} />
+        <RoomNotices {...sectionProps} />
+      </ScrollView>
       <RoomToolbar {...sectionProps} />
 
       {/* Mounted on first use: rendering them while joining delays the first video frame. */}

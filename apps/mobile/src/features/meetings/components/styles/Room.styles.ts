@@ -6,4 +6,5 @@ export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     room: { flex: 1, backgroundColor: colors.background },
     stageArea: { flex: 1, minHeight: 120 },
+    notices: { flexGrow: 0 },
   });
