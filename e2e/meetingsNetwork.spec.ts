@@ -1,5 +1,12 @@
 import { expect, test } from './support/fixtures';
-import { createNetworkShaper, expectAudio, expectVideo, readInboundStats } from './support/media';
+import {
+  createNetworkShaper,
+  expectAudio,
+  expectAudioWithoutVideo,
+  expectVideo,
+  installNoiseCamera,
+  readInboundStats,
+} from './support/media';
 import {
   AUDIO_ONLY,
   expectConnected,
@@ -43,14 +50,30 @@ test('on a 250 kbps uplink audio continues without video, which returns afterwar
 
   await shapeNetwork({ uplinkKbps: 250 });
   await expect(guest.getByText(/Video is paused/)).toBeVisible({ timeout: ADAPTATION_TIMEOUT_MS });
-  await expect(async () => {
-    const { framesDecoded } = await readInboundStats(host);
-    for (let beepCount = 0; beepCount < 3; beepCount++) await expectAudio(host);
-    expect((await readInboundStats(host)).framesDecoded).toBe(framesDecoded);
-  }).toPass({ timeout: 30_000 });
+  await expectAudioWithoutVideo(host);
 
   await shapeNetwork();
   await expectVideo(host, ADAPTATION_TIMEOUT_MS);
+});
+
+test('on a 250 kbps downlink audio continues without video, which returns afterwards', async ({
+  openPhone,
+}) => {
+  const { page: host, user } = await openMemberPhone(openPhone, 'Amara Okafor');
+  await installNoiseCamera(host);
+  const meeting = await scheduleMeeting(user);
+  await joinFromList(host, meeting.title);
+  const guest = await openGuestPhone(openPhone, meeting);
+  const shapeNetwork = await createNetworkShaper(guest);
+  await submitPreJoin(guest, AUDIO_ONLY);
+  await expectVideo(guest);
+
+  await shapeNetwork({ downlinkKbps: 250 });
+  await expect(guest.getByText(/Video is paused/)).toBeVisible({ timeout: ADAPTATION_TIMEOUT_MS });
+  await expectAudioWithoutVideo(guest);
+
+  await shapeNetwork();
+  await expectVideo(guest, ADAPTATION_TIMEOUT_MS);
 });
 
 test('a muted guest is still muted after losing the network for 20 s', async ({ openPhone }) => {

@@ -74,6 +74,34 @@ export async function expectAudioAndVideo(...pages: Page[]) {
   await Promise.all(pages.flatMap((page) => [expectVideo(page), expectAudio(page)]));
 }
 
+export async function expectAudioWithoutVideo(page: Page) {
+  await expect(async () => {
+    const { framesDecoded } = await readInboundStats(page);
+    for (let beepCount = 0; beepCount < 3; beepCount++) await expectAudio(page);
+    expect((await readInboundStats(page)).framesDecoded).toBe(framesDecoded);
+  }).toPass({ timeout: 30_000 });
+}
+
+/**
+ * Call before Pre-join. Chromium's synthetic picture compresses to a fraction of the encoder's
+ * bitrate. Noise fills it, as the picture of a real camera does.
+ */
+export function installNoiseCamera(page: Page) {
+  return page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 360 });
+    const context = canvas.getContext('2d')!;
+    setInterval(() => {
+      for (let squareCount = 0; squareCount < 20; squareCount++) {
+        context.fillStyle = `hsl(${Math.random() * 360} 50% 50%)`;
+        context.fillRect(Math.random() * canvas.width, Math.random() * canvas.height, 30, 30);
+      }
+    }, 50);
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) =>
+      constraints?.video ? canvas.captureStream() : getUserMedia(constraints);
+  });
+}
+
 /** Call before joining: Chromium shapes only the sockets that are opened afterwards. */
 export async function createNetworkShaper(page: Page) {
   const session = await page.context().newCDPSession(page);
