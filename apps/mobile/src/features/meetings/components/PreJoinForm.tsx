@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  Avatar,
   FormScreen,
   FormTextField,
   Header,
@@ -14,13 +13,13 @@ import {
 } from '@/shared/components';
 import { useAppServices, useIsOnline } from '@/shared/hooks';
 import type { MeetingAddress, MeetingPreview } from '@/shared/services/meetings';
-import { sizes, useStyles } from '@/theme';
+import { useStyles } from '@/theme';
 
-import { useJoinForm, usePreviewMedia } from '../hooks/usePreJoin';
+import { useJoinForm, usePreviewMedia, type JoinValues } from '../hooks/usePreJoin';
+import { useReportStageFrame } from '../hooks/useReportStageFrame';
 import { useLanguageCoverage } from '../hooks/useSpeech';
 import { getLanguageOptions } from '../utils/languageOptions';
-import { CaptureButton, FlipCameraButton } from './CaptureButton';
-import { CaptureNotices } from './CaptureNotice';
+import { CapturePreview } from './CapturePreview';
 import { FormOptionField } from './FormOptionField';
 import { PrivacyNote } from './PrivacyNote';
 import { createStyles } from './styles/PreJoinForm.styles';
@@ -31,15 +30,42 @@ interface PreJoinFormProps {
   onRefusal: (error: Error) => void;
 }
 
-export function PreJoinForm({ address, preview, onRefusal }: PreJoinFormProps): ReactNode {
+interface CaptionLanguageFieldProps {
+  control: Control<JoinValues>;
+  address: MeetingAddress;
+}
+
+// Memoised, because rendering every language again on submit delays the join request.
+const CaptionLanguageField = memo(function CaptionLanguageField({
+  control,
+  address,
+}: CaptionLanguageFieldProps): ReactNode {
+  const { t } = useTranslation('meetings');
+  const coverage = useLanguageCoverage(address);
+  return (
+    <FormOptionField
+      control={control}
+      name="caption_lang"
+      label={t('preJoin.captionLanguage')}
+      options={getLanguageOptions('caption_lang', coverage)}
+    />
+  );
+});
+
+export const PreJoinForm = memo(function PreJoinForm({
+  address,
+  preview,
+  onRefusal,
+}: PreJoinFormProps): ReactNode {
   const { t } = useTranslation('meetings');
   const styles = useStyles(createStyles);
   const isGuest = useAppServices().meetings.isGuest(address);
   const isOnline = useIsOnline();
-  const coverage = useLanguageCoverage(address);
-  const { media, onLayout } = usePreviewMedia();
+  const media = usePreviewMedia();
   const form = useJoinForm({ address, preview, previewMedia: media }, onRefusal);
   const name = useWatch({ control: form.control, name: 'guest_name' });
+  // The meeting's video appears over this screen, just before the room replaces it.
+  useReportStageFrame();
 
   const header = (
     <>
@@ -57,18 +83,7 @@ export function PreJoinForm({ address, preview, onRefusal }: PreJoinFormProps): 
           {t('hostedBy', { name: preview.host_name })}
         </Text>
       </View>
-      <View style={styles.preview} onLayout={onLayout}>
-        <View style={styles.avatar}>
-          <Avatar name={name} size={80} />
-        </View>
-        <media.Surface />
-        <View style={styles.controls}>
-          <CaptureButton media={media.session} device="microphone" size={sizes.control} />
-          <CaptureButton media={media.session} device="camera" size={sizes.control} />
-          <FlipCameraButton media={media.session} backgroundColor="control" size={sizes.control} />
-        </View>
-      </View>
-      <CaptureNotices media={media.session} />
+      <CapturePreview media={media} name={name} />
       {isGuest && (
         <FormTextField
           control={form.control}
@@ -79,16 +94,9 @@ export function PreJoinForm({ address, preview, onRefusal }: PreJoinFormProps): 
           returnKeyType="done"
         />
       )}
-      {!preview.e2ee && (
-        <FormOptionField
-          control={form.control}
-          name="caption_lang"
-          label={t('preJoin.captionLanguage')}
-          options={getLanguageOptions('caption_lang', coverage)}
-        />
-      )}
+      {!preview.e2ee && <CaptionLanguageField control={form.control} address={address} />}
       <PrivacyNote meeting={preview} />
       <SubmitButton form={form} label={t('preJoin.join')} isDisabled={!isOnline} />
     </FormScreen>
   );
-}
+});

@@ -1,7 +1,6 @@
-import { useAtom } from 'jotai';
+import { useStore } from 'jotai';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent } from 'react-native';
 import { z } from 'zod';
 
 import type { MediaHandle } from '@/platform/mediaEngine';
@@ -14,7 +13,6 @@ import {
   type ApiForm,
 } from '@/shared/hooks';
 import { ApiError } from '@/shared/services/api';
-import { LOCAL_IDENTITY, type VideoTile } from '@/shared/services/media';
 import type { MeetingAddress, MeetingPreview } from '@/shared/services/meetings';
 import { LANGUAGE_CODES } from '@/shared/utils';
 import { MAX_GUEST_NAME_LENGTH } from '@/shared/utils/meetingLimits';
@@ -32,6 +30,8 @@ const REFUSAL_CODES = [
   'participant_removed',
   'relay_unavailable',
 ];
+// The video starts over this screen first: rendering the room's controls would delay it.
+const ROOM_NAVIGATION_DELAY_MS = 150;
 const JOIN_ROUTE_NAMES = ['JoinMeeting', 'PreJoin', 'MeetingRoom', 'MeetingChat'];
 
 const joinSchema = z.object({
@@ -40,11 +40,10 @@ const joinSchema = z.object({
   spoken_lang: z.enum(LANGUAGE_CODES),
 });
 
+export type JoinValues = z.infer<typeof joinSchema>;
+
 /** Opens the camera and microphone. The meeting takes them over, or they close with the screen. */
-export function usePreviewMedia(): {
-  media: MediaHandle;
-  onLayout: (event: LayoutChangeEvent) => void;
-} {
+export function usePreviewMedia(): MediaHandle {
   const { platform, meetings } = useAppServices();
   const { showError } = useToast();
   const [media] = useState(() => platform.mediaEngine.createSession({ isEncrypted: false }));
@@ -56,13 +55,7 @@ export function usePreviewMedia(): {
       if (meetings.getSnapshot()?.context.media !== media) media.session.close().catch(showError);
     };
   }, [media, meetings, showError]);
-
-  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const rectangle = { x: 0, y: 0, width: layout.width, height: layout.height };
-    const tiles: VideoTile[] = [{ identity: LOCAL_IDENTITY, source: 'camera', rectangle }];
-    media.session.execute({ type: 'setTiles', tiles }).catch(showError);
-  }
-  return { media, onLayout };
+  return media;
 }
 
 interface JoinTarget {
@@ -75,25 +68,25 @@ interface JoinTarget {
 export function useJoinForm(
   target: JoinTarget,
   onRefusal: (error: Error) => void,
-): ApiForm<z.infer<typeof joinSchema>> {
+): ApiForm<JoinValues> {
   const { t, i18n } = useTranslation('meetings');
   const { meetings } = useAppServices();
   const navigation = useAppNavigation();
   const accountSession = useSession();
   const account = 'account' in accountSession ? accountSession.account : null;
-  const [guestName, setGuestName] = useAtom(guestNameAtom);
+  const store = useStore();
   const phoneLanguage = LANGUAGE_CODES.find((code) => i18n.language.startsWith(code)) ?? 'en';
 
   return useApiForm({
     schema: joinSchema,
     defaultValues: {
-      guest_name: account?.display_name ?? guestName,
+      guest_name: account?.display_name ?? store.get(guestNameAtom),
       caption_lang: account?.caption_language ?? phoneLanguage,
       spoken_lang: account?.spoken_language ?? phoneLanguage,
     },
     onSubmit: async (profile) => {
       const notification = { title: t('room.notificationTitle'), body: t('room.notificationBody') };
-      if (!account) setGuestName(profile.guest_name);
+      if (!account) store.set(guestNameAtom, profile.guest_name);
       try {
         await meetings.joinMeeting({ ...target, profile, notification });
       } catch (error) {
@@ -101,6 +94,7 @@ export function useJoinForm(
           return onRefusal(error);
         throw error;
       }
+      await new Promise((resolve) => setTimeout(resolve, ROOM_NAVIGATION_DELAY_MS));
       // The user can close the screen while the request is in flight.
       if (!navigation.isFocused()) return meetings.leaveMeeting();
       navigation.dispatch(({ routes }) => {

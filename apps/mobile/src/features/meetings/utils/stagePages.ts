@@ -1,7 +1,5 @@
-import type { VideoSource } from '@/shared/services/media';
+import { GRID_PAGE_SIZE, type VideoSource } from '@/shared/services/media';
 import type { Attendee, OpenMeetingSnapshot, Participant } from '@/shared/services/meetings';
-
-const GRID_PAGE_SIZE = 6;
 
 export type StageView = 'grid' | 'speaker';
 

@@ -13,7 +13,10 @@ import { LocalMedia } from './LocalMedia';
 import type { MediaSession } from './MediaSession';
 import { describeParticipants } from './participants';
 import { QualityMonitor } from './QualityMonitor';
+import { hasDecodedFrame, waitForVideo } from './remoteVideo';
+import { CONNECTION_STATES, DISCONNECTION_REASONS, STATE_EVENTS } from './roomStates';
 import { TRACK_SOURCES, updateSubscriptions, type SubscriptionRules } from './subscriptions';
+import { GRID_PAGE_SIZE } from './tileLayout';
 import {
   INITIAL_MEDIA_SNAPSHOT,
   LOCAL_IDENTITY,
@@ -28,38 +31,6 @@ import {
 
 const QUALITY_SAMPLE_INTERVAL_MS = 2000;
 const PRELOAD_DURATION_MS = 2000;
-
-const CONNECTION_STATES: Record<ConnectionState, MediaSnapshot['connection']> = {
-  [ConnectionState.Disconnected]: 'disconnected',
-  [ConnectionState.Connecting]: 'connecting',
-  [ConnectionState.Connected]: 'connected',
-  [ConnectionState.Reconnecting]: 'reconnecting',
-  [ConnectionState.SignalReconnecting]: 'reconnecting',
-};
-
-const DISCONNECTION_REASONS: Partial<Record<DisconnectReason, DisconnectionReason>> = {
-  [DisconnectReason.PARTICIPANT_REMOVED]: 'removed',
-  [DisconnectReason.ROOM_DELETED]: 'room_deleted',
-  [DisconnectReason.DUPLICATE_IDENTITY]: 'duplicate_identity',
-};
-
-const STATE_EVENTS = [
-  RoomEvent.ActiveSpeakersChanged,
-  RoomEvent.ConnectionQualityChanged,
-  RoomEvent.ConnectionStateChanged,
-  RoomEvent.LocalTrackPublished,
-  RoomEvent.LocalTrackUnpublished,
-  RoomEvent.ParticipantConnected,
-  RoomEvent.ParticipantDisconnected,
-  RoomEvent.SignalConnected,
-  RoomEvent.TrackMuted,
-  RoomEvent.TrackPublished,
-  RoomEvent.TrackStreamStateChanged,
-  RoomEvent.TrackSubscribed,
-  RoomEvent.TrackUnmuted,
-  RoomEvent.TrackUnpublished,
-  RoomEvent.TrackUnsubscribed,
-] as const;
 
 export interface FrameCryptor {
   roomOptions: E2EEOptions;
@@ -91,6 +62,7 @@ export class LiveKitSession implements MediaSession {
   private videoViews: VideoView[] = [];
   private quality: QualityReport | null = null;
   private isRefreshScheduled = false;
+  private isAwaitingVideo = false;
   private isClosed = false;
 
   constructor(
@@ -101,10 +73,12 @@ export class LiveKitSession implements MediaSession {
       encryption: cryptor?.roomOptions,
       publishDefaults: createPublishDefaults(config),
       stopLocalTrackOnUnpublish: false,
+      // With one peer connection, subscribing waits for the negotiation of this phone's own tracks.
+      singlePeerConnection: false,
     });
     this.rules = {
       tiles: [],
-      isPreloading: false,
+      preloadedIdentities: [],
       pixelRatio: config.pixelRatio,
       agentTrackName: null,
       loweredIdentities: [],
@@ -150,6 +124,7 @@ export class LiveKitSession implements MediaSession {
     this.events.removeAllListeners();
     this.localMedia.stopTracks();
     await this.room.disconnect();
+    this.localMedia.releaseTracks();
     this.cryptor?.dispose();
   }
 
@@ -188,17 +163,31 @@ export class LiveKitSession implements MediaSession {
   }
 
   private async connect(command: Extract<MediaCommand, { type: 'connect' }>): Promise<void> {
-    // An encrypted room must check each track before it subscribes.
-    const autoSubscribe = command.preloadMedia === true && !this.cryptor;
-    this.rules.isPreloading = autoSubscribe;
     if (this.cryptor) await this.room.setE2EEEnabled(true);
-    await this.room.connect(command.url, command.token, { autoSubscribe });
-    setTimeout(() => (this.rules.isPreloading = false), PRELOAD_DURATION_MS);
+    this.isAwaitingVideo = true;
+    try {
+      await this.room.connect(command.url, command.token, { autoSubscribe: false });
+      await waitForVideo(this.room, ({ isSubscribed }) => isSubscribed);
+    } finally {
+      this.isAwaitingVideo = false;
+      this.refresh();
+    }
+    // Publishing competes with the first keyframe for the processor and the network.
+    await waitForVideo(this.room, hasDecodedFrame);
     await this.localMedia.publishTracks();
   }
 
+  /** Requests the first page of video during the handshake, before its tiles are laid out. */
+  private readonly preloadVideo = (): void => {
+    this.rules.preloadedIdentities = describeParticipants(this.room)
+      .slice(0, GRID_PAGE_SIZE - 1)
+      .map(({ identity }) => identity);
+    setTimeout(() => (this.rules.preloadedIdentities = []), PRELOAD_DURATION_MS);
+  };
+
   private addRoomListeners(): void {
     for (const event of STATE_EVENTS) this.room.on(event, this.scheduleRefresh);
+    this.room.on(RoomEvent.SignalConnected, this.preloadVideo);
     this.room.on(
       RoomEvent.DataReceived,
       (payload, _sender, _kind, _topic, _type, senderIdentity) => {
@@ -245,7 +234,7 @@ export class LiveKitSession implements MediaSession {
 
     const speaker = this.room.activeSpeakers.find(({ isLocal, isAgent }) => !isLocal && !isAgent);
     const snapshot: MediaSnapshot = {
-      connection: CONNECTION_STATES[this.room.state],
+      connection: this.isAwaitingVideo ? 'connecting' : CONNECTION_STATES[this.room.state],
       microphone: this.localMedia.getStatus('microphone'),
       camera: this.localMedia.getStatus('camera'),
       isSharingScreen: this.localMedia.isSharingScreen(),

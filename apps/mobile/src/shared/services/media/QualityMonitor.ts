@@ -3,6 +3,7 @@ import { Track, type Room } from 'livekit-client';
 import { summariseStats, type StatsById, type StatsEntry } from './connectionStats';
 import type { LocalMedia } from './LocalMedia';
 import { createQualityState, getStepForLineCount, selectQualityStep } from './qualitySteps';
+import { getRemoteVideoPublications } from './remoteVideo';
 import type { QualityReport, QualityStep } from './types';
 
 /** Samples the connection's statistics and applies the sending step that they allow. */
@@ -44,9 +45,9 @@ export class QualityMonitor {
   }
 
   private getReceivingStep(receivedLineCount: number): QualityStep | null {
-    const tracks = [...this.room.remoteParticipants.values()]
-      .flatMap((participant) => [...participant.videoTrackPublications.values()])
-      .flatMap(({ track, isMuted }) => (track && !isMuted ? [track] : []));
+    const tracks = getRemoteVideoPublications(this.room).flatMap(({ track, isMuted }) =>
+      track && !isMuted ? [track] : [],
+    );
     if (tracks.length === 0) return null;
     if (tracks.every((track) => track.streamState === Track.StreamState.Paused))
       return 'audio_only';

@@ -2,7 +2,7 @@ import type { Schemas } from '../api';
 import type { MediaSession } from './MediaSession';
 import { getDisplayedStep } from './qualitySteps';
 
-export const QUALITY_REPORT_INTERVAL_MS = 30_000;
+const QUALITY_REPORT_INTERVAL_MS = 30_000;
 
 /** Reports the first measurement of `session`, and then one per interval, until it closes. */
 export function watchQuality(

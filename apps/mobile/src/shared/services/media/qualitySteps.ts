@@ -89,7 +89,7 @@ function getStepForBandwidth(bandwidthKbps: number): QualityStep {
   return STEPS.findLast((step) => bandwidthKbps >= REQUIRED_KBPS[step]) ?? 'audio_only';
 }
 
-export function compareSteps(first: QualityStep, second: QualityStep): number {
+function compareSteps(first: QualityStep, second: QualityStep): number {
   return STEPS.indexOf(first) - STEPS.indexOf(second);
 }
 

@@ -28,7 +28,7 @@ function isSubscribed(track: object, rules: Partial<SubscriptionRules>, isAgent 
   };
   updateSubscriptions(participant as unknown as RemoteParticipant, {
     tiles: [],
-    isPreloading: false,
+    preloadedIdentities: [],
     pixelRatio: 3,
     agentTrackName: null,
     loweredIdentities: [],
@@ -43,8 +43,8 @@ it('subscribes to video only while it has a tile', () => {
   expect(isSubscribed({ ...CAMERA, isDesired: true }, { tiles: [] })).toBe(false);
 });
 
-it('keeps video without a tile while preloading', () => {
-  expect(isSubscribed({ ...CAMERA, isDesired: true }, { isPreloading: true })).toBe(true);
+it('subscribes to the video of a preloaded participant without a tile', () => {
+  expect(isSubscribed(CAMERA, { preloadedIdentities: ['remote'] })).toBe(true);
 });
 
 it.each([

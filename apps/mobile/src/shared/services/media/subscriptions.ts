@@ -13,8 +13,8 @@ export const TRACK_SOURCES: Record<VideoSource, Track.Source> = {
 
 export interface SubscriptionRules {
   tiles: VideoTile[];
-  /** Keeps video that has no tile yet. */
-  isPreloading: boolean;
+  /** Participants whose video is received at the lowest step while it has no tile. */
+  preloadedIdentities: string[];
   pixelRatio: number;
   agentTrackName: string | null;
   loweredIdentities: string[];
@@ -26,19 +26,22 @@ export function updateSubscriptions(
   participant: RemoteParticipant,
   rules: SubscriptionRules,
 ): void {
+  const isPreloaded = rules.preloadedIdentities.includes(participant.identity);
   for (const publication of participant.trackPublications.values()) {
     const tile = rules.tiles.find(
       ({ identity, source }) =>
         identity === participant.identity && TRACK_SOURCES[source] === publication.source,
     );
     const isAudioSelected = !participant.isAgent || publication.trackName === rules.agentTrackName;
-    const isVideoSelected = rules.isPreloading || tile !== undefined;
+    const isVideoSelected = isPreloaded || tile !== undefined;
     const isSelected = publication.kind === Track.Kind.Audio ? isAudioSelected : isVideoSelected;
     const shouldSubscribe = isSelected && isPlayable(publication, rules);
 
     if (publication.isDesired !== shouldSubscribe) publication.setSubscribed(shouldSubscribe);
-    if (shouldSubscribe && tile) {
-      const step = getStepForTile(tile.rectangle, rules.pixelRatio * (tile.zoom?.scale ?? 1));
+    if (shouldSubscribe && publication.kind === Track.Kind.Video) {
+      const step = tile
+        ? getStepForTile(tile.rectangle, rules.pixelRatio * (tile.zoom?.scale ?? 1))
+        : '360p';
       publication.setVideoQuality(SIMULCAST_LAYERS[step]);
     }
   }

@@ -59,6 +59,7 @@ export interface QualityReport {
 }
 
 export interface MediaSnapshot {
+  /** `connecting` lasts until the first requested video track has arrived, if it is prompt. */
   connection: 'disconnected' | 'connecting' | 'connected' | 'reconnecting';
   microphone: CaptureStatus;
   camera: CaptureStatus;
@@ -83,8 +84,7 @@ export const INITIAL_MEDIA_SNAPSHOT: MediaSnapshot = {
 export const FRAME_KEY_INDEX_COUNT = 16;
 
 export type MediaCommand =
-  /** `preloadMedia` receives every track from the first negotiation, before tiles are laid out. */
-  | { type: 'connect'; url: string; token: string; preloadMedia?: boolean }
+  | { type: 'connect'; url: string; token: string }
   | { type: 'setMicrophone'; isEnabled: boolean }
   | { type: 'setCamera'; isEnabled: boolean }
   | { type: 'flipCamera' }

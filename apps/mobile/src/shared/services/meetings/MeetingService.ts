@@ -14,6 +14,8 @@ import { RoomKeyManager } from './RoomKeyManager';
 import { SnapshotStore } from './SnapshotStore';
 import type { MeetingAddress, MeetingPreview } from './types';
 
+export const MAX_HANDSHAKE_WAIT_MS = 1000;
+
 interface JoinOptions {
   address: MeetingAddress;
   preview: MeetingPreview;
@@ -96,6 +98,11 @@ export class MeetingService extends SnapshotStore<MeetingSession | null> {
         .catch(logMediaFailure);
     });
     session.start();
+    // Rendering the meeting blocks the thread of the relay handshake, so it comes second. A
+    // high-security session runs in a WebView, which starts only once it is rendered.
+    if (!preview.e2ee) {
+      await session.waitUntil(({ status }) => status !== 'connecting', MAX_HANDSHAKE_WAIT_MS);
+    }
     this.setSnapshot(session);
   }
 

@@ -8,6 +8,7 @@ import {
   RELAY_CREDENTIALS,
 } from '../../../../testing/meetings';
 import { ApiError } from '../api';
+import { MAX_HANDSHAKE_WAIT_MS } from './MeetingService';
 import { RECONNECT_TIMEOUT_MS } from './RelayConnector';
 
 const WAITING_ATTENDANCE = createTestAttendance({
@@ -32,10 +33,29 @@ it('connects with the token of the join response, without a second request', asy
   expect(media.execute).toHaveBeenCalledWith({
     type: 'connect',
     ...RELAY_CREDENTIALS,
-    preloadMedia: true,
   });
   expect(http.post).toHaveBeenCalledTimes(1);
   expect(session.getSnapshot().status).toBe('connected');
+});
+
+it('shows the meeting only after the relay handshake', async () => {
+  const { meetings, media, joinMeeting } = createMeetingFixture();
+  media.execute.mockReturnValue(new Promise(() => {}));
+
+  void joinMeeting();
+  await jest.advanceTimersByTimeAsync(MAX_HANDSHAKE_WAIT_MS - 1);
+
+  expect(meetings.getSnapshot()).toBeNull();
+});
+
+it('shows the meeting as connecting when the relay handshake is slow', async () => {
+  const { meetings, media, joinMeeting } = createMeetingFixture();
+  media.execute.mockReturnValue(new Promise(() => {}));
+
+  void joinMeeting();
+  await jest.advanceTimersByTimeAsync(MAX_HANDSHAKE_WAIT_MS);
+
+  expect(meetings.getSnapshot()?.getSnapshot().status).toBe('connecting');
 });
 
 it('connects after the next heartbeat when the admission event was lost', async () => {
@@ -147,10 +167,10 @@ it('reports a relay that never accepts the first connection', async () => {
   const fixture = createMeetingFixture();
   fixture.media.execute.mockRejectedValue(new Error('could not establish signal connection'));
 
-  const session = await fixture.joinMeeting();
+  const pendingSession = fixture.joinMeeting();
   await jest.advanceTimersByTimeAsync(10_000);
 
-  expect(session.getSnapshot()).toMatchObject({ reason: 'relay_unavailable' });
+  expect((await pendingSession).getSnapshot()).toMatchObject({ reason: 'relay_unavailable' });
 });
 
 it('releases the media and the audio session exactly once', async () => {

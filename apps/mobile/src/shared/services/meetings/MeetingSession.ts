@@ -24,8 +24,6 @@ import type {
   ParticipantAction,
 } from './types';
 
-const MAX_PRELOAD_ROSTER_SIZE = 6;
-
 const REASONS_BY_STATE: Partial<Record<Participant['state'], CloseReason>> = {
   denied: 'participant_denied',
   removed: 'participant_removed',
@@ -122,10 +120,7 @@ export class MeetingSession extends SnapshotStore<MeetingSnapshot> {
       this.api.reportQuality(this.meetingId, report).catch(this.closeIfRefused);
     });
     this.publishSnapshot();
-    const { relay, roster, meeting } = this.attendance;
-    // With interpretation on, the room also has tracks that are meant for other listeners.
-    const preloadMedia = roster.length <= MAX_PRELOAD_ROSTER_SIZE && !meeting?.ai_interpretation;
-    if (relay) void this.connector.connect({ ...relay, preloadMedia });
+    if (this.attendance.relay) void this.connector.connect(this.attendance.relay);
   }
 
   leave(): void {

@@ -11,6 +11,23 @@ export class SnapshotStore<Snapshot> {
     return () => this.listeners.delete(listener);
   };
 
+  /** Resolves once the snapshot satisfies `predicate`, and at the latest after `timeoutMs`. */
+  waitUntil(predicate: (snapshot: Snapshot) => boolean, timeoutMs: number): Promise<void> {
+    return new Promise((resolve) => {
+      const stopWaiting = (): void => {
+        clearTimeout(timer);
+        unsubscribe();
+        resolve();
+      };
+      const checkSnapshot = (): void => {
+        if (predicate(this.snapshot)) stopWaiting();
+      };
+      const timer = setTimeout(stopWaiting, timeoutMs);
+      const unsubscribe = this.subscribe(checkSnapshot);
+      checkSnapshot();
+    });
+  }
+
   protected setSnapshot(snapshot: Snapshot): void {
     this.snapshot = snapshot;
     this.listeners.forEach((listener) => listener());

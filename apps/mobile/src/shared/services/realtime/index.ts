@@ -1,2 +1,2 @@
-export type { ClientEvents, ClientFrame, ServerEvents, ServerFrame } from './frames';
-export { RealtimeClient, type RealtimeStatus } from './RealtimeClient';
+export type { ClientFrame, ServerFrame } from './frames';
+export { RealtimeClient } from './RealtimeClient';

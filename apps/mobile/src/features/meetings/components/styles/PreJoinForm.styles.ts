@@ -1,23 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing, type Theme } from '@/theme';
+import { spacing } from '@/theme';
 
-export const createStyles = ({ colors }: Theme) =>
+export const createStyles = () =>
   StyleSheet.create({
     heading: { gap: spacing.xxs, marginTop: -spacing.lg },
-    preview: {
-      flexGrow: 1,
-      minHeight: 210,
-      marginHorizontal: spacing.xl,
-      overflow: 'hidden',
-      borderRadius: radii.xl,
-      backgroundColor: colors.surface,
-    },
-    avatar: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.xl },
-    controls: {
-      flexDirection: 'row',
-      justifyContent: 'center',
-      gap: spacing.lg,
-      paddingBottom: spacing.lg,
-    },
   });
