@@ -12,6 +12,10 @@ const microphonePermission = 'Conclave uses the microphone for meetings, calls a
 const faceIDPermission = 'Conclave uses Face ID to unlock the app when you turn on App lock.';
 const photosPermission =
   'Conclave opens your photo library when you choose a photo or video to send.';
+const savePhotosPermission =
+  'Conclave adds a photo or video to your library when you choose to save it.';
+const localNetworkPermission =
+  'Conclave uses the local network when your organisation’s server is on it.';
 const contactsPermission =
   'Conclave checks the e-mail addresses in your contacts to find colleagues. The server does not keep them.';
 
@@ -32,6 +36,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: true },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: localNetworkPermission,
+      // The share sheet's Save Image and Save Video need this.
+      NSPhotoLibraryAddUsageDescription: savePhotosPermission,
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -50,12 +59,15 @@ const config: ExpoConfig = {
       'android.permission.USE_FULL_SCREEN_INTENT',
     ],
     blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
     ],
   },
   plugins: [
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    // expo-callkit-telecom uses Telecom and java.time at launch, which need Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-callkit-telecom',
       {

@@ -6,7 +6,7 @@ import { MOBILE_DIRECTORY, OUTPUT_DIRECTORY } from '../lib/paths';
 import { runExpo } from './expo';
 
 const FORBIDDEN_SOURCE_PATTERN =
-  /apps\/mobile\/(dev|testing)\/|node_modules\/(react-native-web|react-dom|@noble|@sqlite\.org)\//;
+  /apps\/mobile\/(dev|testing)\/|node_modules\/(react-native-web|react-dom|hash-wasm|@noble|@sqlite\.org)\//;
 
 async function exportBundle(platform: string): Promise<string> {
   const outputDirectory = path.join(MOBILE_DIRECTORY, '.output', platform);

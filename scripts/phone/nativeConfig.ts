@@ -31,8 +31,10 @@ const REQUIRED_IOS_USAGE_DESCRIPTIONS = [
   'Camera',
   'Contacts',
   'FaceID',
+  'LocalNetwork',
   'Microphone',
   'PhotoLibrary',
+  'PhotoLibraryAdd',
 ];
 
 interface ModResults {

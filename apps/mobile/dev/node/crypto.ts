@@ -41,7 +41,7 @@ function derivePublicKey(curve: Curve, privateKey: Uint8Array): Uint8Array {
   return toBytes(Buffer.from(x, 'base64url'));
 }
 
-/** OpenSSL, as on a phone. Node 20 lacks ML-KEM, ML-DSA and Argon2, which come from @noble. */
+/** OpenSSL, as on a phone. Node 20 lacks ML-KEM, ML-DSA and Argon2, so it uses the preview's. */
 export const nodeCrypto: CryptoProvider = {
   ...nobleCrypto,
   getRandomBytes: (byteLength) => toBytes(randomBytes(byteLength)),

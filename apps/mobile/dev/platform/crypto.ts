@@ -1,15 +1,15 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { ed25519, x25519 } from '@noble/curves/ed25519.js';
-import { argon2idAsync } from '@noble/hashes/argon2.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha384 } from '@noble/hashes/sha2.js';
 import { randomBytes } from '@noble/hashes/utils.js';
 import { ml_dsa87 } from '@noble/post-quantum/ml-dsa.js';
 import { ml_kem1024 } from '@noble/post-quantum/ml-kem.js';
+import { argon2id } from 'hash-wasm';
 
 import type { CryptoProvider } from '@/platform/crypto';
 
-/** The cipher suite in plain JavaScript, for the preview and for tests. */
+/** The cipher suite without native modules, for the preview and for tests. */
 export const nobleCrypto: CryptoProvider = {
   getRandomBytes: (byteLength) => randomBytes(byteLength),
   createUuid: () => crypto.randomUUID(),
@@ -17,11 +17,14 @@ export const nobleCrypto: CryptoProvider = {
   deriveHkdfSha384: ({ salt, input, info, byteLength }) =>
     hkdf(sha384, input, salt, info, byteLength),
   deriveArgon2id: ({ password, salt, memoryKib, iterations, parallelism, byteLength }) =>
-    argon2idAsync(password, salt, {
-      m: memoryKib,
-      t: iterations,
-      p: parallelism,
-      dkLen: byteLength,
+    argon2id({
+      password,
+      salt,
+      iterations,
+      parallelism,
+      memorySize: memoryKib,
+      hashLength: byteLength,
+      outputType: 'binary',
     }),
   encryptAesGcm: ({ key, nonce, associatedData }, plaintext) =>
     gcm(key, nonce, associatedData).encrypt(plaintext),
