@@ -177,6 +177,7 @@ export function createMeetingFixture(attendance = createTestAttendance()) {
     startSession: jest.fn(async () => undefined),
     stopSession: jest.fn(async () => undefined),
     listRoutes: jest.fn(),
+    getCurrentRoute: jest.fn(),
     selectRoute: jest.fn(),
   };
   const keyValueStore = { get: jest.fn(async (): Promise<string | null> => null), set: jest.fn() };

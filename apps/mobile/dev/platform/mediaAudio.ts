@@ -5,5 +5,6 @@ export const mediaAudio: MediaAudio = {
   startSession: () => Promise.resolve(),
   stopSession: () => Promise.resolve(),
   listRoutes: () => Promise.resolve(['speaker']),
+  getCurrentRoute: () => Promise.resolve('speaker'),
   selectRoute: () => Promise.resolve(),
 };

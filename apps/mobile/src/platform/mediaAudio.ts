@@ -1,4 +1,4 @@
-/** `automatic` is the iOS route: a connected headset, or else the earpiece. */
+/** `automatic` is the iOS route: a connected headset, or else the speaker. */
 export type AudioRoute = 'speaker' | 'earpiece' | 'headset' | 'bluetooth' | 'automatic';
 
 export interface OngoingNotification {
@@ -11,5 +11,6 @@ export interface MediaAudio {
   startSession(notification: OngoingNotification): Promise<void>;
   stopSession(): Promise<void>;
   listRoutes(): Promise<AudioRoute[]>;
+  getCurrentRoute(): Promise<AudioRoute>;
   selectRoute(route: AudioRoute): Promise<void>;
 }

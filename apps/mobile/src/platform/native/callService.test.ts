@@ -18,8 +18,10 @@ jest.mock('expo', () => {
       isActive: false,
       currentRoute: { outputs: [{ portType: 'bluetoothHFP' }] },
     }),
+    prepareAudioSessionForCall: jest.fn(),
     reportCallEnded: jest.fn(),
     reportIncomingCall: jest.fn(),
+    setAudioSessionPortOverride: jest.fn(),
     setMuted: jest.fn(),
   };
   return { requireNativeModule: () => moduleMock };
@@ -91,6 +93,19 @@ it('fulfils and forwards an answer from the system call screen', async () => {
 
   expect(nativeModule.fulfillIncomingCallAnswered).toHaveBeenCalledWith('request-1');
   expect(handleAction).toHaveBeenCalledWith({ type: 'answer', callId: CALL.id, hasVideo: false });
+});
+
+it('ignores a replayed answer of an earlier call', async () => {
+  mockEvents.emit('onCallAnswered', { id: 'earlier-session', requestId: 'request-0' });
+  await flushPromises();
+
+  expect(handleAction).not.toHaveBeenCalled();
+});
+
+it('leaves the video configuration to turn the speaker off', () => {
+  callService.setSpeaker(false);
+
+  expect(nativeModule.prepareAudioSessionForCall).toHaveBeenCalledWith(false);
 });
 
 it('forwards a hang-up from the system call screen', () => {

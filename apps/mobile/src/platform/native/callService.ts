@@ -150,8 +150,10 @@ export const callService: CallService = {
             : endSession(id, 'answeredElsewhere'),
         ),
       ),
-      Calls.addCallAnsweredListener(({ requestId }) =>
+      Calls.addCallAnsweredListener(({ id, requestId }) =>
         runWithActiveSession((session) => {
+          // The library replays an answer that no listener received, even for an earlier call.
+          if (session.id !== id) return;
           handler({
             type: 'answer',
             callId: getCallId(session),
@@ -175,7 +177,11 @@ export const callService: CallService = {
     return ROUTES_BY_PORT[output?.portType ?? ''] ?? 'earpiece';
   },
 
-  setSpeaker: (isEnabled) => Calls.setAudioSessionPortOverride(isEnabled),
+  setSpeaker(isEnabled) {
+    // A session that is configured for video uses the speaker even without the override.
+    if (!isEnabled) Calls.prepareAudioSessionForCall(false);
+    Calls.setAudioSessionPortOverride(isEnabled);
+  },
 
   onAudioRouteChange(handler) {
     const subscription = Calls.addAudioRouteChangedListener(handler);

@@ -55,3 +55,13 @@ it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
     expect(onDisconnected).toHaveBeenCalledWith('crashed');
   },
 );
+
+it('reports a crash when the page unmounts during the session', () => {
+  const { session } = renderSurface();
+  const onDisconnected = jest.fn();
+  session.events.on('disconnected', onDisconnected);
+
+  screen.unmount();
+
+  expect(onDisconnected).toHaveBeenCalledWith('crashed');
+});

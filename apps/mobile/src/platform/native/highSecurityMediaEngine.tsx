@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { I18nManager, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -25,6 +25,8 @@ export const highSecurityMediaEngine: HighSecurityMediaEngine = {
       const webViewRef = useRef<WebView>(null);
       const postToPage = (message: string): void =>
         webViewRef.current?.injectJavaScript(`receiveRequest(${JSON.stringify(message)}); true;`);
+      // Android unmounts the app, and with it the page, when the user removes it from Recents.
+      useEffect(() => () => session.reportCrash(), []);
       return (
         <WebView
           ref={webViewRef}

@@ -18,17 +18,25 @@ const ROUTES_BY_OUTPUT: Record<string, AudioRoute> = {
   speaker: 'speaker',
 };
 
+const ANDROID_OUTPUT_ORDER = ['bluetooth', 'headset', 'speaker', 'earpiece'] as const;
+
 // A meeting can close while its audio session is still starting.
 const queue = new SerialQueue();
 let stopIosAudioManagement: (() => void) | undefined;
+let selectedRoute: AudioRoute = 'automatic';
+
+async function listRoutes(): Promise<AudioRoute[]> {
+  return (await AudioSession.getAudioOutputs()).flatMap((output) => ROUTES_BY_OUTPUT[output] ?? []);
+}
 
 export const mediaAudio: MediaAudio = {
   startSession: (notification) =>
     queue.run(async () => {
+      selectedRoute = 'automatic';
       stopIosAudioManagement = setupIOSAudioManagement();
       await AudioSession.configureAudio({
         android: {
-          preferredOutputList: ['bluetooth', 'headset', 'speaker', 'earpiece'],
+          preferredOutputList: [...ANDROID_OUTPUT_ORDER],
           audioTypeOptions: AndroidAudioTypePresets.communication,
         },
         ios: { defaultOutput: 'speaker' },
@@ -44,9 +52,13 @@ export const mediaAudio: MediaAudio = {
       stopIosAudioManagement?.();
     }),
 
-  async listRoutes() {
-    return (await AudioSession.getAudioOutputs()).flatMap(
-      (output) => ROUTES_BY_OUTPUT[output] ?? [],
+  listRoutes,
+
+  // The library does not report its output, so this repeats its order of preference.
+  async getCurrentRoute() {
+    const routes = await listRoutes();
+    return (
+      [selectedRoute, ...ANDROID_OUTPUT_ORDER].find((route) => routes.includes(route)) ?? 'speaker'
     );
   },
 
@@ -55,5 +67,6 @@ export const mediaAudio: MediaAudio = {
     const output = outputs.find((candidate) => ROUTES_BY_OUTPUT[candidate] === route);
     if (!output) throw new Error(`The audio route ${route} is not available`);
     await AudioSession.selectAudioOutput(output);
+    selectedRoute = route;
   },
 };

@@ -8,6 +8,24 @@ jest.mock('expo-file-system', () => ({
   Paths: { cache: { uri: 'file:///app/cache/' } },
   File: jest.fn(() => ({ exists: true, delete: mockDeleteFile })),
 }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: {
+    manipulate: () => ({
+      renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///frame.jpg' }) }),
+    }),
+  },
+}));
+
+function mockPlayer() {
+  const player = {
+    addListener: jest.fn(),
+    generateThumbnailsAsync: jest.fn(async () => [{}]),
+    release: jest.fn(),
+    replaceAsync: jest.fn(),
+  };
+  (createVideoPlayer as jest.Mock).mockReturnValue(player);
+  return { player, reportStatus: (event: object) => player.addListener.mock.lastCall[1](event) };
+}
 
 beforeEach(() => mockDeleteFile.mockClear());
 
@@ -33,17 +51,24 @@ describe('native mediaFiles', () => {
     },
   );
 
+  it('extracts a frame only after the player is ready', async () => {
+    const { player, reportStatus } = mockPlayer();
+
+    const frameUri = mediaFiles.extractVideoFrame('file:///a.mov');
+    await new Promise(setImmediate);
+    expect(player.generateThumbnailsAsync).not.toHaveBeenCalled();
+    reportStatus({ status: 'readyToPlay' });
+
+    expect(await frameUri).toBe('file:///frame.jpg');
+  });
+
   it('releases the player when a video cannot be decoded', async () => {
-    const player = {
-      replaceAsync: jest.fn().mockRejectedValue(new Error('unsupported codec')),
-      release: jest.fn(),
-    };
-    (createVideoPlayer as jest.Mock).mockReturnValue(player);
+    const { player, reportStatus } = mockPlayer();
 
-    await expect(mediaFiles.extractVideoFrame('file:///a.mov')).rejects.toThrow(
-      'unsupported codec',
-    );
+    const frameUri = mediaFiles.extractVideoFrame('file:///a.mov');
+    reportStatus({ status: 'error', error: { message: 'unsupported codec' } });
 
+    await expect(frameUri).rejects.toThrow('unsupported codec');
     expect(player.release).toHaveBeenCalled();
   });
 });

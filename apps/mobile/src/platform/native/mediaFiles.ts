@@ -1,12 +1,21 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
-import { createVideoPlayer } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 
 import type { MediaFiles } from '../mediaFiles';
 
 // The iOS document picker copies each file into this directory of the app, outside the cache.
 const PICKER_INBOX_PATTERN = /^file:.*\/tmp\/[^/]+-Inbox\//;
+
+function waitUntilReady(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    player.addListener('statusChange', ({ status, error }) => {
+      if (status === 'readyToPlay') resolve();
+      if (status === 'error') reject(new Error(`The video failed to load: ${error?.message}`));
+    });
+  });
+}
 
 export const mediaFiles: MediaFiles = {
   getSize: async (uri) => new File(uri).size,
@@ -20,7 +29,8 @@ export const mediaFiles: MediaFiles = {
   async extractVideoFrame(videoUri) {
     const player = createVideoPlayer(null);
     try {
-      await player.replaceAsync(videoUri);
+      // On iOS `replaceAsync` resolves before the player has the video, which yields no frame.
+      await Promise.all([waitUntilReady(player), player.replaceAsync(videoUri)]);
       const [frame] = await player.generateThumbnailsAsync([0]);
       if (!frame) throw new Error('generateThumbnailsAsync returned no frame for time 0');
       const image = await ImageManipulator.manipulate(frame).renderAsync();

@@ -16,6 +16,7 @@ jest.mock('expo-notifications', () => ({
   }),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -66,6 +67,12 @@ describe('native push', () => {
     callLatestListener(Notifications.addNotificationReceivedListener, { request });
 
     expect(handler).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('sets the badge on iOS only', async () => {
+    await push.setBadgeCount(0);
+
+    expect(Notifications.setBadgeCountAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
   });
 
   it('reports the tap that launched the app', () => {

@@ -95,7 +95,9 @@ export const push: PushService = {
   dismissAllNotifications: () => Notifications.dismissAllNotificationsAsync(),
 
   async setBadgeCount(count) {
-    await Notifications.setBadgeCountAsync(count);
+    // Android's launchers count notifications themselves, and a count of 0 would cancel them all,
+    // including that of a ringing call.
+    if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
   },
 
   onOpen(handler) {
