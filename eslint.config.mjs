@@ -1,9 +1,10 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const SOURCE = 'apps/mobile/src';
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.*', 'apps/mobile/testing/**', 'e2e/**'];
 
 const DEV_IMPORTS = { regex: '(^|/)dev/', message: 'Only tests import dev/.' };
 const NATIVE_ADAPTER_IMPORTS = {
@@ -34,26 +35,57 @@ function restrictImports(files, ...patterns) {
   };
 }
 
-const HERMES_MESSAGE = 'Hermes does not implement this API.';
-const HERMES_RULES = {
+// The globals of browsers and Node that Hermes, React Native or Expo also provide.
+const PHONE_GLOBALS = [
+  'AbortController',
+  'AbortSignal',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+  'WebSocket',
+  'atob',
+  'btoa',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'fetch',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'setInterval',
+  'setTimeout',
+  'structuredClone',
+];
+// The `lib` of apps/mobile/tsconfig.json rejects everything after ES2023.
+const MISSING_PHONE_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'signal', property: 'reason' },
+  { object: 'URL', allowProperties: [] },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+const PHONE_MESSAGE = 'Hermes and React Native do not implement this API.';
+const PHONE_RULES = {
   'no-restricted-globals': [
     'error',
-    ...['crypto', 'WebAssembly', 'Buffer', 'document', 'localStorage'].map((name) => ({
-      name,
-      message: HERMES_MESSAGE,
-    })),
+    ...Object.keys({ ...globals.browser, ...globals.node })
+      .concat('Atomics', 'FinalizationRegistry', 'SharedArrayBuffer')
+      .filter((name) => !PHONE_GLOBALS.includes(name))
+      .map((name) => ({ name, message: PHONE_MESSAGE })),
   ],
   'no-restricted-properties': [
     'error',
-    ...[
-      { property: 'toSorted' },
-      { object: 'Object', property: 'groupBy' },
-      { object: 'Map', property: 'groupBy' },
-      { object: 'Array', property: 'fromAsync' },
-      ...['Segmenter', 'RelativeTimeFormat', 'DisplayNames', 'ListFormat', 'supportedValuesOf'].map(
-        (property) => ({ object: 'Intl', property }),
-      ),
-    ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+    ...MISSING_PHONE_PROPERTIES.map((restriction) => ({ ...restriction, message: PHONE_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'ImportDeclaration[source.value="react-native"] > [imported.name=/^(Alert|Modal)$/]',
+      message: 'It would stay above the app lock. Use useConfirm or NativeModal.',
+    },
   ],
 };
 
@@ -88,7 +120,11 @@ export default defineConfig(
     files: ['**/*.styles.ts'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
   },
-  { files: [`${SOURCE}/**`], ignores: TEST_FILES, rules: HERMES_RULES },
+  { files: [`${SOURCE}/**`], ignores: TEST_FILES, rules: PHONE_RULES },
+  {
+    files: [`${SOURCE}/shared/components/NativeModal.tsx`],
+    rules: { 'no-restricted-syntax': 'off' },
+  },
   restrictImports(['**']),
   restrictImports(['shared/**'], FEATURE_IMPORTS),
   restrictImports(['features/*/{screens,components}/**'], SERVICE_IMPORTS),

@@ -47,7 +47,9 @@ export const fileStore: FileStore = {
   writeBytes: (path, offset, bytes) => writeFile(path, offset, bytes.slice()),
   getUri: async (path) => URL.createObjectURL(await readFile(path)),
   async listDirectory(path) {
-    return Array.fromAsync((await openDirectory(path.split('/'))).keys());
+    const names: string[] = [];
+    for await (const name of (await openDirectory(path.split('/'))).keys()) names.push(name);
+    return names;
   },
   async deleteDirectory(path) {
     const [parent, name] = await openParent(path);
