@@ -6,7 +6,7 @@ import { createPreferenceAtom } from '@/shared/state/createPreferenceAtom';
 import { darkTheme, lightTheme, type Theme } from './themes';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
+type Appearance = (typeof APPEARANCES)[number];
 
 export const appearanceAtom = createPreferenceAtom<Appearance>('appearance', 'system');
 

@@ -25,7 +25,10 @@ export function Avatar({ name, size = sizes.avatar, isGroup = false }: AvatarPro
       {initials ? (
         <Text
           allowFontScaling={false}
-          style={[styles.initials, { color: foreground, fontSize: size * 0.36 }]}
+          style={[
+            styles.initials,
+            { color: foreground, fontSize: size * 0.36, lineHeight: size * 0.5 },
+          ]}
         >
           {initials}
         </Text>

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing, tones, useStyles, useTheme, type Tone } from '@/theme';
 
+import { useLiveRegion } from '../hooks/useLiveRegion';
 import { Icon, type IconName } from './Icon';
 import { createStyles } from './styles/Banner.styles';
 import { Text } from './Text';
@@ -28,31 +29,34 @@ export function Banner({
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
+  useLiveRegion(tone === 'danger' ? message : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={22} color={foreground} />}
-      <View
-        accessible
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.texts}
-      >
-        {title ? (
-          <Text variant="smallStrong" color={foreground}>
-            {title}
+      <View style={styles.content}>
+        <View
+          accessible
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          style={styles.texts}
+        >
+          {title ? (
+            <Text variant="smallStrong" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="small" color={foreground}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="small" color={foreground}>
-          {message}
-        </Text>
+        </View>
+        {action && (
+          <Touchable hitSlop={spacing.md} onPress={() => action.onPress()}>
+            <Text variant="smallStrong" color={foreground}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable hitSlop={spacing.md} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="smallStrong" color={foreground}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }

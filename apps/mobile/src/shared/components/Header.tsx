@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useStyles } from '@/theme';
+import { maxFontScales, useStyles } from '@/theme';
 
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { IconButton } from './IconButton';
@@ -19,7 +19,13 @@ export function TabHeader({ title, actions }: TabHeaderProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.header, styles.tabHeader]}>
-      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={maxFontScales.header}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       {actions}
@@ -47,7 +53,12 @@ export function Header({ title, actions, backIcon = 'back', onBack }: HeaderProp
       />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="subheading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="subheading"
+            maxFontSizeMultiplier={maxFontScales.header}
+            numberOfLines={2}
+          >
             {title}
           </Text>
         ) : null}

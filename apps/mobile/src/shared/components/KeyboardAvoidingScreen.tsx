@@ -11,10 +11,10 @@ import { createStyles } from './styles/KeyboardAvoidingScreen.styles';
 interface KeyboardAvoidingScreenProps {
   header: ReactNode;
   children: ReactNode;
-  footer: ReactNode;
+  footer?: ReactNode;
 }
 
-/** A screen whose content scrolls by itself, with a footer that stays above the keyboard. */
+/** A screen whose content scrolls by itself. The content and the footer end above the keyboard. */
 export function KeyboardAvoidingScreen({
   header,
   children,
@@ -30,7 +30,7 @@ export function KeyboardAvoidingScreen({
     >
       <Screen header={header}>
         <View style={styles.container}>{children}</View>
-        <View style={styles.footer}>{footer}</View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Screen>
     </KeyboardAvoidingView>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { useStyles, useTheme } from '@/theme';
+import { maxFontScales, useStyles, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -34,6 +34,7 @@ export function SearchField({
         placeholder={label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
+        maxFontSizeMultiplier={maxFontScales.content}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}

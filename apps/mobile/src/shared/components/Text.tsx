@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
+import { maxFontScales, typography, useTheme, type ColorName, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,6 +21,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScales.content}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,8 +1,8 @@
-import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useStyles, useTheme } from '@/theme';
+import { maxFontScales, useStyles, useTheme } from '@/theme';
 
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
@@ -18,8 +18,6 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
   /** Rendered under the field, opposite the error or hint. */
   footerAction?: ReactNode;
-  /** Pass `BottomSheetTextInput` inside a `Sheet`, so that the sheet avoids the keyboard. */
-  InputComponent?: ComponentType<TextInputProps>;
   ref?: Ref<TextInput>;
 }
 
@@ -30,7 +28,6 @@ export function TextField({
   isPassword = false,
   trailing,
   footerAction,
-  InputComponent = TextInput,
   onFocus,
   onBlur,
   style,
@@ -41,6 +38,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const isFollowedByField = (inputProps.enterKeyHint ?? inputProps.returnKeyType) === 'next';
 
   return (
     <View style={styles.container}>
@@ -48,15 +46,18 @@ export function TextField({
         {label}
       </Text>
       <View style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
-        <InputComponent
+        <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
           autoCapitalize={isPassword ? 'none' : undefined}
           autoCorrect={isPassword ? false : undefined}
+          // Without this, the keyboard closes and opens again on the way to the next field.
+          submitBehavior={isFollowedByField ? 'submit' : undefined}
           secureTextEntry={isPassword && !isPasswordVisible}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          maxFontSizeMultiplier={maxFontScales.content}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

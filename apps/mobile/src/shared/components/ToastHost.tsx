@@ -39,11 +39,7 @@ export function ToastHost(): ReactNode {
         entering={FadeIn.duration(150)}
         style={styles.toast}
       >
-        <Icon
-          name={toast.isError ? 'alert-circle' : 'information-circle'}
-          size={20}
-          color="background"
-        />
+        {toast.isError && <Icon name="alert-circle" size={20} color="background" />}
         <Text variant="label" color="background" style={styles.message}>
           {toast.message}
         </Text>

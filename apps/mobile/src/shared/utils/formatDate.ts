@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
 /** A `Date`, epoch milliseconds or an ISO 8601 string. */
-export type DateInput = Date | number | string;
+type DateInput = Date | number | string;
 
 const DAY_MS = 86_400_000;
 
@@ -19,7 +19,8 @@ type FormatName = keyof typeof FORMAT_OPTIONS;
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 function applyFormat(formatName: FormatName, date: DateInput): string {
-  const cacheKey = `${i18next.language}/${formatName}`;
+  // A formatter keeps the time zone in which it was created, and the phone can travel.
+  const cacheKey = `${i18next.language}/${new Date().getTimezoneOffset()}/${formatName}`;
   const formatter =
     formatterCache.get(cacheKey) ??
     new Intl.DateTimeFormat(i18next.language, FORMAT_OPTIONS[formatName]);

@@ -12,6 +12,14 @@ export const createStyles = () =>
       paddingVertical: spacing.md,
       borderRadius: radii.lg,
     },
-    texts: { flex: 1 },
-    action: { maxWidth: '35%' },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.md,
+      rowGap: spacing.xs,
+    },
+    // The action moves below the texts when it would leave them less than this basis.
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
   });

@@ -9,7 +9,7 @@ export const createStyles = ({ colors }: Theme) =>
       start: spacing.lg,
       end: spacing.lg,
       alignItems: 'center',
-      paddingTop: 64,
+      paddingTop: 6,
       pointerEvents: 'none',
     },
     toast: {
