@@ -13,6 +13,8 @@ export class FakePushService implements PushService {
   notifications: LocalNotification[] = [];
   badgeCount = 0;
   isRegistered = false;
+  /** The data of the notification whose tap launched the app. */
+  launchData: Record<string, string> | null = null;
   private readonly events = new EventEmitter<{
     incoming: [PushEvent];
     open: [Record<string, unknown>];
@@ -70,6 +72,7 @@ export class FakePushService implements PushService {
   }
 
   onOpen(handler: (data: Record<string, unknown>) => void): () => void {
+    if (this.launchData) handler(this.launchData);
     this.events.on('open', handler);
     return () => this.events.off('open', handler);
   }

@@ -1,19 +1,17 @@
+import { Portal } from '@gorhom/portal';
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
 
-export { Fragment as BottomSheetModalProvider } from 'react';
-export {
-  ScrollView as BottomSheetScrollView,
-  TextInput as BottomSheetTextInput,
-} from 'react-native';
+export { PortalProvider as BottomSheetModalProvider } from '@gorhom/portal';
+export { ScrollView as BottomSheetScrollView } from 'react-native';
 
-/** Unlike the library's own mock, this renders its content only while presented. */
+/** Unlike the library's own mock, this renders its content in a portal, and only while presented. */
 export function BottomSheetModal({ ref, children }: PropsWithChildren<{ ref: Ref<unknown> }>) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
     present: () => setIsPresented(true),
     dismiss: () => setIsPresented(false),
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
 
 export function useBottomSheetModal() {

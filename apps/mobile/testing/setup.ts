@@ -1,3 +1,5 @@
+// Loaded eagerly, because it registers Jest hooks.
+import '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,4 +29,5 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
   useAudioRecorder: jest.fn(),
 }));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn(), getLinkingURL: jest.fn() }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));

@@ -1,15 +1,16 @@
 import type { PlatformServices } from '@/platform';
 
+import { appWindow } from './appWindow';
+import { audioPlayer } from './audioPlayer';
 import { callService } from './callService';
+import { contacts } from './contacts';
 import { nobleCrypto } from './crypto';
 import { database } from './database';
 import { dateTimePicker } from './dateTimePicker';
-import { audioPlayer } from './audioPlayer';
-import { contacts } from './contacts';
 import { deviceInfo } from './deviceInfo';
+import { fileStore } from './fileStore';
 import { layoutDirection } from './layoutDirection';
 import { localAuthentication } from './localAuthentication';
-import { fileStore } from './fileStore';
 import { mediaAudio } from './mediaAudio';
 import { highSecurityMediaEngine, mediaEngine } from './mediaEngine';
 import { mediaFiles } from './mediaFiles';
@@ -21,12 +22,13 @@ import { keyValueStore, secureStore } from './storage';
 import { webView } from './webView';
 
 export const previewPlatform: PlatformServices = {
+  appWindow,
+  audioPlayer,
   callService,
+  contacts,
   crypto: nobleCrypto,
   database,
   dateTimePicker,
-  audioPlayer,
-  contacts,
   deviceInfo,
   fileStore,
   highSecurityMediaEngine,

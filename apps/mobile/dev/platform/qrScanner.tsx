@@ -27,6 +27,7 @@ function QrCameraView({ onScan, style }: QrCameraViewProps): ReactNode {
 }
 
 export const qrScanner: QrScanner = {
+  hasPermission: async () => isPermissionGranted('camera'),
   requestPermission: async () => isPermissionGranted('camera'),
   CameraView: QrCameraView,
 };

@@ -1,9 +1,10 @@
+import type { AppWindow } from './appWindow';
+import type { AudioPlayerFactory } from './audioPlayer';
 import type { CallService } from './callService';
+import type { ContactsProvider } from './contacts';
 import type { CryptoProvider } from './crypto';
 import type { Database } from './database';
 import type { DateTimePicker } from './dateTimePicker';
-import type { AudioPlayerFactory } from './audioPlayer';
-import type { ContactsProvider } from './contacts';
 import type { DeviceInfo } from './deviceInfo';
 import type { FileStore } from './fileStore';
 import type { KeyValueStore } from './keyValueStore';
@@ -21,12 +22,13 @@ import type { WebView } from './webView';
 
 /** The modules that need a phone. The entry point builds them and passes them to `App`. */
 export interface PlatformServices {
+  appWindow: AppWindow;
+  audioPlayer: AudioPlayerFactory;
   callService: CallService;
+  contacts: ContactsProvider;
   crypto: CryptoProvider;
   database: Database;
   dateTimePicker: DateTimePicker;
-  audioPlayer: AudioPlayerFactory;
-  contacts: ContactsProvider;
   deviceInfo: DeviceInfo;
   fileStore: FileStore;
   highSecurityMediaEngine: HighSecurityMediaEngine;

@@ -7,6 +7,7 @@ export interface QrCameraViewProps {
 }
 
 export interface QrScanner {
+  hasPermission(): Promise<boolean>;
   /** Resolves to whether camera access is granted. */
   requestPermission(): Promise<boolean>;
   CameraView: ComponentType<QrCameraViewProps>;

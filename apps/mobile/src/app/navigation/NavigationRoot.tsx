@@ -5,9 +5,11 @@ import {
   type NavigationContainerProps,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useAtomValue } from 'jotai';
+import type { PropsWithChildren, ReactNode } from 'react';
 
-import { ConfirmDialogHost, ToastHost } from '@/shared/components';
+import { ConfirmDialogHost, InertView, ToastHost } from '@/shared/components';
+import { confirmRequestAtom, openSheetCountAtom } from '@/shared/state/overlays';
 import { fonts, useStyles, type Theme } from '@/theme';
 
 import type { RootStackParamList } from './types';
@@ -33,9 +35,17 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   };
 }
 
+function BehindSheets({ children }: PropsWithChildren): ReactNode {
+  return <InertView isInert={useAtomValue(openSheetCountAtom) > 0}>{children}</InertView>;
+}
+
+function BehindDialog({ children }: PropsWithChildren): ReactNode {
+  return <InertView isInert={useAtomValue(confirmRequestAtom) !== null}>{children}</InertView>;
+}
+
 interface NavigationRootProps extends Pick<
   NavigationContainerProps,
-  'children' | 'onUnhandledAction'
+  'children' | 'onReady' | 'onUnhandledAction'
 > {
   linking?: LinkingOptions<RootStackParamList>;
 }
@@ -45,7 +55,11 @@ export function NavigationRoot({ children, ...containerProps }: NavigationRootPr
   const navigationTheme = useStyles(createNavigationTheme);
   return (
     <NavigationContainer theme={navigationTheme} {...containerProps}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <BehindDialog>
+        <BottomSheetModalProvider>
+          <BehindSheets>{children}</BehindSheets>
+        </BottomSheetModalProvider>
+      </BehindDialog>
       <ConfirmDialogHost />
       <ToastHost />
     </NavigationContainer>

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
 
+import { LockedLayout, LockExemptLayout } from '@/features/settings';
 import { LightStatusBar } from '@/shared/components';
 import { meetingTheme, ThemeContext } from '@/theme';
 
@@ -8,7 +9,7 @@ import type { RootStackParamList, ScreenDefinition, ScreenName, ScreenTable } fr
 
 export const RootStack = createNativeStackNavigator<RootStackParamList>();
 
-function renderDarkLayout({ children }: { children: ReactNode }): ReactElement {
+function DarkLayout({ children }: PropsWithChildren): ReactNode {
   return (
     <ThemeContext value={meetingTheme}>
       <LightStatusBar />
@@ -19,13 +20,21 @@ function renderDarkLayout({ children }: { children: ReactNode }): ReactElement {
 
 export function renderScreens(table: Partial<ScreenTable<RootStackParamList>>): ReactNode {
   const entries = Object.entries(table) as [ScreenName, ScreenDefinition<ScreenName>][];
-  return entries.map(([name, { component, options, isAlwaysDark }]) => (
-    <RootStack.Screen
-      key={name}
-      name={name}
-      component={component}
-      options={options}
-      layout={isAlwaysDark ? renderDarkLayout : undefined}
-    />
-  ));
+  return entries.map(([name, { component, options, isAlwaysDark, isLockExempt }]) => {
+    const LockLayout = isLockExempt ? LockExemptLayout : LockedLayout;
+    const ThemeLayout = isAlwaysDark ? DarkLayout : Fragment;
+    return (
+      <RootStack.Screen
+        key={name}
+        name={name}
+        component={component}
+        options={options}
+        layout={({ children }) => (
+          <LockLayout>
+            <ThemeLayout>{children}</ThemeLayout>
+          </LockLayout>
+        )}
+      />
+    );
+  });
 }

@@ -53,6 +53,8 @@ export interface ScreenDefinition<Name extends ScreenName> {
   path?: string;
   /** Renders the screen in the meeting theme. */
   isAlwaysDark?: boolean;
+  /** Keeps the screen usable while the app lock hides every other. */
+  isLockExempt?: boolean;
 }
 
 export type ScreenTable<ParamList> = {

@@ -9,6 +9,7 @@ export const callScreens: ScreenTable<CallsParamList> = {
   Call: {
     component: CallScreen,
     isAlwaysDark: true,
+    isLockExempt: true,
     options: { animation: 'fade', gestureEnabled: false },
   },
   NewCall: { component: NewCallScreen },

@@ -1,4 +1,4 @@
-export { AppLockGate } from './components/AppLockGate';
+export { AppLockGate, LockedLayout, LockExemptLayout } from './components/AppLockGate';
 export { useAppliedLanguage } from './hooks/useInterfaceLanguage';
 export { useMailLanguage } from './hooks/useMailLanguage';
 export { settingsScreens, type SettingsParamList } from './navigation';

@@ -1,10 +1,11 @@
 import type { PlatformServices } from '..';
+import { appWindow } from './appWindow';
+import { audioPlayer } from './audioPlayer';
 import { callService } from './callService';
+import { contacts } from './contacts';
 import { cryptoProvider } from './crypto';
 import { database } from './database';
 import { dateTimePicker } from './dateTimePicker';
-import { audioPlayer } from './audioPlayer';
-import { contacts } from './contacts';
 import { deviceInfo } from './deviceInfo';
 import { fileStore } from './fileStore';
 import { highSecurityMediaEngine } from './highSecurityMediaEngine';
@@ -22,12 +23,13 @@ import { socket } from './socket';
 import { webView } from './webView';
 
 export const nativePlatform: PlatformServices = {
+  appWindow,
+  audioPlayer,
   callService,
+  contacts,
   crypto: cryptoProvider,
   database,
   dateTimePicker,
-  audioPlayer,
-  contacts,
   deviceInfo,
   fileStore,
   highSecurityMediaEngine,

@@ -15,6 +15,7 @@ function QrCameraView({ onScan, style }: QrCameraViewProps): ReactNode {
 }
 
 export const qrScanner: QrScanner = {
+  hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   CameraView: QrCameraView,
 };

@@ -1,46 +1,45 @@
-import { useAtom } from 'jotai';
-import type { ReactNode } from 'react';
+import { useAtomValue } from 'jotai';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { meetingTheme, ThemeContext, useStyles, useTheme } from '@/theme';
 
-import { confirmRequestAtom, type ConfirmOptions } from '../state/overlays';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { confirmRequestAtom, type ConfirmRequest } from '../state/overlays';
 import { Button } from './Button';
 import { createStyles } from './styles/ConfirmDialogHost.styles';
 import { Text } from './Text';
 
-interface ConfirmDialogProps {
-  options: ConfirmOptions;
-  onClose: (isConfirmed: boolean) => void;
-}
-
-function ConfirmDialog({ options, onClose }: ConfirmDialogProps): ReactNode {
+function ConfirmDialog({ request }: { request: ConfirmRequest }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const {
-    title,
-    message,
-    confirmLabel,
-    cancelLabel = t('actions.cancel'),
-    isDestructive,
-  } = options;
+  const insets = useSafeAreaInsets();
+  const { title, message, confirmLabel, cancelLabel = t('actions.cancel'), close } = request;
+  const cancelDialog = (): void => close(false);
+
+  useHardwareBack(true, cancelDialog);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onClose(false)}
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.backdrop}
         contentContainerStyle={styles.container}
       >
-        <View role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={cancelDialog}
+          style={styles.dialog}
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -48,32 +47,30 @@ function ConfirmDialog({ options, onClose }: ConfirmDialogProps): ReactNode {
           <View style={styles.actions}>
             <Button
               label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={() => onClose(true)}
+              variant={request.isDestructive ? 'danger' : 'primary'}
+              onPress={() => close(true)}
             />
             {cancelLabel !== null && (
-              <Button label={cancelLabel} variant="neutral" onPress={() => onClose(false)} />
+              <Button label={cancelLabel} variant="neutral" onPress={cancelDialog} />
             )}
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </Animated.View>
   );
 }
 
-/** Renders the dialog requested through `useConfirm`, in the theme of the requesting screen. */
+/**
+ * Renders the dialog requested through `useConfirm`, in the theme of the requesting screen. It is
+ * not a `Modal`, which iOS fails to present while a picker or another `Modal` is closing.
+ */
 export function ConfirmDialogHost(): ReactNode {
-  const [request, setRequest] = useAtom(confirmRequestAtom);
+  const request = useAtomValue(confirmRequestAtom);
   const appTheme = useTheme();
   if (!request) return null;
-
-  const closeDialog = (isConfirmed: boolean): void => {
-    setRequest(null);
-    request.resolve(isConfirmed);
-  };
   return (
     <ThemeContext value={request.usesMeetingTheme ? meetingTheme : appTheme}>
-      <ConfirmDialog options={request} onClose={closeDialog} />
+      <ConfirmDialog request={request} />
     </ThemeContext>
   );
 }

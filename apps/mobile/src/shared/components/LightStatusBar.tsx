@@ -2,7 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
-/** Light status bar content while a screen with a dark top edge is focused. */
+import { useIsAppCovered } from '../hooks/useIsAppVisible';
+
+/** Light status bar content while a screen with a dark top edge is visible. */
 export function LightStatusBar(): ReactNode {
-  return useIsFocused() ? <StatusBar style="light" /> : null;
+  const isCovered = useIsAppCovered();
+  return useIsFocused() && !isCovered ? <StatusBar style="light" /> : null;
 }

@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { useStyles } from '@/theme';
 
+import { useCameraPermission } from '../hooks/useCameraPermission';
 import { usePlatform } from '../hooks/usePlatform';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -23,14 +23,7 @@ export function QrScannerView({ hint, onScan }: QrScannerViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { qrScanner } = usePlatform();
-  const permission = useQuery({
-    queryKey: ['permissions', 'qrScanner'],
-    queryFn: () => qrScanner.requestPermission(),
-    networkMode: 'always',
-    // Android's permission dialog causes a focus change, which would repeat the request.
-    refetchOnWindowFocus: false,
-    gcTime: 0,
-  });
+  const permission = useCameraPermission();
 
   if (permission.isError)
     return <ErrorState error={permission.error} onRetry={permission.refetch} />;

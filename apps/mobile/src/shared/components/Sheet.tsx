@@ -6,14 +6,15 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing, ThemeContext, useStyles, useTheme } from '@/theme';
 
-import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useIsAppCovered } from '../hooks/useIsAppVisible';
+import { useSheetPresentation } from '../hooks/useSheetPresentation';
 import { createStyles } from './styles/Sheet.styles';
 import { Text } from './Text';
 
@@ -21,7 +22,7 @@ const ANIMATION_CONFIG = { duration: 220 };
 
 export interface SheetProps {
   isOpen: boolean;
-  /** Called when the user dismisses the sheet, not when `isOpen` becomes false. */
+  /** Called when the user dismisses the sheet or its screen loses focus, not when `isOpen` becomes false. */
   onClose: () => void;
   title?: string;
   /** Adds side padding and gaps, for content other than full-width rows. */
@@ -58,26 +59,8 @@ export function Sheet({
   const theme = useTheme();
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
-
-  useHardwareBack(isOpen, onClose);
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
-    if (isOpen) {
-      Keyboard.dismiss();
-      modalRef.current?.present();
-    } else {
-      modalRef.current?.dismiss();
-    }
-  }, [isOpen]);
-
-  const handleDismiss = (): void => {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  };
+  const isCovered = useIsAppCovered();
+  const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
 
   return (
     <BottomSheetModal
@@ -104,7 +87,7 @@ export function Sheet({
               aria-label={title}
               aria-modal
               onAccessibilityEscape={onClose}
-              style={{ paddingBottom: insets.bottom + spacing.md }}
+              style={[{ paddingBottom: insets.bottom + spacing.md }, isCovered && styles.covered]}
             >
               <View style={styles.handle} />
               {title ? (

@@ -1,16 +1,15 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { createContext, useContext } from 'react';
 
-/** Whether the app lock covers the screens. */
+import { useAppState } from './useAppState';
+
 export const AppCoveredContext = createContext(false);
 
-function subscribe(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
+/** Whether the app lock hides the calling component. */
+export function useIsAppCovered(): boolean {
+  return useContext(AppCoveredContext);
 }
 
 export function useIsAppVisible(): boolean {
-  const isCovered = useContext(AppCoveredContext);
-  const isActive = useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
-  return isActive && !isCovered;
+  const isCovered = useIsAppCovered();
+  return useAppState() === 'active' && !isCovered;
 }

@@ -9,11 +9,13 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-interface ConfirmRequest extends ConfirmOptions {
+export interface ConfirmRequest extends ConfirmOptions {
   usesMeetingTheme: boolean;
-  resolve: (isConfirmed: boolean) => void;
+  close: (isConfirmed: boolean) => void;
 }
 
 export const confirmRequestAtom = atom<ConfirmRequest | null>(null);
+
+export const openSheetCountAtom = atom(0);
 
 export const toastAtom = atom<{ message: string; isError: boolean } | null>(null);

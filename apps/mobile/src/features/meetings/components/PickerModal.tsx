@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
-import { Button, Header, Screen } from '@/shared/components';
+import { Button, Header, NativeModal, Screen } from '@/shared/components';
 import { useStyles } from '@/theme';
 
 import { createStyles } from './styles/PickerModal.styles';
@@ -21,15 +20,10 @@ export function PickerModal({ title, onClose, children }: PickerModalProps): Rea
     <Button variant="link" label={t('actions.done')} onPress={onClose} style={styles.done} />
   );
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <NativeModal animationType="slide" onRequestClose={onClose}>
       <Screen header={<Header title={title} onBack={onClose} actions={doneButton} />}>
         {children}
       </Screen>
-    </Modal>
+    </NativeModal>
   );
 }

@@ -7,7 +7,7 @@ import {
   visibleConversationIdAtom,
 } from '@/features/chats';
 import { useOpenConversation } from '@/features/contacts';
-import { useAccountServices, usePlatform } from '@/shared/hooks';
+import { useAccountServices, useAppServices, usePlatform } from '@/shared/hooks';
 import type { IncomingMessage } from '@/shared/services/messaging/models';
 
 import { messageNotificationsEnabledAtom, notificationPreviewAtom } from '../preferences';
@@ -20,6 +20,7 @@ import {
 /** Keeps notifications and the app icon badge in step with unread messages while signed in. */
 export function useMessageNotifications(): void {
   const { push } = usePlatform();
+  const { session } = useAppServices();
   const { messaging, realtime } = useAccountServices();
   const store = useStore();
   const isEnabled = useAtomValue(messageNotificationsEnabledAtom);
@@ -54,8 +55,10 @@ export function useMessageNotifications(): void {
     ];
     return () => {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
+      // Android also unmounts the app when its activity closes, which must keep notifications.
+      if (session.getSnapshot().status === 'ready') return;
       void push.dismissAllNotifications();
       void push.setBadgeCount(0);
     };
-  }, [messaging, push, realtime]);
+  }, [messaging, push, realtime, session]);
 }

@@ -1,34 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { appWindow } from '../../../../dev/platform/appWindow';
+import { setAppState, suspendApp } from '../../../../testing/device';
 import { pressButton } from '../../../../testing/forms';
 import { renderElement } from '../../../../testing/render';
 import { AppLockGate } from './AppLockGate';
 import { AppLockRow } from './PreferenceRows';
 
-async function setAppState(state: AppStateStatus) {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  await act(async () => subscriptions.forEach(([, listener]) => listener(state)));
-}
-
-async function leaveApp(durationMs: number) {
-  await setAppState('background');
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + durationMs);
-  await setAppState('active');
-  clock.mockRestore();
-}
-
 /** The prompt that enables the lock passes, and later prompts fail. */
 async function enableAppLock({ isAvailable = true } = {}) {
   const authenticate = jest.fn().mockResolvedValueOnce(true).mockResolvedValue(false);
   const localAuthentication = { authenticate, isAvailable: async () => isAvailable };
-  jest.mocked(AppState.addEventListener).mockClear();
   await renderElement(
     <AppLockGate>
       <AppLockRow />
     </AppLockGate>,
-    { platform: { localAuthentication } },
+    { platform: { appWindow, localAuthentication } },
   );
   await fireEventAsync.press(screen.getByRole('switch'));
   return authenticate;
@@ -39,7 +27,7 @@ beforeEach(() => AsyncStorage.clear());
 it('stays open after a short absence', async () => {
   await enableAppLock();
 
-  await leaveApp(5_000);
+  await suspendApp(5_000);
 
   expect(screen.getByRole('switch')).toBeChecked();
 });
@@ -47,7 +35,7 @@ it('stays open after a short absence', async () => {
 it.each([60_000, -3_600_000])('locks when the clock has moved by %i ms', async (durationMs) => {
   await enableAppLock();
 
-  await leaveApp(durationMs);
+  await suspendApp(durationMs);
 
   expect(screen.getByText('Conclave is locked')).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).toBeNull();
@@ -63,7 +51,7 @@ it('hides the content in the app switcher', async () => {
 
 it('does not repeat a cancelled prompt', async () => {
   const authenticate = await enableAppLock();
-  await leaveApp(60_000);
+  await suspendApp(60_000);
   authenticate.mockClear();
 
   await setAppState('inactive');
@@ -74,7 +62,7 @@ it('does not repeat a cancelled prompt', async () => {
 
 it('unlocks after authentication', async () => {
   const authenticate = await enableAppLock();
-  await leaveApp(60_000);
+  await suspendApp(60_000);
   authenticate.mockResolvedValue(true);
 
   await pressButton('Unlock');

@@ -1,43 +1,56 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { useEffect, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
 
-import { Button, EmptyState, Logo, Screen } from '@/shared/components';
-import { AppCoveredContext } from '@/shared/hooks';
+import { InertView } from '@/shared/components';
+import { AppCoveredContext, useAppServices, useIsAppCovered } from '@/shared/hooks';
 import { useStyles } from '@/theme';
 
 import { useAppLock } from '../hooks/useAppLock';
+import { AppLockCover } from './AppLockCover';
 import { createStyles } from './styles/AppLockGate.styles';
 
-/** Covers `children` without unmounting them, so calls continue and drafts stay. */
-export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation('settings');
-  const styles = useStyles(createStyles);
-  const { isLocked, isContentHidden, unlock } = useAppLock();
+const isExemptScreenShownAtom = atom(false);
 
+/** Covers `children` without unmounting them, so calls continue and drafts stay. */
+export function AppLockGate({ children }: PropsWithChildren): ReactNode {
+  const { isLocked, isContentHidden } = useAppLock();
+  const isExemptScreenShown = useAtomValue(isExemptScreenShownAtom);
+  const hasCover = isContentHidden && !isExemptScreenShown;
   return (
     <>
-      <View aria-hidden={isContentHidden} collapsable={false} style={styles.content}>
+      <InertView isInert={hasCover}>
         <AppCoveredContext value={isContentHidden}>{children}</AppCoveredContext>
-      </View>
-      {isContentHidden && (
-        <View style={StyleSheet.absoluteFill}>
-          <Screen style={!isLocked && styles.logoCover}>
-            {isLocked ? (
-              <EmptyState
-                icon="lock-closed-outline"
-                tone="secure"
-                title={t('appLock.lockedTitle')}
-                message={t('appLock.lockedMessage')}
-              >
-                <Button label={t('appLock.unlock')} onPress={unlock} />
-              </EmptyState>
-            ) : (
-              <Logo />
-            )}
-          </Screen>
-        </View>
-      )}
+      </InertView>
+      {hasCover && <AppLockCover isLocked={isLocked} />}
     </>
   );
+}
+
+/** Hides a screen that a transition to or from an exempt screen would otherwise reveal. */
+export function LockedLayout({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles(createStyles);
+  const isCovered = useIsAppCovered();
+  return (
+    <InertView isInert={isCovered} style={isCovered && styles.hidden}>
+      {children}
+    </InertView>
+  );
+}
+
+/** Removes the cover while its screen is focused. */
+export function LockExemptLayout({ children }: PropsWithChildren): ReactNode {
+  const { meetings } = useAppServices();
+  const setIsExemptScreenShown = useSetAtom(isExemptScreenShownAtom);
+  const isCovered = useIsAppCovered();
+  // A meeting's video is drawn above every screen, so only the cover can hide it.
+  const isInMeeting = useSyncExternalStore(meetings.subscribe, meetings.getSnapshot) !== null;
+  const isExempt = useIsFocused() && !isInMeeting;
+
+  useEffect(() => {
+    setIsExemptScreenShown(isExempt);
+    return () => setIsExemptScreenShown(false);
+  }, [isExempt, setIsExemptScreenShown]);
+
+  return <AppCoveredContext value={isCovered && !isExempt}>{children}</AppCoveredContext>;
 }

@@ -1,24 +1,24 @@
 import i18next from 'i18next';
 import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Keyboard } from 'react-native';
 
 import type { LocalAuthentication } from '@/platform/localAuthentication';
-import { useConfirm, usePlatform, useSession, useToast } from '@/shared/hooks';
+import { useAppState, useConfirm, usePlatform, useSession, useToast } from '@/shared/hooks';
 import { createPreferenceAtom } from '@/shared/state/createPreferenceAtom';
 
 // Pickers and the share sheet put the app in the background, so a short absence does not lock it.
 const LOCK_DELAY_MS = 60_000;
 
-const isAppLockEnabledAtom = createPreferenceAtom('isAppLockEnabled', false);
+/** `null` until the preference has loaded. */
+const isAppLockEnabledAtom = createPreferenceAtom<boolean | null>('isAppLockEnabled', false, null);
 const isAuthenticatedAtom = atom(false);
 
 interface AppLockState {
   isLocked: boolean;
-  /** Also true in the app switcher. */
+  /** Also true in the app switcher, and until the preference has loaded. */
   isContentHidden: boolean;
-  unlock: () => Promise<void>;
 }
 
 interface AppLockSetting {
@@ -33,46 +33,73 @@ function authenticate(localAuthentication: LocalAuthentication): Promise<boolean
   });
 }
 
-export function useAppLock(): AppLockState {
-  const { localAuthentication } = usePlatform();
-  const isSignedIn = 'services' in useSession();
-  const isEnabled = useAtomValue(isAppLockEnabledAtom) && isSignedIn;
-  const [isAuthenticated, setIsAuthenticated] = useAtom(isAuthenticatedAtom);
-  const [appState, setAppState] = useState(AppState.currentState);
-  const hasPromptedRef = useRef(false);
-  const isLocked = isEnabled && !isAuthenticated;
-  const isInForeground = appState !== 'background' && appState !== 'inactive';
+// Expected when Android has already destroyed the window.
+function logAppSwitcherFailure(error: unknown): void {
+  console.warn('Restoring the app switcher snapshot failed', error);
+}
 
-  const unlock = useCallback(async () => {
+export function useAppLock(): AppLockState {
+  const { appWindow } = usePlatform();
+  const { showError } = useToast();
+  const isSignedIn = 'services' in useSession();
+  const preference = useAtomValue(isAppLockEnabledAtom);
+  const [isAuthenticated, setIsAuthenticated] = useAtom(isAuthenticatedAtom);
+  const appState = useAppState();
+  const isEnabled = isSignedIn && preference === true;
+  const isLoading = isSignedIn && preference === null;
+  const isLocked = isEnabled && !isAuthenticated;
+
+  useEffect(() => {
+    let backgroundedAtMs: number | null = null;
+    const subscription = AppState.addEventListener('change', (newAppState) => {
+      if (newAppState === 'background') backgroundedAtMs ??= Date.now();
+      if (newAppState === 'active' && backgroundedAtMs !== null) {
+        const elapsedMs = Date.now() - backgroundedAtMs;
+        if (elapsedMs < 0 || elapsedMs >= LOCK_DELAY_MS) setIsAuthenticated(false);
+        backgroundedAtMs = null;
+      }
+    });
+    return () => {
+      subscription.remove();
+      // Android can destroy the activity and keep JavaScript running, which stops this timing.
+      setIsAuthenticated(false);
+    };
+  }, [setIsAuthenticated]);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    appWindow.setHiddenInAppSwitcher(true).catch(showError);
+    return () => void appWindow.setHiddenInAppSwitcher(false).catch(logAppSwitcherFailure);
+  }, [appWindow, isEnabled, showError]);
+
+  return {
+    isLocked,
+    isContentHidden: isLoading || isLocked || (isEnabled && appState !== 'active'),
+  };
+}
+
+/** Shows the system prompt once the app is active. Returns a function that shows it again. */
+export function useUnlockPrompt(): () => Promise<void> {
+  const { localAuthentication } = usePlatform();
+  const setIsAuthenticated = useSetAtom(isAuthenticatedAtom);
+  const isActive = useAppState() === 'active';
+  const hasPromptedRef = useRef(false);
+
+  const promptToUnlock = useCallback(async () => {
     // Removing the phone's passcode requires that passcode, so it counts as authentication.
     const isAvailable = await localAuthentication.isAvailable();
     if (!isAvailable || (await authenticate(localAuthentication))) setIsAuthenticated(true);
   }, [localAuthentication, setIsAuthenticated]);
 
+  // Only once: the prompt itself takes the app out of the foreground and back.
   useEffect(() => {
-    let backgroundedAt: number | null = null;
-    const subscription = AppState.addEventListener('change', (newAppState) => {
-      if (newAppState === 'background') backgroundedAt ??= Date.now();
-      if (newAppState === 'active' && backgroundedAt !== null) {
-        const elapsedMs = Date.now() - backgroundedAt;
-        if (elapsedMs < 0 || elapsedMs >= LOCK_DELAY_MS) setIsAuthenticated(false);
-        backgroundedAt = null;
-      }
-      setAppState(newAppState);
-    });
-    return () => subscription.remove();
-  }, [setIsAuthenticated]);
-
-  // Prompt once per lock: the prompt itself takes the app out of the foreground and back.
-  useEffect(() => {
-    if (!isLocked) hasPromptedRef.current = false;
-    if (!isLocked || !isInForeground || hasPromptedRef.current) return;
+    if (!isActive || hasPromptedRef.current) return;
     hasPromptedRef.current = true;
     Keyboard.dismiss();
-    void unlock();
-  }, [isLocked, isInForeground, unlock]);
+    void promptToUnlock();
+  }, [isActive, promptToUnlock]);
 
-  return { isLocked, isContentHidden: isLocked || (isEnabled && !isInForeground), unlock };
+  return promptToUnlock;
 }
 
 export function useAppLockSetting(): AppLockSetting {
@@ -100,5 +127,5 @@ export function useAppLockSetting(): AppLockSetting {
     if (shouldEnable) showToast(t('appLock.enabled'));
   }
 
-  return { isEnabled, setEnabled };
+  return { isEnabled: isEnabled === true, setEnabled };
 }

@@ -4,7 +4,7 @@ import { radii, spacing, type Theme } from '@/theme';
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    backdrop: { backgroundColor: colors.scrim },
+    backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
     container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
     dialog: {
       width: '100%',

@@ -10,6 +10,7 @@ export const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.elevated,
       pointerEvents: 'none',
     },
+    covered: { opacity: 0 },
     handle: {
       alignSelf: 'center',
       width: 36,

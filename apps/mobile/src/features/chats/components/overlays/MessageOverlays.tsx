@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import EmojiPicker from 'rn-emoji-keyboard';
 
 import { ActionSheet, SectionHeader, Sheet } from '@/shared/components';
-import { useMessaging, useToast } from '@/shared/hooks';
+import { useIsAppCovered, useMessaging, useToast } from '@/shared/hooks';
 import type { Message } from '@/shared/services/messaging/models';
 import { useStyles } from '@/theme';
 
@@ -34,6 +34,7 @@ function Overlays({ message, openType, canSend }: OverlaysProps): ReactNode {
   const { showError } = useToast();
   const setOverlay = useSetAtom(useConversationView().overlayAtom);
   const actions = useMessageActions(message, canSend);
+  const isCovered = useIsAppCovered();
   const emojiKeyboardProps = useEmojiKeyboardProps();
 
   const closeOverlay = (): void => setOverlay({ messageId, type: null });
@@ -85,7 +86,7 @@ function Overlays({ message, openType, canSend }: OverlaysProps): ReactNode {
       {openType === 'emojiPicker' && (
         <EmojiPicker
           {...emojiKeyboardProps}
-          open
+          open={!isCovered}
           onClose={closeOverlay}
           onEmojiSelected={({ emoji }) => setReaction(emoji)}
         />

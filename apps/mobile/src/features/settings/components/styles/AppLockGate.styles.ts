@@ -2,6 +2,6 @@ import { StyleSheet } from 'react-native';
 
 export const createStyles = () =>
   StyleSheet.create({
-    content: { flex: 1 },
+    hidden: { opacity: 0, pointerEvents: 'none' },
     logoCover: { alignItems: 'center', justifyContent: 'center' },
   });

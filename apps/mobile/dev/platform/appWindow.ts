@@ -1,0 +1,7 @@
+import type { AppWindow } from '@/platform/appWindow';
+
+/** A browser has no system bars or app switcher. */
+export const appWindow: AppWindow = {
+  setColorScheme: () => undefined,
+  setHiddenInAppSwitcher: () => Promise.resolve(),
+};
