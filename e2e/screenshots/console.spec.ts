@@ -12,17 +12,19 @@ import {
   submitConsoleCode,
   submitConsolePassword,
 } from '../support/console';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
+import { findAccessibilityViolations } from '../support/screenshots';
 import { runManageCommand } from '../support/stack';
 
-const LIST_PAGES = ['Overview', 'Users', 'Requests to join', 'Devices', 'Access log'];
-const PAGES_WITH_DETAIL = [
-  'Reports',
-  'Call quality',
+const LIST_PAGES = [
+  'Overview',
+  'Users',
+  'Requests to join',
+  'Devices',
+  'Access log',
   'Organisation policy',
-  'Setup requests',
-  'Directory entries',
 ];
+const PAGES_WITH_DETAIL = ['Reports', 'Call quality', 'Setup requests', 'Directory entries'];
 
 async function captureConsole(page: Page, name: string) {
   await page.waitForLoadState();
@@ -33,6 +35,7 @@ async function captureConsole(page: Page, name: string) {
       path: path.join(OUTPUT_DIRECTORY, 'screenshots', fileName),
       animations: 'disabled',
     });
+    expect.soft(await findAccessibilityViolations(page), fileName).toEqual([]);
   }
 }
 
@@ -58,6 +61,11 @@ test('console', async ({ openPhone }) => {
   await openConsolePage(page, 'Requests to join');
   await startConsoleAction(page, 'Lucas Ferreira', 'Approve');
   await captureConsole(page, 'confirmation');
+  await page.getByRole('button', { name: 'Approve' }).click();
+  await startConsoleAction(page, 'Nadia Petrova', 'Decline');
+  await page.getByRole('button', { name: 'Decline' }).click();
+  await expect(page.getByText('Declined: Nadia Petrova')).toBeVisible();
+  await captureConsole(page, 'decided');
 });
 
 test('console pages for rooms', async ({ openPhone }) => {

@@ -30,7 +30,7 @@ export async function openConsoleSignIn(openPhone: OpenPhone) {
 export async function submitConsolePassword(page: Page, user: TestUser) {
   await page.getByLabel('E-mail').fill(user.email);
   await page.getByLabel('Password').fill(user.password);
-  await page.getByRole('button', { name: 'Log in' }).click();
+  await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByLabel('6-digit code')).toBeVisible();
 }
 
@@ -60,10 +60,8 @@ export async function openConsolePage(page: Page, name: string) {
   await page.waitForLoadState();
 }
 
-/** Runs a list action on the row that contains `rowText`, up to its confirmation page. */
+/** Starts an action on the row that contains `rowText`, up to its confirmation page. */
 export async function startConsoleAction(page: Page, rowText: string, label: string) {
-  await page.getByRole('row', { name: rowText }).getByRole('checkbox').check();
-  await page.locator('select[name=action]').selectOption({ label });
-  await page.getByRole('button', { name: 'Run' }).click();
+  await page.getByRole('row', { name: rowText }).getByRole('link', { name: label }).click();
   await expect(page.getByRole('button', { name: label })).toBeVisible();
 }

@@ -36,7 +36,7 @@ function waitForLayout(page: Page) {
   });
 }
 
-async function findAccessibilityViolations(page: Page) {
+export async function findAccessibilityViolations(page: Page) {
   const builder = new AxeBuilder({ page }).setLegacyMode().options({ iframes: false });
   const { violations } = await builder.withRules(ACCESSIBILITY_RULES).analyze();
   return violations.flatMap(({ id, nodes }) =>

@@ -251,6 +251,7 @@ SIMPLE_JWT = {
 # Console
 
 UNFOLD = console.UNFOLD
+FORMAT_MODULE_PATH = "conclave.console.formats"
 STATIC_URL = "/static/"
 STATIC_ROOT = BASE_DIR / ".output" / "static"
 LOGIN_REDIRECT_URL = "admin:index"

@@ -8,6 +8,7 @@ from conclave.console.site import console_site
 urlpatterns = [
     path("health", check_health),
     path("ready", check_readiness),
+    path("", RedirectView.as_view(pattern_name="admin:index")),
     path("console", RedirectView.as_view(pattern_name="admin:index")),
     path("console/", console_site.urls),
     # Empty unless DEBUG is set. In production the proxy serves STATIC_ROOT.

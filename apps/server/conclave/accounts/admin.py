@@ -2,7 +2,7 @@ from typing import Any
 
 from django.contrib import admin
 from django.contrib.postgres.lookups import Unaccent
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.db.models.functions import Lower
 from django.http import HttpRequest
 from unfold.decorators import display
@@ -86,21 +86,30 @@ class ApplicantAdmin(PersonAdmin):
     navigation_icon = "person_add"
     navigation_order = 2
     organisation_lookup = "requested_organisation"
+    pending_filter = Q()
+    empty_message = "People whose address is not on one of your e-mail domains wait here."
     list_display = ["display_name", "email", "get_is_email_confirmed", "created_at"]
     list_display_links = None
     fields = readonly_fields = list_display
     ordering = ["created_at"]
     actions = ["approve_request", "decline_request"]
 
+    def format_row(self, row: Applicant) -> str:
+        suffix = "" if row.is_email_confirmed else ", not confirmed"
+        return f"{row.display_name} ({row.email}{suffix})"
+
     @confirmed_action(
         label="Approve",
         explanation="These people will join your organisation, and can find everyone in it.",
+        result_label="Approved",
     )
     def approve_request(self, applicant: Applicant, actor: User) -> None:
         membership.approve_membership(user=applicant, actor=actor)
 
     @confirmed_action(
-        label="Decline", explanation="These people will not join. They can ask again."
+        label="Decline",
+        explanation="These people will not join. They can ask again.",
+        result_label="Declined",
     )
     def decline_request(self, applicant: Applicant, actor: User) -> None:
         membership.decline_membership(user=applicant, actor=actor)

@@ -3,8 +3,7 @@ from typing import Any
 from django.contrib import admin, messages
 from django.contrib.admin.options import IncorrectLookupParameters
 from django.core.exceptions import BadRequest, PermissionDenied, ValidationError
-from django.db.models import Case, OuterRef, QuerySet, Subquery, UUIDField, When
-from django.db.models.functions import Cast
+from django.db.models import QuerySet
 from django.forms import DateField
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
@@ -12,7 +11,7 @@ from django.urls import URLPattern, path
 from unfold.contrib.filters.admin import RangeDateFilter
 from unfold.decorators import display
 
-from conclave.accounts.models import User
+from conclave.audit.descriptions import build_target_name, format_identifier, format_metadata
 from conclave.audit.export import encode_csv
 from conclave.audit.models import AuditEvent
 from conclave.audit.services import record_event
@@ -48,6 +47,7 @@ class AuditEventAdmin(OrganisationScopedAdmin):
     is_open_to_vendor_staff = True
     list_display = ["created_at", "get_event", "actor", "get_target", "get_details", "ip_address"]
     list_display_links = None
+    empty_value_display = ""
     fields = readonly_fields = list_display
     list_select_related = ["actor"]
     list_filter = [("created_at", DayRangeFilter), "action"]
@@ -58,14 +58,7 @@ class AuditEventAdmin(OrganisationScopedAdmin):
     ordering = ["-created_at"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet:
-        target_user = User.objects.filter(id=Cast(OuterRef("target_id"), UUIDField()))
-        target_name = Case(
-            When(
-                target_type=User._meta.label_lower,
-                then=Subquery(target_user.values("display_name")),
-            )
-        )
-        return super().get_queryset(request).annotate(target_name=target_name)
+        return super().get_queryset(request).annotate(target_name=build_target_name())
 
     def get_urls(self) -> list[URLPattern]:
         export_view = self.admin_site.admin_view(self.export_csv)
@@ -100,7 +93,7 @@ class AuditEventAdmin(OrganisationScopedAdmin):
 
     @display(description="event", ordering="action")
     def get_event(self, event: AuditEvent) -> str:
-        return event.action.replace(".", " ").replace("_", " ").capitalize()
+        return format_identifier(event.action)
 
     @display(description="target")
     def get_target(self, event: Any) -> str:
@@ -109,4 +102,4 @@ class AuditEventAdmin(OrganisationScopedAdmin):
 
     @display(description="details")
     def get_details(self, event: AuditEvent) -> str:
-        return ", ".join(f"{name}: {value}" for name, value in event.metadata.items())
+        return format_metadata(event.metadata)

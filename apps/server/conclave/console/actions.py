@@ -2,7 +2,7 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
-from django.contrib import admin
+from django.contrib import admin, messages
 from django.db import transaction
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
@@ -15,7 +15,9 @@ RowAction = Callable[[Any, Any, User], None]
 ListAction = Callable[[ConsoleAdmin, HttpRequest, QuerySet], HttpResponse | None]
 
 
-def confirmed_action(*, label: str, explanation: str) -> Callable[[RowAction], ListAction]:
+def confirmed_action(
+    *, label: str, explanation: str, result_label: str
+) -> Callable[[RowAction], ListAction]:
     """Turns `method(self, row, actor)` into a list action that first asks for confirmation."""
 
     def decorate(apply_to_row: RowAction) -> ListAction:
@@ -31,14 +33,16 @@ def confirmed_action(*, label: str, explanation: str) -> Callable[[RowAction], L
                     "title": label,
                     "explanation": explanation,
                     "action_name": apply_to_row.__name__,
-                    "rows": queryset,
+                    "labels_by_pk": {row.pk: model_admin.format_row(row) for row in queryset},
+                    "list_url": model_admin.list_url,
                 }
                 return TemplateResponse(request, "console/confirm_action.html", context)
             with transaction.atomic():
                 rows = list(queryset.select_for_update(of=["self"], no_key=True))
                 for row in rows:
                     apply_to_row(model_admin, row, get_console_user(request))
-            model_admin.message_user(request, f"{label}: done for {len(rows)} selected.")
+            row_labels = ", ".join(map(model_admin.format_row, rows))
+            messages.success(request, f"{result_label}: {row_labels}")
             return None
 
         return run_action

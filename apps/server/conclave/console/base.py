@@ -4,8 +4,13 @@ from typing import Any
 
 from django.core.exceptions import PermissionDenied
 from django.db.models import Model, Q, QuerySet
-from django.http import HttpRequest
+from django.http import Http404, HttpRequest, HttpResponse
+from django.shortcuts import redirect
+from django.template.loader import render_to_string
+from django.urls import URLPattern, path, reverse
+from django.utils.text import capfirst
 from unfold.admin import ModelAdmin
+from unfold.decorators import display
 
 from conclave.accounts.models import User
 from conclave.audit.services import record_event
@@ -27,7 +32,19 @@ class ConsoleAdmin(ModelAdmin):
     navigation_title = ""
     # A Material Symbols name.
     navigation_icon: str
+    # Selects the rows that wait for a decision. The navigation shows their count.
+    pending_filter: Q | None = None
+    # Shown under the heading of a list that has no rows.
+    empty_message = ""
     list_per_page = 50
+
+    @property
+    def page_title(self) -> str:
+        return capfirst(self.navigation_title or self.opts.verbose_name_plural)
+
+    @property
+    def list_url(self) -> str:
+        return reverse(f"admin:{self.opts.app_label}_{self.opts.model_name}_changelist")
 
     def has_access(self, user: User) -> bool:
         raise NotImplementedError
@@ -57,6 +74,42 @@ class ConsoleAdmin(ModelAdmin):
     def get_field_queryset(self, db: str | None, db_field: Any, request: HttpRequest) -> QuerySet:
         """Limits a relation's choices to the rows on the related model's own console page."""
         return self.admin_site.get_model_admin(db_field.related_model).get_queryset(request)
+
+    def get_urls(self) -> list[URLPattern]:
+        view = self.admin_site.admin_view(self.run_row_action)
+        return [path("<object_id>/actions/<action_name>/", view), *super().get_urls()]
+
+    def get_list_display(self, request: HttpRequest) -> list[str]:
+        return [*self.list_display, "get_row_buttons"] if self.actions else self.list_display
+
+    def has_row_actions(self, row: Any) -> bool:
+        """Whether `actions` would change `row`."""
+        return True
+
+    def format_row(self, row: Any) -> str:
+        """Identifies `row` on the confirmation page of an action."""
+        return str(row)
+
+    @display(description="actions")
+    def get_row_buttons(self, row: Model) -> str:
+        action_names = self.actions if self.has_row_actions(row) else []
+        buttons = [
+            (getattr(self, name).short_description, f"{self.list_url}{row.pk}/actions/{name}/")
+            for name in action_names
+        ]
+        return render_to_string("console/row_buttons.html", {"buttons": buttons})
+
+    def run_row_action(
+        self, request: HttpRequest, object_id: str, action_name: str
+    ) -> HttpResponse:
+        """Runs one of `actions` on one row. A GET request returns its confirmation page."""
+        if not self.has_view_permission(request):
+            raise PermissionDenied
+        row = self.get_object(request, object_id)
+        if row is None or action_name not in self.actions:
+            raise Http404
+        response = getattr(self, action_name)(request, self.get_queryset(request).filter(pk=row.pk))
+        return response or redirect(self.list_url)
 
     def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         obj.save()

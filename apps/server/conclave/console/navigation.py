@@ -3,7 +3,6 @@ from typing import Any
 from django.apps import apps
 from django.http import HttpRequest
 from django.urls import reverse
-from django.utils.text import capfirst
 
 from conclave.accounts.models import User
 from conclave.console.base import ConsoleAdmin
@@ -18,23 +17,23 @@ def get_console_admins() -> list[ConsoleAdmin]:
     return sorted(admins, key=lambda model_admin: model_admin.navigation_order)
 
 
-def get_list_url(model_admin: ConsoleAdmin) -> str:
-    return reverse(f"admin:{model_admin.opts.app_label}_{model_admin.opts.model_name}_changelist")
+def _build_item(request: HttpRequest, model_admin: ConsoleAdmin) -> dict[str, Any]:
+    item: dict[str, Any] = {
+        "title": model_admin.page_title,
+        "icon": model_admin.navigation_icon,
+        "link": model_admin.list_url,
+    }
+    if model_admin.pending_filter is not None:
+        pending_rows = model_admin.get_queryset(request).filter(model_admin.pending_filter)
+        item.update(badge=pending_rows.count(), badge_variant="primary")
+    return item
 
 
 def get_navigation(request: HttpRequest) -> list[dict[str, Any]]:
     items_by_group: dict[str, list[dict[str, Any]]] = {group: [] for group in NAVIGATION_GROUPS}
     for model_admin in get_console_admins():
         if model_admin.has_view_permission(request):
-            items_by_group[model_admin.navigation_group].append(
-                {
-                    "title": capfirst(
-                        model_admin.navigation_title or model_admin.opts.verbose_name_plural
-                    ),
-                    "icon": model_admin.navigation_icon,
-                    "link": get_list_url(model_admin),
-                }
-            )
+            items_by_group[model_admin.navigation_group].append(_build_item(request, model_admin))
     overview = {"title": "Overview", "icon": "dashboard", "link": reverse("admin:index")}
     groups = [{"title": title, "items": items} for title, items in items_by_group.items() if items]
     return [{"items": [overview]}, *groups]

@@ -15,6 +15,7 @@ class ConsoleSite(UnfoldAdminSite):
     """Admits administrators and vendor staff who have given a password and a TOTP code."""
 
     login_form = ConsoleLoginForm
+    login_template = "console/sign_in.html"
     index_template = "console/index.html"
     index_title = "Overview"
 

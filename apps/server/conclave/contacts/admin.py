@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.contrib import admin
+from django.db.models import Q
 from django.http import HttpRequest, HttpResponse
 from django.utils.dateparse import parse_datetime
 from unfold.decorators import display
@@ -37,10 +38,12 @@ class ReportAdmin(OrganisationScopedAdmin):
     # The attached messages are the reporter's data, so they stay in the reporter's organisation.
     organisation_lookup = "reporter__organisation"
     is_open_to_vendor_staff = True
+    pending_filter = Q(review=None)
+    empty_message = "Reports that your members make in the app appear here."
     list_display = ["get_reported_user", "reason", "reporter", "get_status", "created_at"]
     list_select_related = ["reporter", "target_user", "target_guest__meeting", "review"]
     list_filter = ["reason", "created_at"]
-    fields = readonly_fields = [*list_display, "note"]
+    fields = readonly_fields = [*list_display, "note", "get_row_buttons"]
     search_fields = [
         "target_user__display_name__unaccent",
         "target_user__email",
@@ -59,9 +62,13 @@ class ReportAdmin(OrganisationScopedAdmin):
         context["reported_messages"] = describe_messages(report)
         return super().render_change_form(request, context, **kwargs)
 
+    def has_row_actions(self, row: Report) -> bool:
+        return not hasattr(row, "review")
+
     @confirmed_action(
         label="Mark as reviewed",
         explanation="This does not affect the reported user. Suspend them on the Users page.",
+        result_label="Reviewed",
     )
     def mark_reviewed(self, report: Report, actor: User) -> None:
         ReportReview.objects.get_or_create(report=report, defaults={"reviewer": actor})

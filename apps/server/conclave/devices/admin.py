@@ -17,6 +17,7 @@ class DeviceAdmin(OrganisationScopedAdmin):
     navigation_icon = "smartphone"
     navigation_order = 3
     organisation_lookup = "user__organisation"
+    empty_message = "A phone appears here when a member signs in to the app."
     list_display = ["name", "user", "get_status", "last_seen", "created_at"]
     list_display_links = None
     fields = readonly_fields = list_display
@@ -29,12 +30,19 @@ class DeviceAdmin(OrganisationScopedAdmin):
     def get_queryset(self, request: HttpRequest) -> QuerySet:
         return super().get_queryset(request).exclude(user__status=User.Status.DELETED)
 
+    def has_row_actions(self, row: Device) -> bool:
+        return row.revoked_at is None
+
+    def format_row(self, row: Device) -> str:
+        return f"{row.name} of {row.user.display_name}"
+
     @confirmed_action(
         label="Revoke",
         explanation=(
             "These devices will be signed out at once, and their users will be asked to replace "
             "their encryption keys. This cannot be undone."
         ),
+        result_label="Revoked",
     )
     def revoke_device(self, device: Device, actor: User) -> None:
         revoke_device_as_administrator(device=device, actor=actor)

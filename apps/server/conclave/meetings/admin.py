@@ -56,6 +56,7 @@ class MeetingQualityAdmin(OrganisationScopedAdmin):
     navigation_group = "Monitoring"
     navigation_icon = "monitoring"
     navigation_title = "Call quality"
+    empty_message = "Phones report their connection during each meeting."
     list_display = ["title", "host", "started_at", "get_rtt", "get_loss", "get_rating"]
     fields = readonly_fields = ["started_at", "ended_at", "get_rating"]
     list_filter = ["started_at"]

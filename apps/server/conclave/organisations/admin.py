@@ -2,7 +2,10 @@ from typing import Any
 
 from django.contrib import admin
 from django.contrib.postgres.fields import ArrayField
-from django.http import HttpRequest
+from django.core.exceptions import PermissionDenied
+from django.db.models import Q
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
 from unfold.decorators import display
 from unfold.widgets import UnfoldAdminTextInputWidget
 
@@ -21,13 +24,19 @@ class OrganisationAdmin(OrganisationScopedAdmin):
     organisation_lookup = "id"
     allowed_operations = ("change",)
     warn_unsaved_form = True
-    list_display = ["name", "code", *POLICY_FIELDS]
     readonly_fields = ["name", "code", "deployment"]
     formfield_overrides = {ArrayField: {"widget": UnfoldAdminTextInputWidget}}
     fieldsets = [
         ("Membership", {"fields": ["name", "code", "deployment", "email_domains"]}),
         ("Meetings", {"fields": POLICY_FIELDS}),
     ]
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
+        """Opens the form of the administrator's organisation, which would be the only row."""
+        if not self.has_view_permission(request):
+            raise PermissionDenied
+        organisation_id = get_console_user(request).organisation_id
+        return redirect("admin:organisations_organisation_change", organisation_id)
 
     def save_model(self, request: HttpRequest, obj: Organisation, form: Any, change: bool) -> None:
         save_policy(
@@ -40,6 +49,8 @@ class SetupRequestAdmin(VendorAdmin):
     navigation_icon = "inbox"
     navigation_order = 1
     allowed_operations = ("change", "delete")
+    pending_filter = Q(status=SetupRequest.Status.NEW)
+    empty_message = "Requests from the contact form in the app appear here."
     list_display = [
         "organisation_name",
         "contact_name",
@@ -50,6 +61,7 @@ class SetupRequestAdmin(VendorAdmin):
     ]
     list_filter = ["status", "deployment"]
     search_fields = ["organisation_name", "contact_name", "email"]
+    search_help_text = "Search by organisation, name or e-mail"
     ordering = ["-created_at"]
     readonly_fields = [
         "organisation_name",
@@ -72,5 +84,7 @@ class SetupRequestAdmin(VendorAdmin):
 class DirectoryEntryAdmin(VendorAdmin):
     navigation_icon = "dns"
     allowed_operations = ("add", "change", "delete")
+    empty_message = "List an organisation with its own server, so that its code works in the app."
     list_display = fields = search_fields = ["name", "code", "server_url"]
+    search_help_text = "Search by name, code or address"
     ordering = ["name"]

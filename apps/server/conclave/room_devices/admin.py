@@ -19,6 +19,7 @@ class RoomDeviceAdmin(OrganisationScopedAdmin):
     navigation_icon = "tv"
     navigation_order = 1
     allowed_operations = ("add", "change", "delete")
+    empty_message = "Add a device to get its key. Members then pair it by scanning its QR code."
     list_display = ["name", "type", "get_status", "paired_by", "paired_at", "last_seen_at"]
     list_select_related = ["paired_by", "participant__meeting"]
     fields = ["name", "type"]
@@ -40,9 +41,13 @@ class RoomDeviceAdmin(OrganisationScopedAdmin):
         }
         return TemplateResponse(request, "room_devices/device_key.html", context)
 
+    def has_row_actions(self, row: RoomDevice) -> bool:
+        return row.paired_by_id is not None
+
     @confirmed_action(
         label="Unpair",
         explanation="These devices will leave any meeting. Members can pair them again.",
+        result_label="Unpaired",
     )
     def unpair_device(self, device: RoomDevice, actor: User) -> None:
         pairing.unpair_device(device=device, actor=actor)

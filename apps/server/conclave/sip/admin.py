@@ -11,6 +11,7 @@ class SipSystemAdmin(OrganisationScopedAdmin):
     navigation_icon = "dialer_sip"
     navigation_order = 2
     allowed_operations = ("add", "change", "delete")
+    empty_message = "Add the room systems that hosts can call into a meeting."
     fields = list_display = ["name", "uri"]
     search_fields = ["name__unaccent", "uri"]
     search_help_text = "Search by name or address"

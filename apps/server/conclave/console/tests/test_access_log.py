@@ -68,3 +68,11 @@ def test_export_over_the_row_limit_is_refused(console_client, user, monkeypatch)
     response = console_client.get(reverse("admin:audit_export"), follow=True)
 
     assert "Filter by date first" in response.text
+
+
+def test_list_names_a_device_and_its_user(console_client, user, device):
+    record_event(action="device.revoked", actor=user, target=device)
+
+    response = console_client.get(reverse("admin:audit_auditevent_changelist"))
+
+    assert f"{device.name} of {user.display_name}" in response.text

@@ -5,7 +5,7 @@ from django.forms import ModelChoiceField
 
 from conclave.accounts.tests.factories import UserFactory
 from conclave.console.base import OrganisationScopedAdmin
-from conclave.console.navigation import get_console_admins, get_list_url
+from conclave.console.navigation import get_console_admins
 from conclave.console.tests.rows import ROW_FACTORIES
 from conclave.console.tests.utils import ConsoleClient, get_console_url
 from conclave.organisations.tests.factories import OrganisationFactory
@@ -33,17 +33,19 @@ def test_administrator_lists_own_rows_on_scoped_pages_only(
 ):
     ROW_FACTORIES[model_admin.model](organisation, MARKER)
 
-    response = console_client.get(get_list_url(model_admin))
+    response = console_client.get(model_admin.list_url, follow=True)
 
     assert (MARKER in response.text) == isinstance(model_admin, OrganisationScopedAdmin)
 
 
 def test_administrator_cannot_list_a_foreign_row(console_client, model_admin, foreign_row):
-    assert MARKER not in console_client.get(get_list_url(model_admin)).text
+    assert MARKER not in console_client.get(model_admin.list_url, follow=True).text
 
 
 def test_administrator_cannot_search_for_a_foreign_row(console_client, model_admin, foreign_row):
-    assert MARKER not in console_client.get(get_list_url(model_admin), {"q": MARKER[:4]}).text
+    assert (
+        MARKER not in console_client.get(model_admin.list_url, {"q": MARKER[:4]}, follow=True).text
+    )
 
 
 @pytest.mark.parametrize("page", ["change", "history", "delete"])
@@ -88,13 +90,13 @@ def test_forms_offer_no_foreign_choice(rf, administrator, model_admin, foreign_r
 
 
 def test_vendor_staff_list_no_organisation_row(vendor_client, model_admin, foreign_row):
-    response = vendor_client.get(get_list_url(model_admin))
+    response = vendor_client.get(model_admin.list_url)
 
     assert (MARKER in response.text) != isinstance(model_admin, OrganisationScopedAdmin)
 
 
 def test_member_is_sent_to_sign_in(user, model_admin):
-    response = ConsoleClient(user).get(get_list_url(model_admin))
+    response = ConsoleClient(user).get(model_admin.list_url)
 
     assert response.url.startswith("/console/login/")
 
@@ -105,7 +107,7 @@ def test_markup_in_a_row_stays_text(organisation, model_admin):
         UserFactory(organisation=organisation, role="admin", is_vendor_staff=True)
     )
 
-    for url in [get_list_url(model_admin), get_console_url(model_admin.model, "change", row.pk)]:
-        html = client.get(url).text
+    for url in [model_admin.list_url, get_console_url(model_admin.model, "change", row.pk)]:
+        html = client.get(url, follow=True).text
         assert "&lt;script&gt;alert(1)" in html
         assert SCRIPT not in html

@@ -9,16 +9,16 @@
     {% component "unfold/components/card.html" with title=title %}
       <p class="mb-4">{{ explanation }}</p>
       <ul>
-        {% for row in rows %}
+        {% for pk, label in labels_by_pk.items %}
           <li class="font-semibold text-important py-1">
-            {{ row }}
-            <input type="hidden" name="_selected_action" value="{{ row.pk }}">
+            {{ label }}
+            <input type="hidden" name="_selected_action" value="{{ pk }}">
           </li>
         {% endfor %}
       </ul>
     {% endcomponent %}
     <div class="console-buttons">
-      {% component "unfold/components/button.html" with href=request.get_full_path variant="default" %}Cancel{% endcomponent %}
+      {% component "unfold/components/button.html" with href=list_url variant="default" %}Cancel{% endcomponent %}
       {% component "unfold/components/button.html" with submit=1 %}{{ title }}{% endcomponent %}
     </div>
   </form>

@@ -4,7 +4,7 @@
 {% block title %}Two-step verification | {{ site_title }}{% endblock %}
 
 {% block content %}
-  {% include "unfold/helpers/unauthenticated_title.html" with subtitle=site_title title="Two-step verification" %}
+  {% include "console/sign_in_heading.html" with heading="Two-step verification" %}
 
   {% if qr_code_uri %}
     <div class="console-stack console-enrolment">
