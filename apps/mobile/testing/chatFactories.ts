@@ -39,6 +39,7 @@ export function createTestConversation(overrides: Partial<Conversation> = {}): C
     type: 'direct',
     title: 'Kenji Sato',
     peer: createTestContact(),
+    isPeerWithoutKeys: false,
     memberCount: 2,
     isAdministrator: false,
     sendRestriction: null,

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import type { Contact, Conversation } from '../services/messaging/models';
 import type { ChangeScope, MessagingService } from '../services/messaging/types';
+import { getDisplayName } from '../utils/getDisplayName';
 import { useAccountServices } from './useServices';
 import { useSnapshot } from './useSnapshot';
 
@@ -24,7 +25,15 @@ export function useMessagingQuery<Result>(
 export function useConversation(conversationId: string): Conversation | null {
   return useMessagingQuery(
     `conversation:${conversationId}`,
-    useCallback(({ queries }) => queries.getConversation(conversationId), [conversationId]),
+    useCallback(
+      ({ queries }) => {
+        const conversation = queries.getConversation(conversationId);
+        return conversation?.peer
+          ? { ...conversation, title: getDisplayName(conversation.peer) }
+          : conversation;
+      },
+      [conversationId],
+    ),
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { IconButton, IconTile, ListRow, Tag } from '@/shared/components';
+import { IconButton, IconTile, ListRow } from '@/shared/components';
 import type { OwnDevice } from '@/shared/services/messaging/keys/types';
 import { formatDay, formatDayAndTime } from '@/shared/utils';
 import { useTheme } from '@/theme';
@@ -27,6 +27,7 @@ function RevokeButton({ device }: { device: OwnDevice }): ReactNode {
 }
 
 function getActivityText(device: OwnDevice, t: TFunction<'backup'>): string {
+  if (device.isCurrent) return t('devices.current');
   if (device.isKeyExposed) return t('devices.exposed');
   if (!device.hasKeys) return t('devices.unfinished');
   return t('devices.lastSeen', { time: formatDayAndTime(device.lastSeenAt) });
@@ -41,8 +42,8 @@ export function DeviceRow({ device }: { device: OwnDevice }): ReactNode {
     <ListRow
       leading={<IconTile icon="phone-portrait-outline" tone={tone} />}
       title={name}
-      subtitle={isCurrent ? added : `${added}\n${getActivityText(device, t)}`}
-      trailing={isCurrent ? <Tag label={t('devices.current')} /> : <RevokeButton device={device} />}
+      subtitle={`${getActivityText(device, t)}\n${added}`}
+      trailing={!isCurrent && <RevokeButton device={device} />}
     />
   );
 }

@@ -35,7 +35,7 @@ export function useAttachmentUri(attachmentId: string, isEnabled = true): UseQue
 
 type OpenFile = (onReady: (uri: string) => unknown) => void;
 
-/** The function downloads the file if necessary, then calls `onReady`. A failure shows a toast. */
+/** The function downloads the file if necessary, then calls `onReady`. */
 export function useOpenAttachment(attachmentId: string): OpenFile {
   const { attachments } = useAccountServices();
   const { showError } = useToast();
@@ -46,7 +46,8 @@ export function useOpenAttachment(attachmentId: string): OpenFile {
       .catch((error: unknown) => {
         const isCancellation =
           error instanceof AttachmentError && error.code === 'transfer_cancelled';
-        if (!isCancellation) showError(error);
+        const isShownInBubble = attachments.getState(attachmentId).error === error;
+        if (!isCancellation && !isShownInBubble) showError(error);
       });
   };
 }

@@ -1,12 +1,14 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useAccountServices, useMessagingQuery } from '@/shared/hooks';
+import { useAccountServices, useContact, useMessagingQuery } from '@/shared/hooks';
 import type {
   GroupMember,
   Message,
   MessageSummary,
   VoiceContent,
 } from '@/shared/services/messaging/models';
+import { getDisplayName } from '@/shared/utils/getDisplayName';
 
 import { describeContent, describeNotice, type MessageDescription } from '../utils/describeMessage';
 
@@ -15,7 +17,16 @@ const MAX_SEARCH_RESULT_COUNT = 100;
 export function useMessage(messageId: string): Message | null {
   return useMessagingQuery(
     `message:${messageId}`,
-    useCallback(({ queries }) => queries.getMessage(messageId), [messageId]),
+    useCallback(
+      ({ queries }) => {
+        const message = queries.getMessage(messageId);
+        const sender = message && queries.getContact(message.senderId);
+        return sender?.isDeleted && message
+          ? { ...message, senderName: getDisplayName(sender) }
+          : message;
+      },
+      [messageId],
+    ),
   );
 }
 
@@ -71,18 +82,18 @@ export function useMessageDescription({
   senderId,
   state,
 }: MessageSummary): MessageDescription {
-  const { userId: ownUserId } = useAccountServices();
-  return useMessagingQuery(
-    `contact:${senderId}`,
-    useCallback(
-      ({ queries }) => {
-        if (content.kind !== 'system') return describeContent(content);
-        const findName = (userId: string): string | undefined =>
-          queries.getContact(userId)?.displayName;
-        const context = { actorId: senderId, ownUserId, isRefused: state === 'failed', findName };
-        return { text: describeNotice(content.notice, context) };
-      },
-      [content, senderId, state, ownUserId],
-    ),
-  );
+  const { userId: ownUserId, messaging } = useAccountServices();
+  const actor = useContact(senderId);
+  // Subscribes to the language, which the two functions read from i18next.
+  useTranslation();
+  if (content.kind !== 'system') return describeContent(content);
+  const { getContact: findProfile } = messaging.queries;
+  const context = {
+    actor,
+    isOwn: senderId === ownUserId,
+    ownUserId,
+    isRefused: state === 'failed',
+    findProfile,
+  };
+  return { text: describeNotice(content.notice, context) };
 }

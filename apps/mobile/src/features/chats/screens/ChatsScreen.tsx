@@ -65,8 +65,17 @@ export function ChatsScreen(): ReactNode {
               </View>
             )}
           </View>
-          <ConversationList filter={selectedFilter} search={search} />
-          <FloatingButton icon="create-outline" label={t('list.newChat')} onPress={openNewChat} />
+          <ConversationList
+            filter={selectedFilter}
+            search={search}
+            floatingButton={
+              <FloatingButton
+                icon="create-outline"
+                label={t('list.newChat')}
+                onPress={openNewChat}
+              />
+            }
+          />
         </>
       ) : (
         <EmptyState

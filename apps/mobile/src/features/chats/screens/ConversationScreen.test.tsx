@@ -69,6 +69,26 @@ describe('ConversationScreen', () => {
     expect(screen.getByText('Offline. Messages send when you reconnect.')).toBeOnTheScreen();
   });
 
+  it('explains why messages wait for a peer without keys', async () => {
+    await renderConversation({
+      conversations: [createTestConversation({ isPeerWithoutKeys: true })],
+    });
+
+    expect(screen.getByText(/Kenji hasn’t set up Conclave/)).toBeOnTheScreen();
+  });
+
+  it('offers no verification of a deleted account', async () => {
+    const peer = createTestContact({ isDeleted: true });
+
+    await renderConversation({
+      conversations: [createTestConversation({ peer })],
+      contacts: [peer],
+      messages: [keyChangeNotice],
+    });
+
+    expect(screen.queryByText(/verif/i)).toBeNull();
+  });
+
   it('shows the unread divider', async () => {
     await renderConversation({
       messages: [createTestMessage()],

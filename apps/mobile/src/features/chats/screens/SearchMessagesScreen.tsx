@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { EmptyState, Header, Screen, SearchField } from '@/shared/components';
+import { EmptyState, Header, KeyboardAvoidingScreen, SearchField } from '@/shared/components';
 import { useStyles } from '@/theme';
 
 import { NoSearchResults } from '../components/list/NoSearchResults';
@@ -22,7 +22,7 @@ export function SearchMessagesScreen({
   const messages = useMessageSearch(search, route.params.conversationId);
 
   return (
-    <Screen header={<Header title={t('search.title')} />}>
+    <KeyboardAvoidingScreen header={<Header title={t('search.title')} />}>
       <View style={styles.controls}>
         <SearchField value={searchInput} onChangeText={setSearchInput} autoFocus />
       </View>
@@ -49,6 +49,6 @@ export function SearchMessagesScreen({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }

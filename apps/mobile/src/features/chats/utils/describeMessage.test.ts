@@ -1,9 +1,10 @@
 import { initI18n } from '@/i18n';
 import type { SystemNotice } from '@/shared/services/messaging/models';
 
+import { createTestContact } from '../../../../testing/chatFactories';
 import { describeNotice } from './describeMessage';
 
-const NAMES: Record<string, string> = { kenji: 'Kenji Sato', priya: 'Priya Nair' };
+const MEMBER = createTestContact({ id: 'priya', displayName: 'Priya Nair' });
 
 beforeAll(() => initI18n('en-GB'));
 
@@ -25,10 +26,11 @@ describe('describeNotice', () => {
   ])('describes %j', (notice, expectedText) => {
     expect(
       describeNotice(notice, {
-        actorId: 'kenji',
+        actor: createTestContact(),
+        isOwn: false,
         ownUserId: 'amara',
         isRefused: false,
-        findName: (userId) => NAMES[userId],
+        findProfile: (userId) => (userId === MEMBER.id ? MEMBER : null),
       }),
     ).toBe(expectedText);
   });

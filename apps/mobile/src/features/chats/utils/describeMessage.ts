@@ -1,7 +1,13 @@
 import i18next from 'i18next';
 
-import type { FileContent, MessageContent, SystemNotice } from '@/shared/services/messaging/models';
-import { formatTimecode, getFirstName } from '@/shared/utils';
+import type {
+  FileContent,
+  MessageContent,
+  Profile,
+  SystemNotice,
+} from '@/shared/services/messaging/models';
+import { formatTimecode } from '@/shared/utils';
+import { getDisplayName, getShortDisplayName } from '@/shared/utils/getDisplayName';
 
 import { formatTimer } from './formatTimer';
 
@@ -17,10 +23,11 @@ type MemberChange =
   'membersAdded' | 'membersRemoved' | 'promoted' | 'demoted' | 'memberKeyApproved';
 
 interface NoticeContext {
-  actorId: string;
+  actor: Profile | null;
+  isOwn: boolean;
   ownUserId: string;
   isRefused: boolean;
-  findName: (userId: string) => string | undefined;
+  findProfile: (userId: string) => Profile | null;
 }
 
 export function isVideo({ attachment }: FileContent): boolean {
@@ -75,17 +82,18 @@ export function describeContent(content: MessageContent): MessageDescription {
 
 export function describeNotice(
   notice: SystemNotice,
-  { actorId, ownUserId, isRefused, findName }: NoticeContext,
+  { actor: actorProfile, isOwn, ownUserId, isRefused, findProfile }: NoticeContext,
 ): string {
   const t = i18next.getFixedT(null, 'chats', 'notices');
-  const getName = (userId: string): string => findName(userId) ?? t('unknownPerson');
-  const actor = getName(actorId);
+  const getName = (profile: Profile | null, format = getDisplayName): string =>
+    profile ? format(profile) : t('unknownPerson');
+  const actor = getName(actorProfile);
   // "You" changes the verb or the word order in other languages, so it has its own sentences.
-  const actorKey = actorId === ownUserId ? 'byYou' : 'byOther';
+  const actorKey = isOwn ? 'byYou' : 'byOther';
   const listNames = (userIds: string[]): string => {
     const names = userIds
       .slice(0, MAX_LISTED_NAME_COUNT)
-      .map((userId) => (userId === ownUserId ? t('you') : getName(userId)))
+      .map((userId) => (userId === ownUserId ? t('you') : getName(findProfile(userId))))
       .join(t('nameSeparator'));
     const count = userIds.length - MAX_LISTED_NAME_COUNT;
     return count > 0 ? t('namesAndOthers', { names, count }) : names;
@@ -114,6 +122,6 @@ export function describeNotice(
         ? t(`${actorKey}.timerOff`, { actor })
         : t(`${actorKey}.timerSet`, { actor, timer: formatTimer(notice.disappearSeconds) });
     case 'keyChanged':
-      return t('keyChanged', { name: getFirstName(actor) });
+      return t('keyChanged', { name: getName(actorProfile, getShortDisplayName) });
   }
 }

@@ -7,6 +7,9 @@ describe('splitLinks', () => {
     ['See https://example.org/a?b=1.', ['https://example.org/a?b=1']],
     ['(www.example.org)', ['https://www.example.org']],
     ['Write to ana@example.org', ['mailto:ana@example.org']],
+    ['See www.agency.example/rota.', []],
+    ['🌊 intranet.gov.local and ana@agency.gov.local', []],
+    ['https://intranet.gov.local/rota', ['https://intranet.gov.local/rota']],
     ['file:///etc/hosts javascript:alert(1)', []],
   ])('finds the links in %j', (text, expectedUrls) => {
     expect(splitLinks(text).flatMap(({ url }) => url ?? [])).toEqual(expectedUrls);

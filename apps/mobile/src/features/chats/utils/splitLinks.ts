@@ -1,6 +1,8 @@
 import { tokenize } from 'linkifyjs';
 
 const ALLOWED_SCHEME_PATTERN = /^(https?|mailto):/i;
+// linkifyjs ends a link at a known top-level domain, even in the middle of a longer host name.
+const HOST_CONTINUATION_PATTERN = /^[.-][\p{L}\p{N}]/u;
 
 export interface TextSegment {
   text: string;
@@ -11,7 +13,8 @@ export interface TextSegment {
 export function splitLinks(text: string): TextSegment[] {
   return tokenize(text).map((token) => {
     const url = token.toHref('https');
-    return token.isLink && ALLOWED_SCHEME_PATTERN.test(url)
+    const isPartial = HOST_CONTINUATION_PATTERN.test(text.slice(token.endIndex()));
+    return token.isLink && !isPartial && ALLOWED_SCHEME_PATTERN.test(url)
       ? { text: token.toString(), url }
       : { text: token.toString() };
   });

@@ -8,6 +8,7 @@ import type { Profile } from '@/shared/services/messaging/models';
 import { useStyles } from '@/theme';
 
 import { usePeopleSearch } from '../hooks/usePeopleSearch';
+import { extractEmailAddress } from '../utils/people';
 import { createStyles } from './styles/PeopleList.styles';
 
 interface PeopleListProps {
@@ -62,7 +63,9 @@ export function PeopleList({
       <EmptyState
         icon="search-outline"
         title={t('search.noResultsTitle')}
-        message={t('search.noResultsMessage')}
+        message={t(
+          extractEmailAddress(search) ? 'search.unknownAddress' : 'search.noResultsMessage',
+        )}
       />
     ) : (
       <EmptyState

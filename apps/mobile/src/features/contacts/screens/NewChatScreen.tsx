@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { Header, IconTile, ListRow, Screen } from '@/shared/components';
+import { Header, IconTile, KeyboardAvoidingScreen, ListRow } from '@/shared/components';
 import { sizes } from '@/theme';
 
 import { PeopleList } from '../components/PeopleList';
@@ -13,7 +13,7 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode
   const { t } = useTranslation(['contacts', 'chats']);
   const { openDirectConversation } = useOpenConversation();
   return (
-    <Screen header={<Header title={t('chats:list.newChat')} />}>
+    <KeyboardAvoidingScreen header={<Header title={t('chats:list.newChat')} />}>
       <PeopleList
         renderPerson={(profile) => (
           <PersonRow profile={profile} onPress={() => openDirectConversation(profile)} />
@@ -35,6 +35,6 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode
           </>
         }
       />
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -9,8 +9,8 @@ import {
   Header,
   IconButton,
   IconTile,
+  KeyboardAvoidingScreen,
   ListRow,
-  Screen,
   SearchField,
   SectionHeader,
   Tag,
@@ -60,7 +60,7 @@ export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>)
   );
 
   return (
-    <Screen header={<Header title={t('info.title')} actions={searchToggle} />}>
+    <KeyboardAvoidingScreen header={<Header title={t('info.title')} actions={searchToggle} />}>
       {isSearching && (
         <View style={styles.search}>
           <SearchField
@@ -95,6 +95,6 @@ export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>)
       {menu.item && (
         <MemberMenu group={group} member={menu.item} isOpen={menu.isOpen} onClose={menu.close} />
       )}
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -39,6 +39,15 @@ export class AttachmentFiles {
     }
   }
 
+  /** The OS can evict a staged file, of which the server has no copy yet. */
+  async checkStagedFile(file: FileReference & { sizeBytes: number }): Promise<void> {
+    if ((await this.getSize(file)) === file.sizeBytes) return;
+    throw new AttachmentError(
+      'file_missing',
+      `The staged file of attachment ${file.id} is missing.`,
+    );
+  }
+
   getSize(file: FileReference): Promise<number | null> {
     return this.fileStore.getSize(this.getPath(file));
   }

@@ -90,9 +90,12 @@ export async function downloadFile(
   signal: AbortSignal,
 ): Promise<string> {
   const row = getRow(context, id);
+  if (row.status === 'uploading' || !row.uploadId) {
+    await context.files.checkStagedFile(row);
+    return context.files.getUri(row);
+  }
   const isOnDisk = await isCheckpointOnDisk(context, row);
-  const isComplete = row.status === 'uploading' || (row.status === 'local' && isOnDisk);
-  if (isComplete || !row.uploadId) return context.files.getUri(row);
+  if (row.status === 'local' && isOnDisk) return context.files.getUri(row);
 
   throwIfCancelled(signal);
   context.store.updateRow(id, { status: 'downloading', ...(!isOnDisk && EMPTY_CHECKPOINT) });

@@ -1,5 +1,5 @@
 export { createAttachmentService } from './attachmentService';
-export { attachmentDescriptorSchema, type AttachmentDescriptor } from './descriptor';
+export type { AttachmentDescriptor } from './descriptor';
 export { AttachmentError } from './errors';
 export { MAX_FILE_BYTES, PART_BYTES } from './layout';
-export type { AttachmentService, AttachmentState, SourceFile, StoredAttachment } from './types';
+export type { AttachmentService, AttachmentState, SourceFile } from './types';

@@ -45,6 +45,13 @@ describe('stage', () => {
     await expect(staging).rejects.toMatchObject({ code: 'file_too_large' });
   });
 
+  it('refuses to open a staged file that the OS has evicted', async () => {
+    const { id } = await sender.stageContent(SMALL_CONTENT);
+    await sender.fileStore.deleteDirectory('attachments');
+
+    await expect(sender.service.download(id)).rejects.toMatchObject({ code: 'file_missing' });
+  });
+
   it('rejects a file that does not fit on the disk', async () => {
     sender.fileStore.getAvailableBytes = async () => 0;
 

@@ -59,9 +59,7 @@ export async function uploadFile(
 ): Promise<void> {
   const row = getRow(context, id);
   if (row.status !== 'uploading') return;
-  if ((await context.files.getSize(row)) !== row.sizeBytes) {
-    throw new AttachmentError('file_missing', `The staged file of attachment ${id} is missing.`);
-  }
+  await context.files.checkStagedFile(row);
 
   try {
     if (row.uploadId)

@@ -4,8 +4,8 @@ import type { CryptoProvider } from '@/platform/crypto';
 
 import { deriveKeys, ProtocolError, ZERO_SALT } from './primitives';
 
-export const MAX_SKIP_COUNT = 25_000;
-export const MAX_STORED_KEY_COUNT = 2000;
+const MAX_SKIP_COUNT = 25_000;
+const MAX_STORED_KEY_COUNT = 2000;
 
 export interface Chain {
   id: string;

@@ -5,8 +5,8 @@ import type { CryptoProvider } from '@/platform/crypto';
 import { concatBytes, encodeBase64, type TupleField } from './encoding';
 import { ED25519_SIGNATURE_BYTES, hashTuple, isSignatureValid, KEY_BYTES } from './primitives';
 
-export const ACCOUNT_KEY_BYTES = KEY_BYTES + 2592;
-export const ACCOUNT_SIGNATURE_BYTES = ED25519_SIGNATURE_BYTES + 4627;
+const ACCOUNT_KEY_BYTES = KEY_BYTES + 2592;
+const ACCOUNT_SIGNATURE_BYTES = ED25519_SIGNATURE_BYTES + 4627;
 
 export interface KeyPair {
   privateKey: Uint8Array;

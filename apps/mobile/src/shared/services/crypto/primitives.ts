@@ -3,7 +3,7 @@ import type { CryptoProvider, SignatureScheme } from '@/platform/crypto';
 import { concatBytes, encodeTuple, TupleReader, type TupleField } from './encoding';
 
 export const KEY_BYTES = 32;
-export const HASH_BYTES = 48;
+const HASH_BYTES = 48;
 export const ED25519_SIGNATURE_BYTES = 64;
 export const KEM_PRIVATE_KEY_BYTES = 64;
 export const KEM_PUBLIC_KEY_BYTES = 1568;

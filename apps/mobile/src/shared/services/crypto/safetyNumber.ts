@@ -1,4 +1,5 @@
 import type { CryptoProvider } from '@/platform/crypto';
+import { toAsciiDigits } from '@/shared/utils/toAsciiDigits';
 
 import type { SafetyNumber, VerificationResult } from '../messaging/models';
 import { encodeHex } from './encoding';
@@ -10,8 +11,6 @@ const GROUP_BYTES = 5;
 const GROUP_DIGITS = 5;
 const QR_PREFIX = 'CONCLAVE-VERIFY:1:';
 const QR_PATTERN = new RegExp(`^${QR_PREFIX}[0-9A-F]{192}$`);
-// Arabic-Indic, Persian, Devanagari, Bengali and Thai keypads type digits from these code points.
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 
 interface AccountIdentity {
   userId: string;
@@ -48,12 +47,6 @@ export function computeSafetyNumber(
   };
 }
 
-function toAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-  return zero ? String(codePoint - zero) : character;
-}
-
 /** `input` is a QR payload, or text that holds 60 digits with any spaces, dashes, dots or commas. */
 export function compareSafetyNumber(expected: SafetyNumber, input: string): VerificationResult {
   const text = input.trim().normalize('NFKC');
@@ -61,9 +54,7 @@ export function compareSafetyNumber(expected: SafetyNumber, input: string): Veri
     if (!QR_PATTERN.test(text)) return 'malformed';
     return text === expected.qrPayload ? 'match' : 'mismatch';
   }
-  const compactText = Array.from(text, toAsciiDigit)
-    .join('')
-    .replace(/[\s.,\u200b-\u2015\u2066-\u2069-]/g, '');
+  const compactText = toAsciiDigits(text).replace(/[\s.,\u200b-\u2015\u2066-\u2069-]/g, '');
   const digits = compactText.match(/\d+/g)?.find((run) => run.length === expected.digits.length);
   if (!digits) return 'malformed';
   return digits === expected.digits ? 'match' : 'mismatch';

@@ -158,6 +158,8 @@ export interface Conversation {
   title: string;
   /** The other user of a direct conversation. */
   peer: Contact | null;
+  /** The peer has not set up a phone, so messages stay queued. */
+  isPeerWithoutKeys: boolean;
   memberCount: number;
   isAdministrator: boolean;
   sendRestriction: SendRestriction | null;

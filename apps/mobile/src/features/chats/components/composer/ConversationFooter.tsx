@@ -42,7 +42,7 @@ function KeyChangeWarning({ peer }: { peer: Contact }): ReactNode {
 
 /** The composer, or the reason why the user cannot send. */
 export function ConversationFooter({
-  conversation: { peer, sendRestriction },
+  conversation: { peer, isPeerWithoutKeys, sendRestriction },
 }: {
   conversation: Conversation;
 }): ReactNode {
@@ -69,6 +69,13 @@ export function ConversationFooter({
       ) : (
         <>
           {peer?.verification === 'changed' && <KeyChangeWarning peer={peer} />}
+          {peer && isPeerWithoutKeys && (
+            <View style={[styles.notice, styles.warning]}>
+              <Text variant="small" color="warning" align="center">
+                {t('conversation.peerWithoutKeys', { name: getFirstName(peer.displayName) })}
+              </Text>
+            </View>
+          )}
           <Composer />
         </>
       )}

@@ -26,7 +26,7 @@ function PeerStatus({ peer }: { peer: Contact }): ReactNode {
   const { t } = useTranslation(['chats', 'contacts']);
   const isOnline = usePresence(peer.id);
   const verification = t(`contacts:verification.${peer.verification}`);
-  return isOnline ? `${verification} · ${t('header.online')}` : verification;
+  return isOnline && !peer.isBlocked ? `${verification} · ${t('header.online')}` : verification;
 }
 
 function Subtitle({ conversation }: { conversation: Conversation }): ReactNode {
@@ -34,6 +34,7 @@ function Subtitle({ conversation }: { conversation: Conversation }): ReactNode {
   const styles = useStyles(createStyles);
   const typingLabel = useTypingLabel(conversation);
   const { disappearSeconds, memberCount, peer } = conversation;
+  if (peer?.isDeleted) return null;
   const showsTimer = disappearSeconds !== null && typingLabel === null;
   return (
     <View style={styles.line}>

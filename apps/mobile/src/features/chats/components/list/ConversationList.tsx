@@ -39,9 +39,15 @@ interface ConversationListProps {
   filter: ConversationFilter;
   /** When not empty, the list holds matching conversations and messages. */
   search?: string;
+  /** Omitted over search results, and over empty states, which have buttons of their own. */
+  floatingButton?: ReactNode;
 }
 
-export function ConversationList({ filter, search = '' }: ConversationListProps): ReactNode {
+export function ConversationList({
+  filter,
+  search = '',
+  floatingButton,
+}: ConversationListProps): ReactNode {
   const { t } = useTranslation('chats');
   const navigation = useAppNavigation();
   const menu = useSheetSelection<Conversation>();
@@ -89,6 +95,7 @@ export function ConversationList({ filter, search = '' }: ConversationListProps)
           contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_INSET }}
         />
       )}
+      {items.length > 0 && !search && floatingButton}
       {menu.item && <RowMenu conversation={menu.item} isOpen={menu.isOpen} onClose={menu.close} />}
     </>
   );

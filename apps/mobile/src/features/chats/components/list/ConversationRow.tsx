@@ -52,7 +52,7 @@ export const ConversationRow = memo(function ConversationRow({
   conversationId,
   onLongPress,
 }: ConversationRowProps): ReactNode {
-  const { t } = useTranslation('chats');
+  const { t } = useTranslation(['chats', 'common']);
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const conversation = useConversation(conversationId);
@@ -66,6 +66,8 @@ export const ConversationRow = memo(function ConversationRow({
         feedback="highlight"
         onPress={() => navigation.navigate('Conversation', { conversationId })}
         onLongPress={() => onLongPress(conversation)}
+        accessibilityActions={[{ name: 'longpress', label: t('common:actions.moreOptions') }]}
+        onAccessibilityAction={() => onLongPress(conversation)}
         style={styles.row}
       >
         <Avatar name={title} isGroup={conversation.type === 'group'} />

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text } from '@/shared/components';
+import { useContact } from '@/shared/hooks';
 import type { MessageSummary } from '@/shared/services/messaging/models';
-import { getFirstName } from '@/shared/utils';
+import { getShortDisplayName } from '@/shared/utils/getDisplayName';
 import { useStyles } from '@/theme';
 
 import { useMessageDescription } from '../../hooks/useChatQueries';
@@ -21,14 +22,15 @@ export function MessagePreview({ message, isGroup, isUnread }: MessagePreviewPro
   const { t } = useTranslation('chats');
   const styles = useStyles(createStyles);
   const { icon, text } = useMessageDescription(message);
+  const sender = useContact(message.senderId);
   const hasAuthor = message.content.kind !== 'system' && message.content.kind !== 'deleted';
   const color = isUnread ? 'text' : 'textMuted';
   return (
     <View style={styles.preview}>
       {hasAuthor && message.isOwn && <MessageStateIcon state={message.state} />}
-      {hasAuthor && !message.isOwn && isGroup && (
+      {hasAuthor && !message.isOwn && isGroup && sender && (
         <Text variant="small" color={color} numberOfLines={1} style={styles.sender}>
-          {t('list.senderPrefix', { name: getFirstName(message.senderName) })}
+          {t('list.senderPrefix', { name: getShortDisplayName(sender) })}
         </Text>
       )}
       {icon && <Icon name={icon} size={14} color={color} />}

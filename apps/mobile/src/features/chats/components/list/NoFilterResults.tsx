@@ -11,11 +11,8 @@ export function NoFilterResults({ filter }: { filter: ConversationFilter }): Rea
   switch (filter) {
     case 'all':
       return (
-        <EmptyState
-          icon="archive-outline"
-          title={t('archive.allArchived')}
-          message={t('archive.explanation')}
-        >
+        <EmptyState icon="archive-outline" title={t('archive.allArchived')}>
+          <Button label={t('list.newChat')} onPress={() => navigation.navigate('NewChat')} />
           <Button
             label={t('archive.title')}
             variant="secondary"

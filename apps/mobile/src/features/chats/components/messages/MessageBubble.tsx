@@ -10,7 +10,7 @@ import { avatarColors, useStyles, useTheme } from '@/theme';
 
 import { useConversationView } from '../../hooks/useConversationView';
 import { useOpenMessageMenu } from '../../hooks/useOpenMessageMenu';
-import { describeContent } from '../../utils/describeMessage';
+import { describeContent, type MessageDescription } from '../../utils/describeMessage';
 import { FileMessage } from '../attachments/FileMessage';
 import { MediaMessage } from '../attachments/MediaMessage';
 import { QuoteBlock } from '../QuoteBlock';
@@ -20,8 +20,19 @@ import { MessageText } from './MessageText';
 import { PollMessage } from './PollMessage';
 import { createStyles } from './styles/MessageBubble.styles';
 
-function MessageBody({ message }: { message: Message }): ReactNode {
+function MissingContent({ icon, text }: MessageDescription): ReactNode {
   const styles = useStyles(createStyles);
+  return (
+    <View style={styles.missingContent}>
+      {icon && <Icon name={icon} size={18} color="textMuted" />}
+      <Text variant="small" color="textMuted" style={styles.missingText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function MessageBody({ message }: { message: Message }): ReactNode {
   const { content } = message;
   switch (content.kind) {
     case 'text':
@@ -43,9 +54,7 @@ function MessageBody({ message }: { message: Message }): ReactNode {
     default:
       return (
         <MessageFooter message={message}>
-          <Text variant="small" color="textMuted" style={styles.placeholder}>
-            {describeContent(content).text}
-          </Text>
+          <MissingContent {...describeContent(content)} />
         </MessageFooter>
       );
   }

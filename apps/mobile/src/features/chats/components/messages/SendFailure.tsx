@@ -14,15 +14,16 @@ export function SendFailure({ message }: { message: Message }): ReactNode {
   const styles = useStyles(createStyles);
   const { messages } = useMessaging();
   const { showError } = useToast();
+  const align = message.isOwn ? 'right' : 'left';
   return (
     <Touchable
       onPress={() => messages.retryMessage(message.id).catch(showError)}
       style={styles.failure}
     >
-      <Text variant="captionStrong" color="danger" align="right">
+      <Text variant="captionStrong" color="danger" align={align}>
         {t(message.state === 'failed' ? 'message.retry' : 'message.retryUpdate')}
       </Text>
-      <Text variant="caption" color="textMuted" align="right">
+      <Text variant="caption" color="textMuted" align={align}>
         {translateError({ code: message.failureCode })}
       </Text>
     </Touchable>

@@ -19,6 +19,8 @@ import { createStyles } from './styles/SwipeToReply.styles';
 const ACTIVATION_DISTANCE = 16;
 const REPLY_DISTANCE = 56;
 const MAX_DISTANCE = 80;
+/** The edge of the screen that belongs to the system's back gesture. */
+const BACK_GESTURE_WIDTH = 24;
 
 interface SwipeToReplyProps {
   isEnabled: boolean;
@@ -37,6 +39,7 @@ export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps
   };
   const gesture = Gesture.Pan()
     .enabled(isEnabled)
+    .hitSlop({ [directionSign === 1 ? 'left' : 'right']: -BACK_GESTURE_WIDTH })
     .activeOffsetX(ACTIVATION_DISTANCE * directionSign)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) =>

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation, useConversation, useMessaging, useToast } from '@/shared/hooks';
+import {
+  useAppNavigation,
+  useContact,
+  useConversation,
+  useMessaging,
+  useToast,
+} from '@/shared/hooks';
 import type { Message, SystemNotice } from '@/shared/services/messaging/models';
 
 import { useMembers, useMessageDescription } from '../../hooks/useChatQueries';
@@ -20,6 +26,7 @@ function KeyChangeNotice({ message, text }: NoticeProps): ReactNode {
   const { showError } = useToast();
   const conversation = useConversation(conversationId);
   const member = useMembers(conversationId).find(({ id }) => id === userId);
+  if (useContact(userId)?.isDeleted) return <NoticeChip icon="shield-outline" text={text} />;
   const action =
     conversation?.isAdministrator && member?.isAwaitingApproval
       ? {

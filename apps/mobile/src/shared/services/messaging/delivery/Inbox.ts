@@ -7,6 +7,7 @@ import {
   findConversation,
   getConversationRow,
   invalidateRecipients,
+  updateConversation,
   updateConversationSilently,
 } from '../store/conversations';
 import { reconcileHistory } from '../store/history';
@@ -146,7 +147,7 @@ export class Inbox {
     // After the messages, which a device that has since been replaced may have sent.
     await fetchChangedIdentities(context, id, changedUserIds);
     context.transactions.run(() => {
-      updateConversationSilently(context, id, { recipientVersion });
+      updateConversation(context, id, { recipientVersion });
       invalidateRecipients(context, [id]);
     });
     context.events.emit('recipientsChanged', id);

@@ -20,7 +20,11 @@ import { createPlaceholders, defineQuery } from '../../database/sqlClient';
 import type { MessagingContext } from '../context';
 import { MessagingError } from '../errors';
 import { applyStoredPreferences } from '../preferences/applyPreference';
-import { listSharedConversationIds, saveAnnouncedIdentity } from '../store/contacts';
+import {
+  hasAnnouncedKeys,
+  listSharedConversationIds,
+  saveAnnouncedIdentity,
+} from '../store/contacts';
 import { invalidateRecipients } from '../store/conversations';
 import { recordContactKeyChange, recordMemberKeyChange } from './keyChanges';
 
@@ -207,13 +211,13 @@ export async function ensureIdentities(
 
 /** Throws when `current`, a result of `fetchIdentities` or `ensureIdentities`, omits the user. */
 export function requireIdentity(
-  { sql }: MessagingContext,
+  context: MessagingContext,
   current: Map<string, Identity>,
   userId: string,
 ): Identity {
   const identity = current.get(userId);
   if (identity) return identity;
-  throw sql.select().from(contacts).where(eq(contacts.id, userId)).get()?.announcedRevision
+  throw hasAnnouncedKeys(context, userId)
     ? new MessagingError('untrusted_keys', `The identity of user ${userId} does not verify`)
     : new MessagingError('user_has_no_keys', `User ${userId} has not published keys`);
 }

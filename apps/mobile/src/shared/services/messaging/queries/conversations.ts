@@ -5,7 +5,7 @@ import { containsAllWords } from '@/shared/utils/containsAllWords';
 import { contacts, conversations, members } from '../../database/schema';
 import type { MessagingContext } from '../context';
 import type { Contact, Conversation, GroupMember, IncomingMessage } from '../models';
-import { CONTACT_COLUMNS, findContact } from '../store/contacts';
+import { CONTACT_COLUMNS, findContact, hasAnnouncedKeys } from '../store/contacts';
 import { findConversation, getConversationRow } from '../store/conversations';
 import {
   findMember,
@@ -74,6 +74,8 @@ export function getConversation(context: MessagingContext, id: string): Conversa
     type,
     title: peer?.displayName ?? row.name,
     peer,
+    isPeerWithoutKeys:
+      peer !== null && row.recipientVersion > 0 && !hasAnnouncedKeys(context, peer.id),
     memberCount: peer ? 2 : countMembers(context, id),
     isAdministrator:
       !peer &&

@@ -33,8 +33,19 @@ const selectContact = defineQuery((sql) =>
     .where(eq(contacts.id, rawSql.placeholder('userId'))),
 );
 
+const selectAnnouncedRevision = defineQuery((sql) =>
+  sql
+    .select({ revision: contacts.announcedRevision })
+    .from(contacts)
+    .where(eq(contacts.id, rawSql.placeholder('userId'))),
+);
+
 export function findContact({ sql }: MessagingContext, userId: string): Contact | null {
   return selectContact(sql).get({ userId }) ?? null;
+}
+
+export function hasAnnouncedKeys({ sql }: MessagingContext, userId: string): boolean {
+  return Boolean(selectAnnouncedRevision(sql).get({ userId })?.revision);
 }
 
 export function assertKeyAccepted(context: MessagingContext, userId: string): void {

@@ -19,5 +19,6 @@ export const createStyles = ({ colors }: Theme) =>
     },
     mediaBubble: { paddingTop: 3 },
     forwarded: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    placeholder: { flexShrink: 1 },
+    missingContent: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
+    missingText: { flexShrink: 1 },
   });
