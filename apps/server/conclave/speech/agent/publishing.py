@@ -58,7 +58,8 @@ def _send_captions(
     recipient_ids_by_language = defaultdict(list)
     for listener in listeners:
         recipient_ids_by_language[listener.caption_lang].append(listener.recipient_id)
-    for language, recipient_ids in recipient_ids_by_language.items():
+    # The spoken language first, so that its readers do not wait for any translation.
+    for language in sorted(recipient_ids_by_language, key=lambda code: code != utterance.lang):
         translation = translate(language)
         caption = {
             "id": utterance.id,
@@ -69,7 +70,7 @@ def _send_captions(
             "at_sec": _get_elapsed_seconds(speaker, utterance.start_time),
             "is_final": utterance.confidence is not None,
         }
-        SPEECH_CAPTION.publish(recipient_ids=recipient_ids, data=caption)
+        SPEECH_CAPTION.publish(recipient_ids=recipient_ids_by_language[language], data=caption)
 
 
 def _interpret_utterance(

@@ -11,6 +11,7 @@ from conclave.meetings.relay_client import connect_to_microphones
 from conclave.speech.agent.interpretation import InterpretationTracks
 from conclave.speech.agent.leases import renew_lease, report_status
 from conclave.speech.agent.listener import SpeakerListener
+from conclave.speech.agent.preloading import TranslationPreloader
 from conclave.speech.models import FeatureStatus
 from conclave.speech.status import get_interpretation_track_name
 
@@ -27,6 +28,7 @@ class AgentSession:
         self._meeting = meeting
         self._room = rtc.Room()
         self._interpretation = InterpretationTracks(self._room)
+        self._preloader = TranslationPreloader()
         self._listeners: dict[rtc.Track, SpeakerListener] = {}
 
     async def run(self) -> None:
@@ -41,11 +43,14 @@ class AgentSession:
             while not disconnection.is_set() and await run_in_thread(
                 renew_lease, agent_id=self._agent_id, meeting_id=meeting_id
             ):
-                await self._update_tracks(await run_in_thread(_list_participants, meeting_id))
+                participants = await run_in_thread(_list_participants, meeting_id)
+                self._preloader.preload_pairs(participants)
+                await self._update_tracks(participants)
                 await asyncio.sleep(POLL_INTERVAL_SECONDS)
         finally:
             await self._room.disconnect()
             await self._update_tracks([])
+            await self._preloader.close()
 
     async def _update_tracks(self, participants: list[Participant]) -> None:
         self._interpretation.set_track_names(

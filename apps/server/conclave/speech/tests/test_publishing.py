@@ -4,6 +4,7 @@ import pytest
 
 from conclave.meetings.models import Meeting
 from conclave.meetings.tests.factories import GuestFactory
+from conclave.meetings.tests.helpers import update_row
 from conclave.speech.agent.leases import claim_meeting
 from conclave.speech.agent.publishing import publish_utterance
 from conclave.speech.agent.utterances import Utterance
@@ -42,6 +43,16 @@ def test_caption_names_its_real_language(
     publish()
 
     assert get_captions(published_events, reader) == [expected_caption]
+
+
+def test_original_is_sent_before_translations(publish, meeting, speaker, published_events):
+    update_row(speaker, caption_lang="fr")
+    GuestFactory(meeting=meeting, caption_lang="en")
+
+    publish()
+
+    captions = [event.data for event in published_events if event.type == "speech.caption"]
+    assert [caption["lang"] for caption in captions] == ["en", "fr"]
 
 
 def test_failed_translation_sends_the_original(publish, meeting, engines, published_events):
