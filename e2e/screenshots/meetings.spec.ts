@@ -83,7 +83,7 @@ test('joining as a guest', async ({ openPhone }) => {
   const guest = await openGuestPhone(openPhone, await scheduleMeeting(host), 'Guest A', {
     permissions: [],
   });
-  await captureWithText(guest, /Camera access is off/, 'meetings-pre-join-denied');
+  await captureWithText(guest, /Camera and microphone access/, 'meetings-pre-join-denied');
   await getButton(guest, 'Join meeting').click();
   await captureWithText(guest, /as soon as the meeting starts/, 'meetings-waiting');
 });

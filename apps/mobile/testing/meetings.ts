@@ -178,7 +178,7 @@ export function createMeetingFixture(attendance = createTestAttendance()) {
     stopSession: jest.fn(async () => undefined),
     listRoutes: jest.fn(),
     getCurrentRoute: jest.fn(),
-    selectRoute: jest.fn(),
+    selectRoute: jest.fn(async () => undefined),
   };
   const keyValueStore = { get: jest.fn(async (): Promise<string | null> => null), set: jest.fn() };
   const options = {

@@ -6,6 +6,7 @@ export { Stage } from './components/Stage';
 export { useBackgroundCameraPause } from './hooks/useBackgroundVideo';
 export { useMeetingSession } from './hooks/useMeetingSession';
 export { useMeetingList } from './hooks/useMeetingQueries';
+export { useDisplayedStatus } from './hooks/useRoomStatus';
 export { guestMeetingScreens, meetingScreens, type MeetingsParamList } from './navigation';
 export { MeetingsScreen } from './screens/MeetingsScreen';
 export { rewriteInvitePath } from './utils/meetingAddress';

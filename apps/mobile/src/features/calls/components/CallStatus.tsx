@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDisplayedStatus } from '@/features/meetings';
 import { useCurrentTimeMs } from '@/shared/hooks';
 import type { OpenCallSnapshot } from '@/shared/services/calls';
 import { formatTimecode } from '@/shared/utils';
@@ -9,6 +10,7 @@ import { formatTimecode } from '@/shared/utils';
 export function CallStatus({ snapshot }: { snapshot: OpenCallSnapshot }): ReactNode {
   const { t } = useTranslation('calls');
   const nowMs = useCurrentTimeMs();
-  if (snapshot.status !== 'connected') return t(`status.${snapshot.status}`);
+  const status = useDisplayedStatus(snapshot.status);
+  if (status !== 'connected') return t(`status.${status}`);
   return formatTimecode((nowMs - (snapshot.connectedAtMs ?? nowMs)) / 1000);
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CaptureButton, CaptureNotice } from '@/features/meetings';
-import { Banner, IconButton, Screen, Tag } from '@/shared/components';
+import { IconButton, Screen, Tag } from '@/shared/components';
 import { useStyles } from '@/theme';
 
 import type { OpenCallProps } from '../hooks/useCallSnapshot';
@@ -11,6 +11,7 @@ import { HANG_UP_BUTTON_PROPS } from './CallActions';
 import { CallHeader } from './CallHeader';
 import { CallStage } from './CallStage';
 import { CallStatus } from './CallStatus';
+import { ConnectionNotice } from './ConnectionNotice';
 import { PeerSummary } from './PeerSummary';
 import { SpeakerButton } from './SpeakerButton';
 import { createStyles } from './styles/OngoingCall.styles';
@@ -19,14 +20,13 @@ const BUTTON_SIZE = 60;
 
 /** A call that this phone has started or answered. */
 export function OngoingCall({ session, snapshot }: OpenCallProps): ReactNode {
-  const { t } = useTranslation(['calls', 'meetings']);
+  const { t } = useTranslation('calls');
   const styles = useStyles(createStyles);
   const mediaSession = session.context.media.session;
-  const { camera, participants, quality } = snapshot.media;
+  const { camera, participants } = snapshot.media;
   const remote = participants.find(({ isLocal }) => !isLocal);
   const showsVideo = camera === 'on' || remote?.isCameraOn === true;
   const showsSummary = !showsVideo || !remote;
-  const isVideoPaused = [quality?.sendingStep, quality?.receivingStep].includes('audio_only');
 
   return (
     <Screen header={<CallHeader session={session} snapshot={snapshot} hasTitle={!showsSummary} />}>
@@ -51,13 +51,7 @@ export function OngoingCall({ session, snapshot }: OpenCallProps): ReactNode {
       <View style={styles.notices}>
         <CaptureNotice media={mediaSession} device="microphone" />
         {!remote && <CaptureNotice media={mediaSession} device="camera" />}
-        {isVideoPaused && (
-          <Banner
-            tone="warning"
-            icon="cellular-outline"
-            message={t('meetings:notices.audioOnly')}
-          />
-        )}
+        <ConnectionNotice snapshot={snapshot} />
       </View>
       <View style={styles.toolbar}>
         <CaptureButton media={mediaSession} device="microphone" size={BUTTON_SIZE} />

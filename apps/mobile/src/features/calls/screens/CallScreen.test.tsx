@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
@@ -18,6 +19,7 @@ jest.mock('react-native-countdown-circle-timer', () => ({ CountdownCircleTimer: 
 let phone: ReturnType<typeof createCallFixture>;
 
 beforeEach(async () => {
+  onlineManager.setOnline(true);
   phone = createCallFixture();
   await renderScreen(CallScreen, phone.renderOptions);
 });
@@ -70,6 +72,17 @@ it('flips the camera', async () => {
   await pressButton('Flip camera');
 
   expect(phone.media.execute).toHaveBeenCalledWith({ type: 'flipCamera' });
+});
+
+it('says that it is reconnecting as soon as the phone is offline', async () => {
+  phone.receiveKey();
+  await receiveCall();
+  await pressButton('Audio only');
+  await act(async () => phone.connectPeer());
+
+  await act(async () => onlineManager.setOnline(false));
+
+  expect(screen.getByText('Connection lost. Trying to reconnect…')).toBeOnTheScreen();
 });
 
 it('switches to the speaker', async () => {

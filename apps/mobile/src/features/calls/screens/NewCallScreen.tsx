@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PeopleList, PersonRow } from '@/features/contacts';
-import { CallButton, Header, Screen } from '@/shared/components';
+import { CallButton, Header, KeyboardAvoidingScreen } from '@/shared/components';
 import { useStyles } from '@/theme';
 
 import { createStyles } from './styles/NewCallScreen.styles';
@@ -12,7 +12,7 @@ export function NewCallScreen(): ReactNode {
   const { t } = useTranslation('calls');
   const styles = useStyles(createStyles);
   return (
-    <Screen header={<Header title={t('newCall')} />}>
+    <KeyboardAvoidingScreen header={<Header title={t('newCall')} />}>
       <PeopleList
         renderPerson={(profile) => (
           <PersonRow
@@ -26,6 +26,6 @@ export function NewCallScreen(): ReactNode {
           />
         )}
       />
-    </Screen>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -2,36 +2,29 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AudioRoute } from '@/platform/mediaAudio';
-import { ActionSheet, type IconName, type SheetProps } from '@/shared/components';
+import { OptionSheet, type SheetProps } from '@/shared/components';
 import { usePlatform, useToast } from '@/shared/hooks';
 
-const ROUTE_ICONS: Record<AudioRoute, IconName> = {
-  automatic: 'headset-outline',
-  bluetooth: 'bluetooth-outline',
-  earpiece: 'ear-outline',
-  headset: 'headset-outline',
-  speaker: 'volume-high-outline',
-};
+// The audio session reports no event when a headset connects.
+const POLL_INTERVAL_MS = 1000;
 
 export function AudioRouteSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
   const { t } = useTranslation('meetings');
   const { mediaAudio } = usePlatform();
   const { showError } = useToast();
-  const { data: routes = [] } = useQuery({
+  const { data: [routes = [], currentRoute] = [] } = useQuery({
     queryKey: ['audioRoutes'],
-    queryFn: () => mediaAudio.listRoutes(),
+    queryFn: () => Promise.all([mediaAudio.listRoutes(), mediaAudio.getCurrentRoute()]),
     enabled: sheetProps.isOpen,
+    refetchInterval: POLL_INTERVAL_MS,
   });
   return (
-    <ActionSheet
+    <OptionSheet
       {...sheetProps}
       title={t('audio.title')}
-      actions={routes.map((route) => ({
-        label: t(`audio.${route}`),
-        icon: ROUTE_ICONS[route],
-        onPress: () => mediaAudio.selectRoute(route).catch(showError),
-      }))}
+      options={routes.map((route) => ({ value: route, label: t(`audio.${route}`) }))}
+      value={currentRoute}
+      onSelect={(route) => route && mediaAudio.selectRoute(route).catch(showError)}
     />
   );
 }

@@ -3,14 +3,17 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PeoplePicker } from '@/features/contacts';
-import { SelectField } from '@/shared/components';
+import { SelectField, Text } from '@/shared/components';
 import { MAX_MEETING_INVITEE_COUNT } from '@/shared/utils/meetingLimits';
+import { useStyles } from '@/theme';
 
 import type { ScheduleValues } from '../hooks/useScheduleForm';
 import { PickerModal } from './PickerModal';
+import { createStyles } from './styles/InviteesField.styles';
 
 export function InviteesField({ control }: { control: Control<ScheduleValues> }): ReactNode {
   const { t } = useTranslation('meetings');
+  const styles = useStyles(createStyles);
   const {
     field: { value: invitees, onChange },
   } = useController({ control, name: 'invitees' });
@@ -34,6 +37,9 @@ export function InviteesField({ control }: { control: Control<ScheduleValues> })
             onChange={onChange}
             maxCount={MAX_MEETING_INVITEE_COUNT}
           />
+          <Text variant="caption" color="textMuted" align="center" style={styles.hint}>
+            {t('schedule.linkHint')}
+          </Text>
         </PickerModal>
       )}
     </>

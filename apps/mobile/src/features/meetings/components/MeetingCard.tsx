@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, Icon, Tag, Text, Touchable } from '@/shared/components';
-import { useAccount, useAppNavigation } from '@/shared/hooks';
+import { useAccount, useAppNavigation, useIsOnline } from '@/shared/hooks';
 import type { Meeting } from '@/shared/services/meetings';
 import { formatDay } from '@/shared/utils';
 import { useStyles } from '@/theme';
@@ -27,6 +27,7 @@ export function MeetingCard({ meeting, nowMs }: MeetingCardProps): ReactNode {
   const { t } = useTranslation(['meetings', 'minutes']);
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const isHost = useAccount().id === meeting.host_id;
   const { id: meetingId, title, state } = meeting;
   const isLive = state === 'live';
@@ -72,7 +73,9 @@ export function MeetingCard({ meeting, nowMs }: MeetingCardProps): ReactNode {
           size="small"
           label={t('list.join')}
           accessibilityLabel={t('list.joinTitle', { title })}
+          isDisabled={!isOnline}
           onPress={() => navigation.navigate('PreJoin', { meetingId })}
+          style={styles.button}
         />
       )}
       {hasMinutes && (
@@ -82,6 +85,7 @@ export function MeetingCard({ meeting, nowMs }: MeetingCardProps): ReactNode {
           label={t('minutes:title')}
           accessibilityLabel={t('minutes:openTitle', { title })}
           onPress={() => navigation.navigate('Minutes', { meetingId })}
+          style={styles.button}
         />
       )}
     </Card>

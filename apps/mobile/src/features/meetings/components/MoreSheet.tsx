@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/shared/components';
 import { useConfirm, useToast } from '@/shared/hooks';
+import { isAiEnabled } from '@/shared/utils/isAiEnabled';
 
 import { useSpeechActions } from '../hooks/useSpeechActions';
 import { stageViewAtom } from '../state';
@@ -21,6 +22,7 @@ export function MoreSheet({
   const confirm = useConfirm();
   const [view, setView] = useAtom(stageViewAtom);
   const { self, media, meeting, isHost } = snapshot;
+  const canEnableAi = isHost && meeting?.ai_allowed === true && !isAiEnabled(meeting);
   const speechActions = useSpeechActions(meeting, onOpenSheet);
 
   async function toggleScreenShare(): Promise<void> {
@@ -60,6 +62,11 @@ export function MoreSheet({
           label: t(view === 'grid' ? 'more.speakerView' : 'more.gridView'),
           icon: view === 'grid' ? 'person-outline' : 'grid-outline',
           onPress: () => setView(view === 'grid' ? 'speaker' : 'grid'),
+        },
+        canEnableAi && {
+          label: t('more.enableAi'),
+          icon: 'sparkles-outline',
+          onPress: () => onOpenSheet('participants'),
         },
         ...speechActions,
         { label: t('invite.title'), icon: 'link-outline', onPress: () => onOpenSheet('invite') },

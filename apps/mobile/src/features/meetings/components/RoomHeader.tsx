@@ -39,7 +39,7 @@ export function RoomHeader({ session, snapshot, onOpenSheet }: RoomSectionProps)
           <Icon name="lock-closed" size={14} color="secure" label={t('encrypted')} />
         </View>
       )}
-      <FlipCameraButton media={media.session} />
+      {snapshot.media.camera === 'on' && <FlipCameraButton media={media.session} />}
       <IconButton
         icon="volume-high-outline"
         label={t('audio.title')}

@@ -6,6 +6,7 @@ import { Banner } from '@/shared/components';
 import { useToast } from '@/shared/hooks';
 import { useStyles } from '@/theme';
 
+import { useDisplayedStatus } from '../hooks/useRoomStatus';
 import { CaptureNotice } from './CaptureNotice';
 import type { RoomSectionProps } from './Room';
 import { createStyles } from './styles/RoomNotices.styles';
@@ -17,7 +18,8 @@ export function RoomNotices({ session, snapshot, onOpenSheet }: RoomSectionProps
   const { t } = useTranslation('meetings');
   const styles = useStyles(createStyles);
   const { showError } = useToast();
-  const { status, self, media, attendees, waitingParticipants } = snapshot;
+  const status = useDisplayedStatus(snapshot.status);
+  const { self, media, attendees, waitingParticipants } = snapshot;
   const mediaSession = session.context.media.session;
 
   function selectNotice(): Notice | null {

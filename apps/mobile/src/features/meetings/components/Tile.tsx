@@ -21,13 +21,19 @@ export function getTileStyle({ video }: StageTile): ViewStyle {
 
 /** What a tile shows while it has no video. */
 export function TilePlaceholder({ tile }: { tile: StageTile }): ReactNode {
+  const { t } = useTranslation('meetings');
   const styles = useStyles(createStyles);
   const { width, height } = tile.video.rectangle;
-  const { name, kind } = tile.attendee;
+  const { name, kind, isVideoPaused } = tile.attendee;
   const avatarSize = Math.min(MAX_AVATAR_SIZE, Math.min(width, height) * 0.42);
   return (
     <View style={styles.placeholder}>
       {tile.source === 'camera' && <AttendeeAvatar name={name} kind={kind} size={avatarSize} />}
+      {isVideoPaused && !tile.video.isFloating && (
+        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {t('stage.videoPaused')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,16 +1,10 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
-import { useToast } from '@/shared/hooks';
+import { useAppState, useToast } from '@/shared/hooks';
 import type { MediaSession } from '@/shared/services/media';
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 export function useIsInBackground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'background');
+  return useAppState() === 'background';
 }
 
 /** Phones stop the camera of a background app, which others would see as a frozen picture. */

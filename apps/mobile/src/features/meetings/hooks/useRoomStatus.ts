@@ -2,7 +2,7 @@ import { useStore } from 'jotai';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentTimeMs, useToast } from '@/shared/hooks';
+import { useCurrentTimeMs, useIsOnline, useToast } from '@/shared/hooks';
 import { getDisplayedStep } from '@/shared/services/media';
 import type { MeetingSession, OpenMeetingSnapshot } from '@/shared/services/meetings';
 import { formatTimecode } from '@/shared/utils';
@@ -11,10 +11,18 @@ import { stageFrameAtom } from '../state';
 import { findAnnouncement } from '../utils/announcements';
 import { joinDetails } from '../utils/formatMeeting';
 
+/** The relay client notices a lost network only after its ping timeout; the phone knows at once. */
+export function useDisplayedStatus<Status extends string>(status: Status): Status | 'reconnecting' {
+  const isOnline = useIsOnline();
+  return status === 'connected' && !isOnline ? 'reconnecting' : status;
+}
+
 /** Returns the elapsed time and the quality step, such as "24:08 · 1080p". */
-export function useRoomStatusText({ status, meeting, media }: OpenMeetingSnapshot): string {
+export function useRoomStatusText(snapshot: OpenMeetingSnapshot): string {
   const { t } = useTranslation('meetings');
   const nowMs = useCurrentTimeMs();
+  const status = useDisplayedStatus(snapshot.status);
+  const { meeting, media } = snapshot;
 
   if (status !== 'connected') return t(`status.${status}`);
   return joinDetails(

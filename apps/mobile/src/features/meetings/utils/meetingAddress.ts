@@ -1,19 +1,15 @@
 import type { MeetingAddress } from '@/shared/services/meetings';
+import { toAsciiDigits } from '@/shared/utils/toAsciiDigits';
 
 const APP_LINK_PATTERN = /conclave:\/\/j\/([a-z0-9]+)(?:\?server=([a-z0-9%:/.-]*[a-z0-9]))?/;
 const WEB_LINK_PATTERN = /(https?:\/\/)?([a-z0-9][a-z0-9.-]*(?::\d+)?)\/j\/([a-z0-9]+)/;
 const ORIGIN_PATTERN = /^https?:\/\/([a-z0-9.-]+(?::\d+)?)$/;
 const TOKEN_PATTERN = /\b[0-9a-f]{32}\b/;
 const CODE_PATTERN = /(?:^|\D)(\d{10})(?!\d)/;
-// Arabic-Indic digits, in both of their Unicode blocks. The low nibble is the value.
-const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Finds an invite link or a meeting code in text as people type or paste it. */
 export function parseMeetingAddress(input: string): MeetingAddress | null {
-  const text = input
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
+  const text = toAsciiDigits(input).normalize('NFKC').toLowerCase();
 
   const appLink = APP_LINK_PATTERN.exec(text);
   if (appLink) {

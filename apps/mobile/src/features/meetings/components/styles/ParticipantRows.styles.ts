@@ -6,13 +6,15 @@ export const createStyles = () =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: spacing.md,
+      justifyContent: 'flex-end',
+      columnGap: spacing.md,
       minHeight: sizes.control,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.xs,
     },
-    texts: { flex: 1 },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     title: { flexShrink: 1 },
     trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -6,9 +6,10 @@ export const createStyles = () =>
   StyleSheet.create({
     actions: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       gap: spacing.md,
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.md,
     },
-    action: { flex: 1 },
+    action: { flexGrow: 1 },
   });

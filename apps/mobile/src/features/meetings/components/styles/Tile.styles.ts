@@ -8,6 +8,7 @@ export const createStyles = ({ colors }: Theme) =>
       ...StyleSheet.absoluteFill,
       alignItems: 'center',
       justifyContent: 'center',
+      gap: spacing.xs,
       borderRadius: radii.lg,
       backgroundColor: colors.surface,
     },

@@ -8,7 +8,7 @@ export const createStyles = () =>
     languages: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      columnGap: spacing.sm,
+      gap: spacing.sm,
       marginTop: spacing.sm,
     },
     sectionHeader: { paddingHorizontal: 0 },
