@@ -35,7 +35,6 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
-    config: { usesNonExemptEncryption: true },
     infoPlist: {
       NSLocalNetworkUsageDescription: localNetworkPermission,
       // The share sheet's Save Image and Save Video need this.
@@ -66,8 +65,15 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
-    // expo-callkit-telecom uses Telecom and java.time at launch, which need Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // expo-callkit-telecom uses Telecom and java.time at launch, which need Android 8.
+        android: { minSdkVersion: 26 },
+        // An app built with Xcode 27 does not launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-callkit-telecom',
       {
@@ -96,6 +102,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: true }],
+    './plugins/withBackgroundLaunch',
     './plugins/withDatabaseBackupExclusion',
     ['./plugins/withMeetings', { linkHosts: INVITE_LINK_HOSTS }],
   ],
