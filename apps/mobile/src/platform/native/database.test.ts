@@ -11,6 +11,7 @@ function mockNativeDatabase() {
   };
   const nativeDatabase = {
     execAsync: jest.fn(),
+    getFirstAsync: jest.fn().mockResolvedValue({ cipher_version: '4.7.0' }),
     closeAsync: jest.fn(),
     prepareSync: () => statement,
   };
@@ -24,6 +25,12 @@ it('sets the raw SQLCipher key as its first statement', async () => {
   await database.open('account.db', '00ff');
 
   expect(nativeDatabase.execAsync.mock.calls).toEqual([[`PRAGMA key = "x'00ff'"`]]);
+});
+
+it('refuses a build without SQLCipher', async () => {
+  mockNativeDatabase().nativeDatabase.getFirstAsync.mockResolvedValue(null);
+
+  await expect(database.open('account.db', '00ff')).rejects.toThrow('useSQLCipher');
 });
 
 it('binds parameters and returns rows', async () => {

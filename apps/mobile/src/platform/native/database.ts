@@ -9,6 +9,11 @@ export const database: Database = {
       finalizeUnusedStatementsBeforeClosing: false,
     });
     await connection.execAsync(`PRAGMA key = "x'${hexKey}'"`);
+    // Plain SQLite ignores the key, and would store every message unencrypted.
+    if (!(await connection.getFirstAsync('PRAGMA cipher_version'))) {
+      await connection.closeAsync();
+      throw new Error('expo-sqlite was built without its useSQLCipher option');
+    }
     return {
       execute(sql, parameters) {
         const statement = connection.prepareSync(sql);
