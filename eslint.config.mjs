@@ -39,6 +39,7 @@ function restrictImports(files, ...patterns) {
 const PHONE_GLOBALS = [
   'AbortController',
   'AbortSignal',
+  'Intl',
   'TextDecoder',
   'TextEncoder',
   'URL',

@@ -41,6 +41,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which means a single worker on two cores.
+  maxWorkers: '100%',
   testTimeout: 90_000,
   projects: [
     {

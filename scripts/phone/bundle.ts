@@ -20,8 +20,8 @@ async function exportBundle(platform: string): Promise<string> {
   return path.join(outputDirectory, '_expo/static/js', platform);
 }
 
-/** Builds the release bundle and returns its module count. */
-export async function checkBundle(platform: string): Promise<number> {
+/** Builds the release bundle and returns its path. */
+export async function checkBundle(platform: string): Promise<string> {
   const bundleDirectory = await exportBundle(platform);
   const mapName = (await readdir(bundleDirectory)).find((name) => name.endsWith('.map'));
   assert(mapName, `${bundleDirectory} has no source map`);
@@ -36,5 +36,5 @@ export async function checkBundle(platform: string): Promise<number> {
     sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)),
     [],
   );
-  return sources.length;
+  return path.join(bundleDirectory, path.basename(mapName, '.map'));
 }
