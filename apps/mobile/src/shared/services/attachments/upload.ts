@@ -2,7 +2,6 @@ import { hasErrorCode } from '../api/ApiError';
 import type { AttachmentRow } from './AttachmentStore';
 import { encryptChunk, extendDigest } from './chunkCipher';
 import { getRow, type AttachmentContext } from './context';
-import { AttachmentError } from './errors';
 import { getEncryptedPartSize, getEncryptedSize, getPartChunks, getPartCount } from './layout';
 
 type UploadRow = AttachmentRow & { uploadId: string };
