@@ -9,5 +9,5 @@ export { useMeetingList } from './hooks/useMeetingQueries';
 export { useDisplayedStatus } from './hooks/useRoomStatus';
 export { guestMeetingScreens, meetingScreens, type MeetingsParamList } from './navigation';
 export { MeetingsScreen } from './screens/MeetingsScreen';
-export { rewriteInvitePath } from './utils/meetingAddress';
+export { parseMeetingAddress, rewriteInvitePath } from './utils/meetingAddress';
 export type { StageSnapshot } from './utils/stagePages';

@@ -32,6 +32,7 @@ export function SearchMessagesScreen({
         renderItem={({ item }) => (
           <SearchResultRow
             message={item}
+            search={search}
             onOpen={(target) => navigation.popTo('Conversation', target)}
           />
         )}

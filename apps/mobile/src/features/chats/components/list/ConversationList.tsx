@@ -72,6 +72,7 @@ export function ConversationList({
         return (
           <SearchResultRow
             message={item.message}
+            search={search}
             onOpen={(target) => navigation.navigate('Conversation', target)}
           />
         );

@@ -8,21 +8,25 @@ import type { MessageSummary } from '@/shared/services/messaging/models';
 import { formatTimeOrDay, getFirstName } from '@/shared/utils';
 import { useStyles } from '@/theme';
 
+import { createExcerpt } from '../../utils/createExcerpt';
 import { describeContent } from '../../utils/describeMessage';
 import { createStyles } from './styles/ConversationRow.styles';
 
 interface SearchResultRowProps {
   message: MessageSummary;
+  search: string;
   onOpen: (target: { conversationId: string; messageId: string }) => void;
 }
 
-export function SearchResultRow({ message, onOpen }: SearchResultRowProps): ReactNode {
+export function SearchResultRow({ message, search, onOpen }: SearchResultRowProps): ReactNode {
   const { t } = useTranslation(['chats', 'common']);
   const styles = useStyles(createStyles);
   const conversation = useConversation(message.conversationId);
   if (!conversation) return null;
 
   const name = message.isOwn ? t('common:you') : getFirstName(message.senderName);
+  const { content } = message;
+  const text = content.kind === 'text' ? content.text : describeContent(content).text;
   return (
     <Touchable
       feedback="highlight"
@@ -40,7 +44,14 @@ export function SearchResultRow({ message, onOpen }: SearchResultRowProps): Reac
           </Text>
         </View>
         <Text variant="small" color="textMuted" numberOfLines={2}>
-          {t('list.senderPrefix', { name })} {describeContent(message.content).text}
+          {t('list.senderPrefix', { name })}
+          {createExcerpt(text, search).map((word, index) =>
+            word.isMatch ? (
+              <Text key={index} variant="smallStrong">{` ${word.text}`}</Text>
+            ) : (
+              ` ${word.text}`
+            ),
+          )}
         </Text>
       </View>
     </Touchable>

@@ -1,11 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Text } from '@/shared/components';
-import { useToast } from '@/shared/hooks';
 import { useStyles } from '@/theme';
 
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { isShortEmojiText } from '../../utils/isShortEmojiText';
 import { splitLinks, splitTruncatedLinks } from '../../utils/splitLinks';
 import { createStyles } from './styles/MessageText.styles';
@@ -15,7 +14,7 @@ const COLLAPSED_TEXT_LENGTH = 1000;
 export function MessageText({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('chats');
   const styles = useStyles(createStyles);
-  const { showError } = useToast();
+  const openLink = useOpenLink();
   // Holds the text instead of a boolean, because the list recycles this component.
   const [expandedText, setExpandedText] = useState<string | null>(null);
   const isCollapsed = text.length > COLLAPSED_TEXT_LENGTH && expandedText !== text;
@@ -33,7 +32,7 @@ export function MessageText({ text }: { text: string }): ReactNode {
             key={index}
             role="link"
             color="secure"
-            onPress={() => Linking.openURL(url).catch(showError)}
+            onPress={() => openLink(url)}
             style={styles.link}
           >
             {segmentText}
