@@ -17,6 +17,7 @@ import {
   openMessageMenu,
   openTwoPhones,
   pickEmoji,
+  readMessagesFromTop,
   readSafetyNumber,
   sendText,
   startChat,
@@ -60,11 +61,9 @@ test('sends messages queued offline in order', { tag: '@acceptance-12' }, async 
 
   await expect(sender.page.getByRole('img', { name: 'Delivered' })).toHaveCount(3);
   await openChat(recipient.page, 'Amara Okafor');
-  await expect(recipient.page.getByRole('listitem')).toHaveCount(3);
-  const offsets = await Promise.all(
-    texts.map(async (text) => (await getMessage(recipient.page, text).boundingBox())!.y),
-  );
-  expect(offsets).toEqual(offsets.toSorted((first, second) => first - second));
+  await expect
+    .poll(() => readMessagesFromTop(recipient.page))
+    .toEqual(texts.map((text) => expect.stringContaining(text)));
 });
 
 test(
@@ -139,7 +138,7 @@ test('drops the messages of a blocked user', { tag: '@acceptance-10' }, async ({
   await openChat(recipient.page, 'Amara Okafor');
   await chooseChatAction(recipient.page, 'Block');
   await pressButton(recipient.page, 'Block');
-  await expect(recipient.page.getByText('Amara Okafor is blocked')).toBeVisible();
+  await expect(recipient.page.getByRole('button', { name: 'Unblock' })).toBeVisible();
 
   await sendText(sender.page, 'During the block');
 
@@ -148,9 +147,10 @@ test('drops the messages of a blocked user', { tag: '@acceptance-10' }, async ({
   await pressButton(recipient.page, 'Back');
   await openSettingsRow(recipient.page, 'Blocked users');
   await pressButton(recipient.page, 'Unblock Amara Okafor');
-  await expect(recipient.page.getByText('Amara Okafor is unblocked')).toBeVisible();
+  await expect(recipient.page.getByText('Nobody is blocked')).toBeVisible();
   await sendText(sender.page, 'After the block');
-  await recipient.page.goto('/');
+  await pressButton(recipient.page, 'Back');
+  await recipient.page.getByRole('tab', { name: 'Chats' }).click();
   await openChat(recipient.page, 'Amara Okafor');
   await expect(getMessage(recipient.page, 'After the block')).toBeVisible();
   await expect(getMessage(recipient.page, 'During the block')).toHaveCount(0);

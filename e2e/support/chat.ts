@@ -15,6 +15,19 @@ export function getMessageState(page: Page, text: string, stateLabel: string) {
   return getMessage(page, text).getByRole('img', { name: stateLabel, exact: true });
 }
 
+/** The list recycles its rows, so their order in the document is not their order on screen. */
+export function readMessagesFromTop(page: Page) {
+  return page
+    .getByRole('listitem')
+    .evaluateAll((rows) =>
+      rows
+        .toSorted(
+          (first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y,
+        )
+        .map((row) => row.textContent),
+    );
+}
+
 export async function openChat(page: Page, title: string) {
   await page.getByRole('button', { name: title }).click();
   await expect(page.getByRole('button', { name: 'More options' })).toBeVisible();
