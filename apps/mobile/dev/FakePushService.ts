@@ -12,6 +12,7 @@ import type {
 export class FakePushService implements PushService {
   notifications: LocalNotification[] = [];
   badgeCount = 0;
+  hasPushAlert = false;
   isRegistered = false;
   /** The data of the notification whose tap launched the app. */
   launchData: Record<string, string> | null = null;
@@ -61,6 +62,10 @@ export class FakePushService implements PushService {
 
   async dismissNotification(id: string): Promise<void> {
     this.notifications = this.notifications.filter((notification) => notification.id !== id);
+  }
+
+  async dismissPushAlerts(): Promise<void> {
+    this.hasPushAlert = false;
   }
 
   async dismissAllNotifications(): Promise<void> {

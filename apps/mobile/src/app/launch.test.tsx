@@ -112,6 +112,16 @@ it('checks the socket when the app resumes', async () => {
   expect(realtime.checkConnection).toHaveBeenCalledTimes(1);
 });
 
+it('dismisses the alert of a push when the app resumes', async () => {
+  const { launchApp, push } = createAppFixture();
+  await launchApp();
+  push.hasPushAlert = true;
+
+  await suspendApp();
+
+  expect(push.hasPushAlert).toBe(false);
+});
+
 it('dismisses every notification at sign-out', async () => {
   const { launchApp, push, setSession } = createAppFixture();
   await launchApp();

@@ -31,6 +31,8 @@ export interface PushService {
 
   showNotification(notification: LocalNotification): Promise<void>;
   dismissNotification(id: string): Promise<void>;
+  /** Dismisses the alerts that the system displayed for remote pushes. */
+  dismissPushAlerts(): Promise<void>;
   dismissAllNotifications(): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
   /** Also reports the tap that launched the app. Returns the unsubscribe function. */

@@ -10,10 +10,12 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: async () => ({ data: 'first-token' }),
   getLastNotificationResponse: () => ({
     notification: { request: { content: { data: { conversationId: 'conversation-1' } } } },
   }),
+  getPresentedNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setBadgeCountAsync: jest.fn(),
@@ -67,6 +69,23 @@ describe('native push', () => {
     callLatestListener(Notifications.addNotificationReceivedListener, { request });
 
     expect(handler).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('dismisses only the alerts of remote pushes', async () => {
+    const apnsAlert = { identifier: 'apns', trigger: { payload: { type: 'message', id: '1' } } };
+    const fcmAlert = { identifier: 'expo-notifications://foreign_notifications?tag=messages&id=0' };
+    const ringingCall = { identifier: 'expo-notifications://foreign_notifications?id=8400' };
+    const requests = [apnsAlert, fcmAlert, ringingCall, { identifier: 'message-1' }];
+    (Notifications.getPresentedNotificationsAsync as jest.Mock).mockResolvedValue(
+      requests.map((request) => ({ request: { ...request, content: {} } })),
+    );
+
+    await push.dismissPushAlerts();
+
+    expect(jest.mocked(Notifications.dismissNotificationAsync).mock.calls).toEqual([
+      [apnsAlert.identifier],
+      [fcmAlert.identifier],
+    ]);
   });
 
   it('sets the badge on iOS only', async () => {

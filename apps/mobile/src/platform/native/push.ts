@@ -6,6 +6,8 @@ import { z } from 'zod';
 import type { PushService, PushToken } from '../push';
 
 const CHANNEL_ID = 'messages';
+// An alert that FCM displayed has no data. Its identifier holds the tag that the server set.
+const ANDROID_ALERT_PATTERN = /[?&]tag=messages&/;
 
 const pushEventSchema = z.object({ type: z.enum(['message', 'call']), id: z.string() });
 
@@ -20,6 +22,13 @@ function parsePushEvent({
       ? request.trigger.payload
       : request.content.data;
   return pushEventSchema.safeParse(payload).data;
+}
+
+function isPushAlert(notification: Notifications.Notification): boolean {
+  return (
+    parsePushEvent(notification) !== undefined ||
+    ANDROID_ALERT_PATTERN.test(notification.request.identifier)
+  );
 }
 
 function toPushToken({ data }: Notifications.DevicePushToken): PushToken {
@@ -91,6 +100,13 @@ export const push: PushService = {
   },
 
   dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+
+  async dismissPushAlerts() {
+    const alerts = (await Notifications.getPresentedNotificationsAsync()).filter(isPushAlert);
+    await Promise.all(
+      alerts.map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+    );
+  },
 
   dismissAllNotifications: () => Notifications.dismissAllNotificationsAsync(),
 

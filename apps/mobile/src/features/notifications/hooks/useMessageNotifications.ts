@@ -7,7 +7,7 @@ import {
   visibleConversationIdAtom,
 } from '@/features/chats';
 import { useOpenConversation } from '@/features/contacts';
-import { useAccountServices, useAppServices, usePlatform } from '@/shared/hooks';
+import { useAccountServices, useAppServices, useIsAppVisible, usePlatform } from '@/shared/hooks';
 import type { IncomingMessage } from '@/shared/services/messaging/models';
 
 import { messageNotificationsEnabledAtom, notificationPreviewAtom } from '../preferences';
@@ -26,6 +26,7 @@ export function useMessageNotifications(): void {
   const isEnabled = useAtomValue(messageNotificationsEnabledAtom);
   const preview = useAtomValue(notificationPreviewAtom);
   const unreadCount = useUnreadConversationCount();
+  const isAppVisible = useIsAppVisible();
   const { isDenied } = useNotificationPermission();
   const { openConversation } = useOpenConversation();
 
@@ -43,6 +44,10 @@ export function useMessageNotifications(): void {
 
   useInitialNotificationPrompt();
   useEffect(() => void push.setBadgeCount(unreadCount), [push, unreadCount]);
+  // The alert of a push names no message, so reading one cannot dismiss it.
+  useEffect(() => {
+    if (isAppVisible) void push.dismissPushAlerts();
+  }, [isAppVisible, push]);
   useEffect(() => {
     const unsubscribers = [
       messaging.onIncomingMessage((message) => notifyMessage(message)),
