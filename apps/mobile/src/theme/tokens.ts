@@ -7,7 +7,7 @@ export const sizes = { touchTarget: 44, control: 52, listRow: 72, avatar: 50 } a
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 
 /** The largest multiples of the system text size. iOS offers up to 3.6. */
-export const maxFontScales = { content: 2, header: 1.4 } as const;
+export const maxFontScales = { content: 2, title: 1.4 } as const;
 
 export const fonts = {
   regular: 'Inter_400Regular',

@@ -46,7 +46,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
+              style={styles.label}
             >
               {t(`tabs.${name}`)}
             </Text>

@@ -19,13 +19,7 @@ export function TabHeader({ title, actions }: TabHeaderProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.header, styles.tabHeader]}>
-      <Text
-        role="heading"
-        variant="title"
-        maxFontSizeMultiplier={maxFontScales.header}
-        numberOfLines={1}
-        style={styles.title}
-      >
+      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
       {actions}
@@ -56,7 +50,7 @@ export function Header({ title, actions, backIcon = 'back', onBack }: HeaderProp
           <Text
             role="heading"
             variant="subheading"
-            maxFontSizeMultiplier={maxFontScales.header}
+            maxFontSizeMultiplier={maxFontScales.title}
             numberOfLines={2}
           >
             {title}

@@ -38,7 +38,7 @@ export function SelectField({
         onPress={() => onPress()}
         style={[fieldStyles.field, styles.field, Boolean(error) && fieldStyles.invalid]}
       >
-        <Text numberOfLines={1} style={styles.value}>
+        <Text numberOfLines={2} style={styles.value}>
           {value}
         </Text>
         <Icon name={icon} size={20} color="textMuted" />

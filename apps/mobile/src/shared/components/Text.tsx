@@ -21,7 +21,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales.content}
+      maxFontSizeMultiplier={variant === 'title' ? maxFontScales.title : maxFontScales.content}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -11,6 +11,7 @@ export const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.background,
     },
     tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingTop: 9, paddingBottom: 6 },
+    label: { fontSize: 11 },
     indicator: {
       position: 'absolute',
       top: 0,

@@ -29,6 +29,6 @@ export const createStyles = ({ colors }: Theme) =>
     multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
     trailing: { paddingEnd: spacing.lg },
     passwordToggle: { marginEnd: spacing.xs },
-    footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    message: { flex: 1 },
+    footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+    message: { flexGrow: 1, flexBasis: 100 },
   });
