@@ -21,8 +21,8 @@ COPY apps/server/manage.py ./
 COPY apps/server/config config
 COPY apps/server/conclave conclave
 USER conclave
-EXPOSE 8000
+# It listens on 127.0.0.1:8000 unless UVICORN_HOST is set.
 # No access log: request paths can hold invite tokens.
-CMD ["uvicorn", "config.asgi:application", "--host=0.0.0.0", "--port=8000", "--lifespan=off", \
+CMD ["uvicorn", "config.asgi:application", "--lifespan=off", \
      "--no-access-log", "--log-level=warning", "--ws-per-message-deflate=false", \
      "--timeout-keep-alive=150", "--timeout-graceful-shutdown=8"]

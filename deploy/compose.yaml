@@ -1,3 +1,5 @@
+# Everything but the data stores uses the host's network. Docker's NAT would hide clients' addresses
+# from the proxy, and break TURN and SIP, whose messages carry addresses.
 name: conclave
 
 x-service: &service
@@ -10,22 +12,21 @@ x-application: &application
   build:
     context: ..
     dockerfile: deploy/Dockerfile
+  network_mode: host
   # Passes on the optional settings.
   env_file: .env
-  environment: &environment
+  environment:
     PUBLIC_URL: https://${DOMAIN:?}
     SECRET_KEY: ${SECRET_KEY:?}
     EMAIL_URL: ${EMAIL_URL:?}
-    INTERNAL_HOSTS: server,localhost
-    # The server's port is not published, so only this file's containers can set forwarding headers.
-    FORWARDED_ALLOW_IPS: '*'
-    DATABASE_URL: postgres://conclave:${POSTGRES_PASSWORD:?}@postgres:5432/conclave
-    REDIS_URL: redis://:${REDIS_PASSWORD:?}@redis:6379/0
-    S3_ENDPOINT_URL: http://storage:8333
+    INTERNAL_HOSTS: 127.0.0.1
+    DATABASE_URL: postgres://conclave:${POSTGRES_PASSWORD:?}@127.0.0.1:15432/conclave
+    REDIS_URL: redis://:${REDIS_PASSWORD:?}@127.0.0.1:16379/0
+    S3_ENDPOINT_URL: http://127.0.0.1:18333
     AWS_ACCESS_KEY_ID: conclave
     AWS_SECRET_ACCESS_KEY: ${S3_SECRET_KEY:?}
     RELAY_URL: wss://${DOMAIN:?}
-    RELAY_API_URL: http://relay:7880
+    RELAY_API_URL: http://127.0.0.1:7880
     RELAY_API_KEY: conclave
     RELAY_API_SECRET: ${RELAY_API_SECRET:?}
   cap_drop: [ALL]
@@ -37,12 +38,13 @@ x-application: &application
 services:
   proxy:
     <<: *service
-    image: caddy:2
+    image: caddy:2.11
+    network_mode: host
     environment:
       DOMAIN: ${DOMAIN:?}
       TLS: ${TLS:?}
       CONSOLE_NETWORKS: ${CONSOLE_NETWORKS:-0.0.0.0/0 ::/0}
-    ports: ['80:80', '443:443']
+      PROXY_BIND_IP: ${PROXY_BIND_IP:-[::]}
     volumes:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro
       - ./certificates:/certificates:ro
@@ -67,7 +69,7 @@ services:
   server:
     <<: *application
     healthcheck:
-      test: python -c "import urllib.request; urllib.request.urlopen('http://localhost:8000/ready')"
+      test: python -c "import urllib.request; urllib.request.urlopen('http://127.0.0.1:8000/ready')"
       interval: 30s
       timeout: 5s
 
@@ -87,28 +89,23 @@ services:
     <<: *application
     profiles: [sip]
     command: >-
-      python manage.py run_sip_gateway --address=${SIP_IP:-${RELAY_IP}} --domain=${SIP_DOMAIN:-}
-    # SIP messages carry the gateway's own address, so it cannot run behind Docker's NAT. It reaches
-    # the other services through the ports that they publish on loopback.
-    network_mode: host
-    environment:
-      <<: *environment
-      DATABASE_URL: postgres://conclave:${POSTGRES_PASSWORD:?}@127.0.0.1:15432/conclave
-      REDIS_URL: redis://:${REDIS_PASSWORD:?}@127.0.0.1:16379/0
-      RELAY_API_URL: http://127.0.0.1:7880
+      python manage.py run_sip_gateway --address=${SIP_IP:-${RELAY_BIND_IP:-${RELAY_IP}}}
+      --domain=${SIP_DOMAIN:-}
 
   relay:
     <<: *service
     image: livekit/livekit-server:v1.14.0
-    ports: ['127.0.0.1:7880:7880', '7881:7881', '7882:7882/udp', '3478:3478/udp']
+    network_mode: host
+    volumes: ['./certificates:/certificates:ro']
     depends_on: [redis]
     environment:
       LIVEKIT_CONFIG: |
         port: 7880
+        bind_addresses: [127.0.0.1]
         keys:
           conclave: "${RELAY_API_SECRET:?}"
         redis:
-          address: redis:6379
+          address: 127.0.0.1:16379
           password: "${REDIS_PASSWORD:?}"
           db: 1
         token_revocation:
@@ -118,6 +115,9 @@ services:
         rtc:
           node_ip: ${RELAY_IP:?}
           use_external_ip: false
+          # Every local address is advertised as node_ip, and the relay then keeps an arbitrary one.
+          ips:
+            includes: ["${RELAY_BIND_IP:-${RELAY_IP}}/32"]
           tcp_port: 7881
           udp_port: 7882
           # The built-in TURN server. Without an entry, clients are sent to public STUN hosts.
@@ -132,11 +132,17 @@ services:
             allow_pause: true
         turn:
           enabled: true
+          bind_addresses: ["${RELAY_BIND_IP:-${RELAY_IP}}"]
           udp_port: 3478
+          # Without TURN_DOMAIN the port is empty, which turns TLS off.
+          tls_port: ${TURN_DOMAIN:+443}
+          domain: "${TURN_DOMAIN:-}"
+          cert_file: /certificates/turn-certificate.pem
+          key_file: /certificates/turn-key.pem
           allow_restricted_peer_cidrs: ["${RELAY_IP:?}/32"]
         webhook:
           api_key: conclave
-          urls: ["http://server:8000/relay/webhook"]
+          urls: ["http://127.0.0.1:8000/relay/webhook"]
         logging:
           level: warn
 
@@ -163,10 +169,11 @@ services:
   storage:
     <<: *service
     image: chrislusf/seaweedfs:4.18
-    # The filer has no authentication, so everything but the S3 port listens on loopback.
+    ports: ['127.0.0.1:18333:8333']
+    # The filer has no authentication, so everything but the S3 port stays in the container.
     command: >-
       server -dir=/data -ip=127.0.0.1 -ip.bind=127.0.0.1 -master.volumeSizeLimitMB=1024
-      -volume.max=0 -s3 -s3.ip.bind=0.0.0.0 -s3.port.iceberg=0
+      -master.volumePreallocate=false -volume.max=0 -s3 -s3.ip.bind=0.0.0.0 -s3.port.iceberg=0
     environment:
       AWS_ACCESS_KEY_ID: conclave
       AWS_SECRET_ACCESS_KEY: ${S3_SECRET_KEY:?}
