@@ -59,15 +59,17 @@ async function main(): Promise<void> {
   }
 
   await mkdir(config.outputDirectory, { recursive: true });
+  console.log('Applying migrations…');
   await runCommand(createManageCommand(config, 'migrate'));
   console.log(await runCommand(createManageCommand(config, 'seed')));
   console.log(`Preview  ${config.previewUrl}`);
   console.log(`Phone    http://${config.host}:${config.ports.metro} (in a development build)`);
   console.log(`Server   ${config.serverUrl}`);
-  console.log(`Mail     ${getMailDirectory(config)}\n`);
+  console.log(`Console  ${config.serverUrl}/console/`);
+  console.log(`Mail     ${getMailDirectory(config)} (files; nothing is sent)\n`);
 
   const commands = [
-    createServerCommand(config, '--reload'),
+    createServerCommand(config, '--reload', '--no-access-log'),
     ...createBackgroundCommands(config),
     ...createBundlerCommands(config),
   ];

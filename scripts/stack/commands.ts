@@ -35,7 +35,7 @@ export function createServerCommand(config: StackConfig, ...extraArgs: string[])
   return { ...createPythonCommand(config, 'server', args), port: config.ports.server };
 }
 
-export function createWorkerCommand(config: StackConfig): Command {
+function createWorkerCommand(config: StackConfig): Command {
   return createPythonCommand(config, 'worker', [
     '-m',
     'celery',

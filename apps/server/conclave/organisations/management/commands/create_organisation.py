@@ -47,7 +47,7 @@ class Command(BaseCommand):
             administrator.full_clean(exclude=["password"])
             administrator.set_password(read_password())
         except ValidationError as error:
-            raise CommandError(str(error)) from error
+            raise CommandError(" ".join(error.messages)) from error
 
         organisation.save()
         administrator.organisation = organisation
