@@ -116,7 +116,7 @@ test('a deleted account is signed out and cannot sign in @acceptance-11', async 
 
   await getField(page, 'Type DELETE to confirm').fill('DELETE');
   await pressButton(page, 'Delete my account');
-  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+  await expect(page.getByText('This account has been deleted.')).toBeVisible();
   await submitSignIn(page, user);
 
   await expect(page.getByText('Wrong e-mail or password')).toBeVisible();

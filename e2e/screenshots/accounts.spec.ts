@@ -12,12 +12,15 @@ import {
 } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
+import { queryServerDatabase } from '../support/stack';
 
 test('consent and sign-in', async ({ openPhone }) => {
   const page = await openPhone();
   await page.goto('/');
   await expect(page.getByText('Welcome to Conclave')).toBeVisible();
   await captureScreen(page, 'auth-consent');
+  await pressButton(page, 'Decline');
+  await captureScreen(page, 'auth-consent-declined');
   await pressButton(page, 'Accept');
 
   await getField(page, 'Organisation code').fill(ORGANISATION_CODE);
@@ -52,6 +55,15 @@ test('joining an organisation', async ({ openPhone }) => {
   await pressButton(page, 'Confirm');
   await expect(page.getByText('Waiting for approval')).toBeVisible();
   await captureScreen(page, 'auth-pending-approval');
+
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'auth-sign-out');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Delete account');
+  await getField(page, 'Type DELETE to confirm').fill('DELETE');
+  await pressButton(page, 'Delete my account');
+  await expect(page.getByText('This account has been deleted.')).toBeVisible();
+  await captureScreen(page, 'auth-signed-out');
 });
 
 test('device keys', async ({ openPhone }) => {
@@ -64,6 +76,42 @@ test('device keys', async ({ openPhone }) => {
   await pressButton(page, 'Start fresh');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await captureScreen(page, 'settings-unconfirmed');
+
+  await openSettingsRow(page, 'Profile');
+  await captureScreen(page, 'settings-profile-unconfirmed');
+  await pressButton(page, 'Join an organisation');
+  await getField(page, 'Organisation code').fill('RIVERS-0000');
+  await pressButton(page, 'Ask to join');
+  await expect(page.getByText('can’t find that organisation')).toBeVisible();
+  await captureScreen(page, 'auth-join-organisation');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Change password');
+  await getField(page, 'Current password').fill('wrong password');
+  await getField(page, 'New password').fill('a brand new password');
+  await pressButton(page, 'Change password');
+  await expect(page.getByText('isn’t your current password')).toBeVisible();
+  await captureScreen(page, 'settings-change-password');
+});
+
+test('a device that an administrator revoked', async ({ openPhone }) => {
+  const { page, user } = await openSignedInPhone(
+    openPhone,
+    'Isabel Fernández de Córdoba y Villanueva',
+  );
+  await queryServerDatabase(
+    `INSERT INTO devices_device (id, user_id, installation_id, name, identity_public_key,
+       pq_public_key, push_token, last_seen, created_at, revoked_at, is_key_exposed)
+     VALUES (gen_random_uuid(), $1, gen_random_uuid(), 'iPhone 16', 'key', '', '', now(), now(),
+       now(), true)`,
+    [user.id],
+  );
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('still holds your keys')).toBeVisible();
+  await captureScreen(page, 'settings-exposed-key');
+
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'settings-exposed-device');
 });
 
 test('settings', async ({ openPhone }) => {

@@ -13,7 +13,7 @@ import {
   SubmitButton,
   Text,
 } from '@/shared/components';
-import { useApiForm, useAppServices, useToast } from '@/shared/hooks';
+import { useApiForm, useAppServices } from '@/shared/hooks';
 import { useStyles } from '@/theme';
 
 import { createStyles } from './styles/DeleteAccountScreen.styles';
@@ -34,14 +34,10 @@ export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation('settings');
   const styles = useStyles(createStyles);
   const { session } = useAppServices();
-  const { showToast } = useToast();
   const form = useApiForm({
     schema: deletionSchema,
     defaultValues: { confirmation: '' },
-    async onSubmit() {
-      await session.deleteAccount();
-      showToast(t('deleteAccount.done'));
-    },
+    onSubmit: () => session.deleteAccount(),
   });
   const isConfirmed = deletionSchema.safeParse(useWatch({ control: form.control })).success;
 

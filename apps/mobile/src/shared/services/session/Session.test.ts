@@ -163,6 +163,14 @@ describe('a rejected session', () => {
     expect(lifecycle.wipe).toHaveBeenCalledTimes(1);
   });
 
+  it('gives a deletion on another phone as the reason', async () => {
+    const { session } = await launchSignedIn();
+
+    await rejectSession(session, 'account_deleted');
+
+    expect(session.getSnapshot()).toMatchObject({ reason: 'account_deleted' });
+  });
+
   it('keeps the keys for the same account', async () => {
     const { session, signIn } = await launchSignedIn();
     await rejectSession(session);

@@ -101,13 +101,13 @@ export class Session {
   async signOut(): Promise<void> {
     const active = this.getActive();
     await allowOffline(active.services.api.account.signOut());
-    await this.wipe(active);
+    await this.wipe(active, null);
   }
 
   async deleteAccount(): Promise<void> {
     const active = this.getActive();
     await active.services.api.account.deleteAccount();
-    await this.wipe(active);
+    await this.wipe(active, 'account_deleted');
   }
 
   /** Completes a wipe that an error or the app's termination interrupted. Call it signed out. */
@@ -188,7 +188,8 @@ export class Session {
 
   private handleRejection(stored: StoredSession, code: string): Promise<void> {
     // Nobody can sign in to a deleted account again, so its local data would otherwise stay.
-    if (code === 'account_deleted' && this.active?.stored === stored) return this.wipe(this.active);
+    if (code === 'account_deleted' && this.active?.stored === stored)
+      return this.wipe(this.active, code);
     return this.transitions.run(() => this.close(stored, code));
   }
 
@@ -202,7 +203,7 @@ export class Session {
     await services.stop();
   }
 
-  private wipe(active: ActiveSession): Promise<void> {
+  private wipe(active: ActiveSession, reason: string | null): Promise<void> {
     const { stored, services } = active;
     active.pendingWipe ??= this.transitions.run(async () => {
       // The revocation closes the socket, whose 401 may have closed the session already.
@@ -215,7 +216,7 @@ export class Session {
         if (isOpen) await services.stop();
         await this.deleteLocalData(services);
       } finally {
-        await this.publishSignedOut(null);
+        await this.publishSignedOut(reason);
       }
     });
     return active.pendingWipe;
