@@ -97,6 +97,7 @@ test('signing out revokes the device and wipes its secrets', async ({ openPhone 
   const { page, user } = await openSignedInPhone(openPhone, 'Priya Nair');
 
   await openSettingsRow(page, 'Sign out');
+  await expect(page.getByText('Recovery backup is off')).toBeVisible();
   await pressButton(page, 'Erase and sign out');
 
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();

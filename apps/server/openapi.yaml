@@ -141,6 +141,18 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+    delete:
+      operationId: withdraw_membership_request
+      description: Withdraws a pending request. A member stays in their organisation.
+      tags:
+      - account
+      security:
+      - deviceToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /account/password:
     post:
       operationId: change_password

@@ -53,7 +53,7 @@ OPERATION_RULES = {
         SIGNED_IN,
         """
         change_password confirm_email delete_account get_account record_consent request_membership
-        send_email_confirmation_code sign_out update_account
+        send_email_confirmation_code sign_out update_account withdraw_membership_request
         """,
     ),
     **assign_rule(

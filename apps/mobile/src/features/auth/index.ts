@@ -1,5 +1,6 @@
 export { NameField, NewPasswordField } from './components/CredentialFields';
 export { useSignOut } from './hooks/useSignOut';
+export { useWithdrawRequest } from './hooks/useWithdrawRequest';
 export { accountSetupScreens, signedOutScreens, type AuthParamList } from './navigation';
 export { ConsentScreen } from './screens/ConsentScreen';
 export { DeviceKeysScreen } from './screens/DeviceKeysScreen';

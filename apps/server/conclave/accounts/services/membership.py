@@ -65,6 +65,12 @@ def decline_membership(*, user: User, actor: User) -> None:
     _close_request(user=user, actor=actor, action="membership.declined")
 
 
+@transaction.atomic
+def withdraw_membership_request(*, user: User) -> None:
+    if user.requested_organisation_id is not None:
+        _close_request(user=user, actor=user, action="membership.withdrawn")
+
+
 def confirm_email(*, user: User, code: str) -> None:
     if user.is_email_confirmed:
         return

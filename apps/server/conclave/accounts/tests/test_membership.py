@@ -82,6 +82,20 @@ def test_approved_applicant_can_use_the_api(api_client, user):
     assert api_client.get("/users").status_code == 200
 
 
+def test_withdrawn_request_gives_a_cloud_account_its_access_back(api_client):
+    api_client.delete("/account/membership")
+
+    assert api_client.get("/users").status_code == 200
+
+
+def test_withdrawal_does_not_remove_a_member(create_client, organisation):
+    client = create_client(DeviceFactory(user__organisation=organisation))
+
+    client.delete("/account/membership")
+
+    assert client.get("/account").json()["organisation"]["id"] == str(organisation.id)
+
+
 def test_confirmed_user_can_join_later(create_client, organisation):
     client = create_client(DeviceFactory(user__email="ben@agency.example"))
 

@@ -94,6 +94,12 @@ class MembershipView(OwnAccountAPIView):
         membership.request_membership(user=get_user(request), **data)
         return _create_account_response(request)
 
+    @extend_schema(operation_id="withdraw_membership_request", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        """Withdraws a pending request. A member stays in their organisation."""
+        membership.withdraw_membership_request(user=get_user(request))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
 
 class ConsentView(OwnAccountAPIView):
     @extend_schema(

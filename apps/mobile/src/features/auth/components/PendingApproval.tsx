@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, OfflineBanner, Screen } from '@/shared/components';
 import { useAccountServices, useAppServices, useIsOnline, useToast } from '@/shared/hooks';
 
+import { useWithdrawRequest } from '../hooks/useWithdrawRequest';
 import { LeaveActions } from './LeaveActions';
 
 export function PendingApproval({ organisationName }: { organisationName: string }): ReactNode {
@@ -13,6 +14,7 @@ export function PendingApproval({ organisationName }: { organisationName: string
   const { getAccount } = useAccountServices();
   const isOnline = useIsOnline();
   const { showToast, showError } = useToast();
+  const withdrawRequest = useWithdrawRequest();
   const { mutate, isPending } = useMutation({
     mutationFn: () => session.refreshAccount(),
     onSuccess() {
@@ -34,6 +36,12 @@ export function PendingApproval({ organisationName }: { organisationName: string
           label={t('membership.checkAgain')}
           isLoading={isPending}
           onPress={mutate}
+        />
+        <Button
+          variant="link"
+          size="small"
+          label={t('membership.withdraw')}
+          onPress={withdrawRequest}
         />
         <LeaveActions />
       </EmptyState>

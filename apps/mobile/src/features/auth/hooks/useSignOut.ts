@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppServices, useConfirm, useToast } from '@/shared/hooks';
 
 /** Returns a function that warns about the wipe, then signs out. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut({ isBackupOff = false } = {}): () => Promise<void> {
   const { t } = useTranslation('auth');
   const { session } = useAppServices();
   const confirm = useConfirm();
@@ -12,7 +12,7 @@ export function useSignOut(): () => Promise<void> {
   return async () => {
     const isConfirmed = await confirm({
       title: t('signOut.title'),
-      message: t('signOut.message'),
+      message: t(isBackupOff ? 'signOut.noBackupMessage' : 'signOut.message'),
       confirmLabel: t('signOut.confirm'),
       isDestructive: true,
     });

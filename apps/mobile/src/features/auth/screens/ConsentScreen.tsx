@@ -16,14 +16,15 @@ const HIGHLIGHTS = [
   { name: 'meet', icon: 'videocam-outline' },
 ] as const;
 
-// On a shorter screen the highlights would push Decline out of view.
-const MIN_HEIGHT_FOR_HIGHLIGHTS = 800;
+// On a shorter screen the highlights, or the logo and a banner, would push the buttons out of view.
+const TALL_SCREEN_HEIGHT = 800;
 
 export function ConsentScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
   const { session } = useAppServices();
   const { height, fontScale } = useWindowDimensions();
+  const isTallScreen = height / fontScale >= TALL_SCREEN_HEIGHT;
   const [hasDeclined, setHasDeclined] = useState(false);
   const acceptance = useMutation({ mutationFn: () => session.acceptTerms() });
 
@@ -44,12 +45,12 @@ export function ConsentScreen(): ReactNode {
   return (
     <FormScreen footer={footer}>
       <View style={styles.heading}>
-        <Logo />
+        {(isTallScreen || !hasDeclined) && <Logo />}
         <Text role="heading" variant="title" align="center">
           {t('consent.title')}
         </Text>
       </View>
-      {height / fontScale >= MIN_HEIGHT_FOR_HIGHLIGHTS && (
+      {isTallScreen && (
         <View style={styles.highlights}>
           {HIGHLIGHTS.map(({ name, icon }) => (
             <View key={name} style={styles.highlight}>

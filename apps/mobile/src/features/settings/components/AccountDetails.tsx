@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useWithdrawRequest } from '@/features/auth';
 import { ListRow, Tag } from '@/shared/components';
 import { useAccount, useAccountServices, useAppNavigation } from '@/shared/hooks';
 
@@ -8,6 +9,7 @@ function OrganisationRow(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
   const { organisation, requested_organisation: requestedOrganisation, role } = useAccount();
+  const withdrawRequest = useWithdrawRequest();
 
   if (organisation) {
     const roleTag = role === 'admin' && <Tag label={t('profile.administrator')} />;
@@ -26,6 +28,8 @@ function OrganisationRow(): ReactNode {
         icon="hourglass-outline"
         title={t('profile.pending')}
         subtitle={requestedOrganisation.name}
+        hasChevron
+        onPress={withdrawRequest}
       />
     );
   }

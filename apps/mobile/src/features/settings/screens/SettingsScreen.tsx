@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useSignOut } from '@/features/auth';
-import { ExposedKeyBanner, OwnDevicesRow, RecoveryBackupRow } from '@/features/backup';
+import { ExposedKeyBanner, OwnDevicesRow, RecoveryBackupRow, useBackups } from '@/features/backup';
 import { BlockedUsersRow } from '@/features/contacts';
 import { NotificationsRow } from '@/features/notifications';
 import { RoomDevicesRow } from '@/features/room-devices';
@@ -35,7 +35,8 @@ export function SettingsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const account = useAccount();
   const isOnline = useIsOnline();
-  const signOut = useSignOut();
+  const backups = useBackups();
+  const signOut = useSignOut({ isBackupOff: backups.isSuccess && !backups.data.current });
 
   return (
     <Screen header={<TabHeader title={t('title')} />}>

@@ -10,6 +10,7 @@ export interface AccountApi {
   sendEmailConfirmationCode(): Promise<void>;
   confirmEmail(code: string): Promise<Account>;
   requestMembership(organisationCode: string): Promise<Account>;
+  withdrawMembershipRequest(): Promise<void>;
   recordConsent(consent: Schemas['ConsentRequest']): Promise<void>;
   signOut(): Promise<void>;
 }
@@ -24,6 +25,7 @@ export function createAccountApi(http: AxiosInstance): AccountApi {
     confirmEmail: async (code) => (await http.post('/account/email-confirmation', { code })).data,
     requestMembership: async (organisationCode) =>
       (await http.post('/account/membership', { organisation_code: organisationCode })).data,
+    withdrawMembershipRequest: () => http.delete('/account/membership'),
     recordConsent: (consent) => http.post('/account/consents', consent),
     signOut: () => http.post('/auth/logout'),
   };
