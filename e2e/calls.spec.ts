@@ -121,6 +121,6 @@ test('a call 20 seconds into a voice recording keeps the draft', async ({ openPh
   await page.mouse.up();
   await pressButton(page, 'Decline');
 
-  await expect(page.getByText(atLeastTwentySeconds)).toBeVisible();
+  await expect(page.getByText(atLeastTwentySeconds).filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Send/ })).toBeVisible();
 });
