@@ -5,6 +5,7 @@ from __future__ import annotations
 import hashlib
 from typing import TYPE_CHECKING
 
+from django.core.cache import cache
 from rest_framework.throttling import AnonRateThrottle, ScopedRateThrottle, SimpleRateThrottle
 
 from conclave.common.text import normalise_email
@@ -17,6 +18,10 @@ if TYPE_CHECKING:
 def _create_cache_key(scope: str | None, email: str) -> str:
     email_hash = hashlib.sha256(normalise_email(email).encode(errors="replace")).hexdigest()
     return f"throttle_{scope}_{email_hash}"
+
+
+def clear_sign_in_attempts(*, email: str) -> None:
+    cache.delete(_create_cache_key("sign_in", email))
 
 
 class EmailRateThrottle(ScopedRateThrottle):

@@ -6,6 +6,7 @@ from conclave.accounts.services.codes import consume_code, create_invalid_code_e
 from conclave.accounts.services.membership import mark_email_confirmed
 from conclave.accounts.signals import password_changed
 from conclave.audit.services import record_event
+from conclave.common.throttles import clear_sign_in_attempts
 from conclave.devices.revocation import revoke_all_devices
 
 
@@ -26,6 +27,7 @@ def reset_password(*, email: str, code: str, password: str) -> None:
             revoke_all_devices(user=user, actor=user)
             mark_email_confirmed(user=user)
         set_password(user=user, password=password)
+    clear_sign_in_attempts(email=email)
 
 
 def change_password(*, user: User, current_password: str, password: str) -> None:

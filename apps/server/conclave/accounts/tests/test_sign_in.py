@@ -2,7 +2,7 @@ import pytest
 
 from conclave.accounts.models import User
 from conclave.accounts.tests.factories import UserFactory
-from conclave.accounts.tests.utils import post_registration, post_sign_in
+from conclave.accounts.tests.utils import get_mailed_code, post_registration, post_sign_in
 from conclave.audit.models import AuditEvent
 from conclave.common.tests.client import get_error_code
 from conclave.devices.models import MAX_DEVICES_PER_USER
@@ -91,6 +91,15 @@ def throttled_user(anonymous_client, user):
 
 def test_sign_in_is_throttled_per_account(anonymous_client, throttled_user):
     assert get_error_code(post_sign_in(anonymous_client, throttled_user.email)) == "throttled"
+
+
+def test_password_reset_ends_the_throttling(anonymous_client, throttled_user):
+    credentials = {"email": throttled_user.email, "password": "a brand new password"}
+    anonymous_client.post("/auth/password-reset/code", {"email": throttled_user.email})
+
+    anonymous_client.post("/auth/password-reset", {**credentials, "code": get_mailed_code()})
+
+    assert post_sign_in(anonymous_client, **credentials).status_code == 200
 
 
 def test_throttle_does_not_affect_a_colleague_at_the_same_address(anonymous_client, throttled_user):
