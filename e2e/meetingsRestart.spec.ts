@@ -47,12 +47,17 @@ async function createLiveMeeting() {
   return `${getInvitePath(meeting)}?server=${config.serverUrl}`;
 }
 
-async function joinAsGuest(openPhone: OpenPhone, invitePath: string, name: string) {
+async function openPreJoin(openPhone: OpenPhone, invitePath: string, name: string) {
   const page = await openPhone();
   await recordPeerConnections(page);
   await openSignedOut(page, invitePath);
   await getButton(page, 'Continue as a guest').click();
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
+  return page;
+}
+
+async function joinAsGuest(openPhone: OpenPhone, invitePath: string, name: string) {
+  const page = await openPreJoin(openPhone, invitePath, name);
   await submitPreJoin(page, AUDIO_ONLY);
   return page;
 }
@@ -75,4 +80,19 @@ test('a meeting survives a server restart and recovers from a relay restart', as
   ]);
   await expectConnected(listener, 90_000);
   await expectAudio(listener);
+});
+
+test('a relay that is down has a screen of its own, from which joining succeeds later', async ({
+  openPhone,
+}) => {
+  const guest = await openPreJoin(openPhone, await createLiveMeeting(), 'Guest A');
+  await stack.getProcess('relay').stop();
+
+  await getButton(guest, 'Join meeting').click();
+  await expect(guest.getByRole('heading', { name: 'Meeting service unavailable' })).toBeVisible();
+
+  await stack.restartProcess('relay');
+  await getButton(guest, 'Try again').click();
+  await submitPreJoin(guest, AUDIO_ONLY);
+  await expectConnected(guest);
 });

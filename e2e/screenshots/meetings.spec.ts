@@ -1,4 +1,5 @@
 import { createTestUser, openSignedOut } from '../support/accounts';
+import { selectPerson } from '../support/chat';
 import { test } from '../support/fixtures';
 import {
   closeSheet,
@@ -61,7 +62,8 @@ test('meeting list and scheduling', async ({ openPhone }) => {
   await captureWithText(page, 'Accra', 'meetings-time-zone');
   await getButton(page, 'Done').click();
   await getButton(page, /^Invitees,/).click();
-  await captureWithText(page, colleague.email, 'meetings-invitees');
+  await selectPerson(page, colleague.email);
+  await captureWithText(page, /share the link/, 'meetings-invitees');
   await page.goto(weekly.invite_url);
   await captureWithText(page, 'Open in Conclave', 'meetings-landing-page');
 });
