@@ -7,7 +7,7 @@ export interface PushToken {
 
 /** A remote push. It carries no content: the app fetches that from its own server. */
 export interface PushEvent {
-  type: 'message' | 'call';
+  type: 'message' | 'call' | 'reminder';
   id: string;
 }
 

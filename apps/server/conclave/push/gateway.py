@@ -6,7 +6,8 @@ from uuid import uuid4
 
 import httpx
 from django.conf import settings
-from django.utils import timezone
+from django.utils import timezone, translation
+from django.utils.translation import gettext
 
 from conclave.push.models import PushSubscription
 
@@ -20,20 +21,13 @@ REQUEST_TIMEOUT_SECONDS = 5
 
 
 def build_message_notification(subscription: PushSubscription) -> Notification:
-    return {
-        "platform": PLATFORM_CODES[subscription.platform],
-        "tokens": [subscription.device.push_token],
-        "priority": "high",
-        "title": APP_NAME,
-        "message": subscription.message_alert,
-        "sound": "default",
-        # The message's own id would reveal which devices share a conversation.
-        "data": {"type": "message", "id": str(uuid4())},
-    } | (
-        {"topic": settings.PUSH_IOS_BUNDLE_ID, "push_type": "alert", "collapse_id": "messages"}
-        if subscription.platform == PushSubscription.Platform.IOS
-        else {"android": {"notification": {"channel_id": "messages", "tag": "messages"}}}
-    )
+    return _build_alert(subscription, alert_type="message", text=subscription.message_alert)
+
+
+def build_reminder_notification(subscription: PushSubscription) -> Notification:
+    with translation.override(subscription.device.user.interface_language):
+        text = gettext("A meeting starts soon")
+    return _build_alert(subscription, alert_type="reminder", text=text)
 
 
 def build_call_notification(
@@ -90,3 +84,22 @@ def post_notifications(notifications: list[Notification]) -> None:
 def _build_android_delivery(subscription: PushSubscription, expires_at: datetime) -> Notification:
     ttl_seconds = max(0, int((expires_at - timezone.now()).total_seconds()))
     return {"tokens": [subscription.device.push_token], "android": {"ttl": f"{ttl_seconds}s"}}
+
+
+def _build_alert(subscription: PushSubscription, *, alert_type: str, text: str) -> Notification:
+    # An alert replaces the previous one of its type.
+    tag = f"{alert_type}s"
+    return {
+        "platform": PLATFORM_CODES[subscription.platform],
+        "tokens": [subscription.device.push_token],
+        "priority": "high",
+        "title": APP_NAME,
+        "message": text,
+        "sound": "default",
+        # The id of the message or meeting would reveal which devices share it.
+        "data": {"type": alert_type, "id": str(uuid4())},
+    } | (
+        {"topic": settings.PUSH_IOS_BUNDLE_ID, "push_type": "alert", "collapse_id": tag}
+        if subscription.platform == PushSubscription.Platform.IOS
+        else {"android": {"notification": {"channel_id": "messages", "tag": tag}}}
+    )

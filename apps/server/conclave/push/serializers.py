@@ -21,4 +21,6 @@ class PushSubscriptionSerializer(serializers.Serializer):
 
 
 class PushSkipSerializer(serializers.Serializer):
-    id = serializers.UUIDField(help_text="A message or call that the socket has delivered.")
+    id = serializers.UUIDField(
+        help_text="A message, call or reminder that the socket has delivered."
+    )

@@ -9,6 +9,7 @@ from conclave.accounts.models import User
 from conclave.calls.models import RING_TIMEOUT, Call
 from conclave.contacts.services import get_blocker_ids
 from conclave.devices.models import Device
+from conclave.meetings.models import Meeting
 from conclave.messaging.models import Membership, Message
 from conclave.push import gateway
 from conclave.push.models import PushSubscription
@@ -45,6 +46,16 @@ def push_message(message_id: UUID) -> None:
     )
     targets = _select_targets(subscriptions, sender_id=message.sender_id, event_id=message.id)
     gateway.post_notifications([gateway.build_message_notification(target) for target in targets])
+
+
+def push_reminder(meeting_id: UUID) -> None:
+    meeting = Meeting.objects.not_ended().filter(id=meeting_id).first()
+    if meeting is None:
+        return
+    user_ids = [meeting.host_id, *meeting.invitees.values_list("id", flat=True)]
+    subscriptions = PushSubscription.objects.filter(device__user_id__in=user_ids)
+    targets = _select_targets(subscriptions, sender_id=meeting.host_id, event_id=meeting.id)
+    gateway.post_notifications([gateway.build_reminder_notification(target) for target in targets])
 
 
 def push_call(call_id: UUID) -> None:
@@ -88,7 +99,7 @@ def _select_targets(
         subscriptions.exclude(device__user_id__in=get_blocker_ids(user_id=sender_id))
         .exclude(device__push_token="")
         .filter(device__revoked_at=None, device__user__status=User.Status.ACTIVE)
-        .select_related("device")
+        .select_related("device__user")
     )
     candidates_by_key = {_get_skip_key(each.device_id, event_id): each for each in candidates}
     skipped_keys = cache.get_many(candidates_by_key)

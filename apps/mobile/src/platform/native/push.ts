@@ -9,7 +9,7 @@ const CHANNEL_ID = 'messages';
 // An alert that FCM displayed has no data. Its identifier holds the tag that the server set.
 const ANDROID_ALERT_PATTERN = /[?&]tag=messages&/;
 
-const pushEventSchema = z.object({ type: z.enum(['message', 'call']), id: z.string() });
+const pushEventSchema = z.object({ type: z.enum(['message', 'call', 'reminder']), id: z.string() });
 
 let tokenSubscription: Notifications.EventSubscription | undefined;
 

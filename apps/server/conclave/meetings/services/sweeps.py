@@ -11,6 +11,7 @@ from conclave.meetings.selectors import lock_meetings
 from conclave.meetings.services.invitations import mail_reminder
 from conclave.meetings.services.lifecycle import end_meeting, reset_meeting
 from conclave.meetings.services.presence import synchronise_presence
+from conclave.push.tasks import queue_reminder_push
 
 REMINDER_LEAD_TIME = timedelta(minutes=10)
 # How long after its planned end a meeting that nobody started can still be started.
@@ -29,6 +30,7 @@ def send_due_reminders() -> None:
         meeting.save(update_fields=["is_reminder_pending"])
         recipients = [meeting.host, *meeting.invitees.all()]
         MEETING_REMINDER.publish(recipient_ids=[user.id for user in recipients], data=meeting)
+        queue_reminder_push(meeting)
         mail_reminder(meeting=meeting, recipients=recipients)
 
 

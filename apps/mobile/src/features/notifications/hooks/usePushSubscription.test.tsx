@@ -50,12 +50,15 @@ it('sends the token and the alert preferences to the server', async () => {
   });
 });
 
-it.each(['message.new', 'call.ring'])('skips the push for a received %s', async (eventType) => {
-  const { realtime } = await renderSubscriber({ hasGateway: true });
-  await waitFor(() => expect(realtime.on).toHaveBeenCalled());
-  const [, handleEvent] = realtime.on.mock.calls.find(([type]) => type === eventType);
+it.each(['message.new', 'call.ring', 'meeting.reminder'])(
+  'skips the push for a received %s',
+  async (eventType) => {
+    const { realtime } = await renderSubscriber({ hasGateway: true });
+    await waitFor(() => expect(realtime.on).toHaveBeenCalled());
+    const [, handleEvent] = realtime.on.mock.calls.find(([type]) => type === eventType);
 
-  handleEvent({ id: 'event-1' });
+    handleEvent({ id: 'event-1' });
 
-  expect(realtime.send).toHaveBeenCalledWith('push.skip', { id: 'event-1' });
-});
+    expect(realtime.send).toHaveBeenCalledWith('push.skip', { id: 'event-1' });
+  },
+);

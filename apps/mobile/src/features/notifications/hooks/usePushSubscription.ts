@@ -70,6 +70,7 @@ export function usePushSubscription(): void {
       realtime.on('ready', saveSubscription),
       realtime.on('message.new', skipPush),
       realtime.on('call.ring', skipPush),
+      realtime.on('meeting.reminder', skipPush),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [api, messageAlert, mutedConversationIds, realtime, token, voipToken]);
