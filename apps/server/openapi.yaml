@@ -5272,7 +5272,7 @@ components:
         id:
           type: string
           format: uuid
-          description: A message or call that the socket has delivered.
+          description: A message, call or reminder that the socket has delivered.
       required:
       - id
     PushStatus:
