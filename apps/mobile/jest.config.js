@@ -24,17 +24,6 @@ function createPlatformProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          caller: { name: 'metro', bundler: 'jest', platform },
-          configFile: false,
-          // Each test file loads its modules anew, so it should load only those that it uses.
-          presets: [['babel-preset-expo', { lazyImports: true }]],
-        },
-      ],
-    },
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
     testPathIgnorePatterns: ['/node_modules/', PLATFORM_INDEPENDENT_TESTS],
   };
