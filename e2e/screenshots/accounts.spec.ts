@@ -1,5 +1,6 @@
 import {
   createTestEmail,
+  createTestUser,
   enterMailedCode,
   getField,
   openSettingsRow,
@@ -92,6 +93,33 @@ test('device keys', async ({ openPhone }) => {
   await pressButton(page, 'Change password');
   await expect(page.getByText('isn’t your current password')).toBeVisible();
   await captureScreen(page, 'settings-change-password');
+});
+
+test('device keys that cannot load', async ({ openPhone }) => {
+  const page = await openPhone();
+  await openSignedOut(page);
+  // The request stays unanswered.
+  await page.route('**/backups', () => {});
+  await submitSignIn(page, await createTestUser('Ana Lima'));
+  await expect(page.getByText('Set up this phone')).toBeVisible();
+  await captureScreen(page, 'auth-device-keys-loading');
+
+  await page.context().setOffline(true);
+  await page.unrouteAll();
+  await expect(page.getByText('Can’t reach the server')).toBeVisible();
+  await captureScreen(page, 'auth-device-keys-offline');
+});
+
+test('a sent setup request', async ({ openPhone }) => {
+  const page = await openPhone();
+  await openSignedOut(page);
+  await pressButton(page, 'Request organisation setup');
+  await getField(page, 'Organisation name').fill('Border Health Board');
+  await getField(page, 'Your name').fill('Ana Lima');
+  await getField(page, 'E-mail').fill('ana.lima@health.example');
+  await pressButton(page, 'Send request');
+  await expect(page.getByText('Request sent')).toBeVisible();
+  await captureScreen(page, 'auth-setup-request-sent');
 });
 
 test('a device that an administrator revoked', async ({ openPhone }) => {
