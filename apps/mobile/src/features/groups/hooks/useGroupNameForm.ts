@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useApiForm, useDiscardGuard, type ApiForm } from '@/shared/hooks';
+import { countGraphemes } from '@/shared/utils';
 import { MAX_GROUP_NAME_LENGTH } from '@/shared/utils/messageLimits';
 
 export function useGroupNameForm(
@@ -15,7 +16,10 @@ export function useGroupNameForm(
         .string()
         .trim()
         .min(1, t('nameRequired'))
-        .max(MAX_GROUP_NAME_LENGTH, t('nameTooLong', { maxLength: MAX_GROUP_NAME_LENGTH })),
+        .refine(
+          (name) => countGraphemes(name) <= MAX_GROUP_NAME_LENGTH,
+          t('nameTooLong', { maxLength: MAX_GROUP_NAME_LENGTH }),
+        ),
     }),
     defaultValues: { name: initialName },
     onSubmit: ({ name }) => onSubmit(name),

@@ -1,4 +1,4 @@
-import { MAX_GROUP_MEMBER_COUNT, MAX_GROUP_NAME_LENGTH } from '@/shared/utils/messageLimits';
+import { MAX_GROUP_MEMBER_COUNT } from '@/shared/utils/messageLimits';
 
 import { hasErrorCode } from '../../api/ApiError';
 import { deriveGroupId } from '../../crypto/conversationIds';
@@ -14,6 +14,7 @@ import type { GroupCommands } from '../types';
 import {
   findSuccessor,
   groupNameSchema,
+  MAX_GROUP_NAME_UNIT_COUNT,
   signRosterChange,
   type MemberKey,
   type RosterChange,
@@ -26,7 +27,7 @@ function parseGroupName(input: string): string {
   if (groupNameSchema.safeParse(name).success) return name;
   throw new MessagingError(
     'invalid_group_name',
-    `name must have 1..${MAX_GROUP_NAME_LENGTH} characters, got ${name.length}`,
+    `name must have 1..${MAX_GROUP_NAME_UNIT_COUNT} UTF-16 units, got ${name.length}`,
   );
 }
 

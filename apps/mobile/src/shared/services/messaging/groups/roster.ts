@@ -24,7 +24,9 @@ import { decodeJson, encodeJson } from '../payloads';
 
 const SIGNATURE_LABEL = 'v1/roster';
 
-export const groupNameSchema = z.string().min(1).max(MAX_GROUP_NAME_LENGTH);
+// In UTF-16 units, so that phones with different Unicode versions accept the same entries.
+export const MAX_GROUP_NAME_UNIT_COUNT = 16 * MAX_GROUP_NAME_LENGTH;
+export const groupNameSchema = z.string().min(1).max(MAX_GROUP_NAME_UNIT_COUNT);
 const memberKeySchema = z.object({ userId: z.uuid(), keyHash: z.base64().length(64) });
 const memberKeysSchema = z.array(memberKeySchema).max(MAX_GROUP_MEMBER_COUNT);
 
