@@ -20,6 +20,6 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.full,
       backgroundColor: colors.border,
     },
-    title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+    title: { paddingHorizontal: spacing.lg, marginBottom: spacing.md },
     padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
   });
