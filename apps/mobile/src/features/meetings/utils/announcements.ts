@@ -12,7 +12,7 @@ interface RoomChange {
   isMinimised: boolean;
 }
 
-/** Returns the text for the most important change that somebody else made, or `null`. */
+/** Returns the text for the most important change that another participant made, or `null`. */
 export function findAnnouncement({
   before,
   after,
