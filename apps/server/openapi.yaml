@@ -2556,11 +2556,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Participant'
+        connected_count:
+          type: integer
         relay:
           allOf:
           - $ref: '#/components/schemas/RelayCredentials'
           nullable: true
       required:
+      - connected_count
       - meeting
       - participant
       - relay

@@ -85,6 +85,7 @@ export function createTestAttendance(
     participant: createTestParticipant(),
     meeting: createTestMeeting(),
     roster: [],
+    connected_count: 0,
     relay: RELAY_CREDENTIALS,
     ...overrides,
   };

@@ -214,6 +214,10 @@ class Participant(models.Model):
         return self.user.display_name if self.user else self.guest_name
 
     @property
+    def is_connected(self) -> bool:
+        return self.state == self.State.ADMITTED and self.relay_session_id != ""
+
+    @property
     def recipient_id(self) -> uuid.UUID:
         """The id to which realtime events for this participant are addressed."""
         return self.device_id or self.id

@@ -2,8 +2,15 @@ import { atom } from 'jotai';
 
 import type { StageView } from './utils/stagePages';
 
-/** The area of the window that the room screen leaves for video; `null` while it is not shown. */
-export const stageFrameAtom = atom<{ top: number; height: number } | null>(null);
+interface StageFrame {
+  top: number;
+  height: number;
+  /** The video appears over Pre-join, just before the room screen replaces it. */
+  isOverPreJoin: boolean;
+}
+
+/** The area of the window that the focused screen leaves for video, if any. */
+export const stageFrameAtom = atom<StageFrame | null>(null);
 
 export const stageViewAtom = atom<StageView>('grid');
 

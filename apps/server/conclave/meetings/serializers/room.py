@@ -83,6 +83,7 @@ class AttendanceSerializer(serializers.Serializer):
     participant = ParticipantSerializer()
     meeting = LiveMeetingSerializer(allow_null=True)
     roster = ParticipantSerializer(many=True)
+    connected_count = serializers.IntegerField()
     relay = RelayCredentialsSerializer(allow_null=True)
 
 

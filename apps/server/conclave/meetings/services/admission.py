@@ -1,6 +1,6 @@
 """Who enters a meeting. A relay token is issued here only, and only after admission."""
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -39,8 +39,16 @@ class RelayCredentials:
 class Attendance:
     participant: Participant
     meeting: Meeting | None = None
-    roster: Iterable[Participant] = ()
+    roster: Sequence[Participant] = ()
     relay: RelayCredentials | None = None
+
+    @property
+    def connected_participants(self) -> list[Participant]:
+        return [participant for participant in self.roster if participant.is_connected]
+
+    @property
+    def connected_count(self) -> int:
+        return len(self.connected_participants)
 
 
 @transaction.atomic
@@ -84,14 +92,14 @@ def join_as_guest(
 
 @transaction.atomic
 def reconnect_participant(participant: Participant) -> Attendance:
-    return _connect_participant(lock_participant(participant))
+    return _connect_participant(lock_participant(participant), is_reconnection=True)
 
 
 def get_attendance(participant: Participant) -> Attendance:
     meeting = require_not_ended(participant.meeting)
     if participant.state != Participant.State.ADMITTED:
         return Attendance(participant)
-    return Attendance(participant, meeting, get_roster(meeting=meeting, viewer=participant))
+    return Attendance(participant, meeting, list(get_roster(meeting=meeting, viewer=participant)))
 
 
 @transaction.atomic
@@ -152,16 +160,15 @@ def _complete_join(participant: Participant, request: JoinRequest) -> Attendance
     participant.spoken_lang = request.spoken_lang or participant.spoken_lang
     participant.is_hand_raised = False
     save_participant(participant)
-    is_occupied = Participant.objects.connected().filter(meeting=participant.meeting).exists()
-    return _connect_participant(participant, is_room_open=is_occupied)
+    return _connect_participant(participant, is_reconnection=False)
 
 
-def _connect_participant(participant: Participant, *, is_room_open: bool = False) -> Attendance:
+def _connect_participant(participant: Participant, *, is_reconnection: bool) -> Attendance:
     attendance = get_attendance(participant)
     if meeting := attendance.meeting:
-        _require_capacity(participant)
+        _require_capacity(participant, attendance.connected_participants)
         # Every reconnection creates it, since a relay that restarted has lost its rooms.
-        if not is_room_open:
+        if is_reconnection or attendance.connected_count == 0:
             relay.create_room(
                 room_name=meeting.room_name, max_participant_count=MAX_PARTICIPANT_COUNT
             )
@@ -175,12 +182,13 @@ def _connect_participant(participant: Participant, *, is_room_open: bool = False
     return attendance
 
 
-def _require_capacity(participant: Participant) -> None:
+def _require_capacity(participant: Participant, connected_participants: list[Participant]) -> None:
     """One connection is reserved for the host."""
     host_id = participant.meeting.host_id
     if participant.user_id == host_id:
         return
-    connected = Participant.objects.connected().filter(meeting_id=participant.meeting_id)
-    other_count = connected.exclude(id=participant.id).exclude(user_id=host_id).count()
+    other_count = sum(
+        other != participant and other.user_id != host_id for other in connected_participants
+    )
     if other_count >= MAX_PARTICIPANT_COUNT - 1:
         raise exceptions.MeetingFull

@@ -64,8 +64,7 @@ export const PreJoinForm = memo(function PreJoinForm({
   const media = usePreviewMedia();
   const form = useJoinForm({ address, preview, previewMedia: media }, onRefusal);
   const name = useWatch({ control: form.control, name: 'guest_name' });
-  // The meeting's video appears over this screen, just before the room replaces it.
-  useReportStageFrame();
+  useReportStageFrame({ isOverPreJoin: true });
 
   const header = (
     <>

@@ -44,14 +44,13 @@ export function StageWindow({ session }: { session: MeetingSession }): ReactNode
   const closeReason = snapshot.status === 'closed' ? snapshot.reason : null;
   useEffect(() => {
     // The room screen explains the reason itself.
-    if (!closeReason || navigation.getState().routes.some(({ name }) => name === 'MeetingRoom'))
-      return;
+    if (!closeReason || frame?.isOverPreJoin) return;
+    if (navigation.getState().routes.some(({ name }) => name === 'MeetingRoom')) return;
     if (closeReason !== 'left') showToast(t(`outcomes.${closeReason}`));
     void meetings.leaveMeeting();
-  }, [closeReason, meetings, navigation, showToast, t]);
+  }, [closeReason, frame, meetings, navigation, showToast, t]);
 
   const dragGesture = Gesture.Pan()
-    .enabled(!frame)
     .runOnJS(true)
     .onChange(({ changeX, changeY }) =>
       setPosition(({ top, end }) => ({
@@ -74,30 +73,38 @@ export function StageWindow({ session }: { session: MeetingSession }): ReactNode
     : MINIMISED_SIZE;
   const placement = frame ? { top: frame.top, end: spacing.sm } : position;
   return (
-    <GestureDetector gesture={dragGesture}>
-      <View
-        style={[
-          styles.window,
-          size,
-          placement,
-          !frame && styles.minimised,
-          closeReason && styles.hidden,
-        ]}
-      >
-        <View style={styles.surface} aria-hidden>
-          <Surface />
-        </View>
-        {snapshot.status !== 'closed' && (
-          <Stage session={session} snapshot={snapshot} size={size} isMinimised={!frame} />
-        )}
-        {!frame && !closeReason && (
-          <Touchable
-            aria-label={t('room.return')}
-            onPress={() => navigation.navigate('MeetingRoom', undefined, { pop: true })}
-            style={styles.returnButton}
-          />
-        )}
+    <View
+      style={[
+        styles.window,
+        size,
+        placement,
+        !frame && styles.minimised,
+        closeReason && styles.hidden,
+      ]}
+    >
+      <View style={styles.surface} aria-hidden>
+        <Surface />
       </View>
-    </GestureDetector>
+      {snapshot.status !== 'closed' && (
+        <Stage
+          session={session}
+          snapshot={snapshot}
+          size={size}
+          isMinimised={!frame}
+          isVideoOnly={frame?.isOverPreJoin}
+        />
+      )}
+      {!frame && !closeReason && (
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.dragArea}>
+            <Touchable
+              aria-label={t('room.return')}
+              onPress={() => navigation.navigate('MeetingRoom', undefined, { pop: true })}
+              style={styles.returnButton}
+            />
+          </View>
+        </GestureDetector>
+      )}
+    </View>
   );
 }

@@ -30,8 +30,6 @@ const REFUSAL_CODES = [
   'participant_removed',
   'relay_unavailable',
 ];
-// The video starts over this screen first: rendering the room's controls would delay it.
-const ROOM_NAVIGATION_DELAY_MS = 150;
 const JOIN_ROUTE_NAMES = ['JoinMeeting', 'PreJoin', 'MeetingRoom', 'MeetingChat'];
 
 const joinSchema = z.object({
@@ -94,7 +92,6 @@ export function useJoinForm(
           return onRefusal(error);
         throw error;
       }
-      await new Promise((resolve) => setTimeout(resolve, ROOM_NAVIGATION_DELAY_MS));
       // The user can close the screen while the request is in flight.
       if (!navigation.isFocused()) return meetings.leaveMeeting();
       navigation.dispatch(({ routes }) => {

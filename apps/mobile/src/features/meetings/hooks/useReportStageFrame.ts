@@ -13,7 +13,9 @@ const ESTIMATED_TOOLBAR_HEIGHT = 72;
  * Returns the layout handler of the view over which the meeting's video is drawn. Until it is
  * called, the video is drawn between the estimated header and toolbar of the room.
  */
-export function useReportStageFrame(): (event: LayoutChangeEvent) => void {
+export function useReportStageFrame({ isOverPreJoin = false } = {}): (
+  event: LayoutChangeEvent,
+) => void {
   const setStageFrame = useSetAtom(stageFrameAtom);
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -23,9 +25,9 @@ export function useReportStageFrame(): (event: LayoutChangeEvent) => void {
 
   useFocusEffect(
     useCallback(() => {
-      setStageFrame(frame);
+      setStageFrame({ ...frame, isOverPreJoin });
       return () => setStageFrame(null);
-    }, [frame, setStageFrame]),
+    }, [frame, isOverPreJoin, setStageFrame]),
   );
   return ({ nativeEvent: { layout } }) => {
     // A screen that is covered by another reports no height.

@@ -28,7 +28,7 @@ export interface StageTile extends StageSlot {
   video: VideoTile;
 }
 
-interface StageLayout {
+export interface StageLayout {
   tiles: StageTile[];
   pageIndex: number;
   pageCount: number;

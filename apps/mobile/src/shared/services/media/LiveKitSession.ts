@@ -13,7 +13,7 @@ import { LocalMedia } from './LocalMedia';
 import type { MediaSession } from './MediaSession';
 import { describeParticipants } from './participants';
 import { QualityMonitor } from './QualityMonitor';
-import { hasDecodedFrame, waitForVideo } from './remoteVideo';
+import { waitForFirstFrame } from './remoteVideo';
 import { CONNECTION_STATES, DISCONNECTION_REASONS, STATE_EVENTS } from './roomStates';
 import { TRACK_SOURCES, updateSubscriptions, type SubscriptionRules } from './subscriptions';
 import { GRID_PAGE_SIZE } from './tileLayout';
@@ -108,7 +108,7 @@ export class LiveKitSession implements MediaSession {
   getAudioTracks(): Track[] {
     return [...this.room.remoteParticipants.values()]
       .flatMap((participant) => [...participant.audioTrackPublications.values()])
-      .flatMap((publication) => publication.track ?? []);
+      .flatMap(({ track, isDesired }) => (track && isDesired ? [track] : []));
   }
 
   async execute(command: MediaCommand): Promise<void> {
@@ -163,17 +163,18 @@ export class LiveKitSession implements MediaSession {
   }
 
   private async connect(command: Extract<MediaCommand, { type: 'connect' }>): Promise<void> {
+    // An encrypted room must check each track before it subscribes.
+    const autoSubscribe = command.autoSubscribe === true && !this.cryptor;
     if (this.cryptor) await this.room.setE2EEEnabled(true);
     this.isAwaitingVideo = true;
     try {
-      await this.room.connect(command.url, command.token, { autoSubscribe: false });
-      await waitForVideo(this.room, ({ isSubscribed }) => isSubscribed);
+      await this.room.connect(command.url, command.token, { autoSubscribe });
+      // Publishing competes with the first keyframe for the processor and the network.
+      await waitForFirstFrame(this.room);
     } finally {
       this.isAwaitingVideo = false;
       this.refresh();
     }
-    // Publishing competes with the first keyframe for the processor and the network.
-    await waitForVideo(this.room, hasDecodedFrame);
     await this.localMedia.publishTracks();
   }
 

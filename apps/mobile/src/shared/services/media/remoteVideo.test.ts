@@ -1,6 +1,6 @@
 import type { Room } from 'livekit-client';
 
-import { hasDecodedFrame, VIDEO_WAIT_TIMEOUT_MS, waitForVideo } from './remoteVideo';
+import { FIRST_FRAME_TIMEOUT_MS, waitForFirstFrame } from './remoteVideo';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -16,7 +16,7 @@ async function isResolvedAfter(elapsedMs: number, publication: object) {
   };
   const room = { remoteParticipants: new Map([['remote', participant]]) } as unknown as Room;
   const onResolve = jest.fn();
-  void waitForVideo(room, hasDecodedFrame).then(onResolve);
+  void waitForFirstFrame(room).then(onResolve);
   await jest.advanceTimersByTimeAsync(elapsedMs);
   return onResolve.mock.calls.length > 0;
 }
@@ -24,17 +24,17 @@ async function isResolvedAfter(elapsedMs: number, publication: object) {
 it('resolves before the timeout once a frame is decoded', async () => {
   const publication = { videoTrack: createVideoTrack(1) };
 
-  expect(await isResolvedAfter(VIDEO_WAIT_TIMEOUT_MS / 2, publication)).toBe(true);
+  expect(await isResolvedAfter(FIRST_FRAME_TIMEOUT_MS / 2, publication)).toBe(true);
 });
 
 it('waits while no frame is decoded', async () => {
   const publication = { videoTrack: createVideoTrack(0) };
 
-  expect(await isResolvedAfter(VIDEO_WAIT_TIMEOUT_MS / 2, publication)).toBe(false);
+  expect(await isResolvedAfter(FIRST_FRAME_TIMEOUT_MS / 2, publication)).toBe(false);
 });
 
 it('resolves at the timeout if the track never arrives', async () => {
-  expect(await isResolvedAfter(VIDEO_WAIT_TIMEOUT_MS, {})).toBe(true);
+  expect(await isResolvedAfter(FIRST_FRAME_TIMEOUT_MS, {})).toBe(true);
 });
 
 it.each([{ isMuted: true }, { isDesired: false }])(

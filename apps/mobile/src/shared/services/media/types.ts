@@ -59,7 +59,7 @@ export interface QualityReport {
 }
 
 export interface MediaSnapshot {
-  /** `connecting` lasts until the first requested video track has arrived, if it is prompt. */
+  /** `connecting` includes a short wait for the first remote video frame. */
   connection: 'disconnected' | 'connecting' | 'connected' | 'reconnecting';
   microphone: CaptureStatus;
   camera: CaptureStatus;
@@ -84,7 +84,8 @@ export const INITIAL_MEDIA_SNAPSHOT: MediaSnapshot = {
 export const FRAME_KEY_INDEX_COUNT = 16;
 
 export type MediaCommand =
-  | { type: 'connect'; url: string; token: string }
+  /** With `autoSubscribe` the relay sends every track unasked, which saves a round trip. */
+  | { type: 'connect'; url: string; token: string; autoSubscribe?: boolean }
   | { type: 'setMicrophone'; isEnabled: boolean }
   | { type: 'setCamera'; isEnabled: boolean }
   | { type: 'flipCamera' }

@@ -72,7 +72,7 @@ export class MeetingService extends SnapshotStore<MeetingSession | null> {
     const { address, preview, previewMedia } = options;
     const account = this.getAccount(address);
     await this.leaveMeeting();
-    const { attendance, release, ...clients } = await this.requestAccess(account, options);
+    const { attendance, guestSocket, ...clients } = await this.requestAccess(account, options);
 
     this.platform.mediaAudio.startSession(options.notification).catch(logMediaFailure);
     const media = preview.e2ee ? await this.createHighSecurityMedia(previewMedia) : previewMedia;
@@ -91,19 +91,17 @@ export class MeetingService extends SnapshotStore<MeetingSession | null> {
     session.subscribe(() => {
       if (session.getSnapshot().status !== 'closed') return;
       unsubscribeFromAccount();
-      release?.();
+      guestSocket?.stop();
       this.teardown = media.session
         .close()
         .finally(() => this.platform.mediaAudio.stopSession())
         .catch(logMediaFailure);
     });
     session.start();
-    // Rendering the meeting blocks the thread of the relay handshake, so it comes second. A
-    // high-security session runs in a WebView, which starts only once it is rendered.
-    if (!preview.e2ee) {
-      await session.waitUntil(({ status }) => status !== 'connecting', MAX_HANDSHAKE_WAIT_MS);
-    }
-    this.setSnapshot(session);
+    // A high-security session runs in a WebView, which starts only once it is rendered.
+    if (preview.e2ee) this.setSnapshot(session);
+    else await this.publishDuringHandshake(session);
+    if (session.getSnapshot().status !== 'closed') guestSocket?.start();
   }
 
   /** Leaves the current meeting, if any, and resolves once the camera and microphone are free. */
@@ -112,6 +110,19 @@ export class MeetingService extends SnapshotStore<MeetingSession | null> {
     session?.leave();
     await this.teardown;
     if (session && this.getSnapshot() === session) this.setSnapshot(null);
+  }
+
+  /**
+   * Rendering blocks the thread of the relay handshake. So the session is published, which renders
+   * its video, once the relay has answered, and the caller renders the controls once it connects.
+   */
+  private async publishDuringHandshake(session: MeetingSession): Promise<void> {
+    await session.waitUntil(
+      (snapshot) => snapshot.status !== 'connecting' || snapshot.attendees.length > 1,
+      MAX_HANDSHAKE_WAIT_MS,
+    );
+    this.setSnapshot(session);
+    await session.waitUntil(({ status }) => status !== 'connecting', MAX_HANDSHAKE_WAIT_MS);
   }
 
   private async requestAccess(

@@ -33,9 +33,16 @@ it('connects with the token of the join response, without a second request', asy
   expect(media.execute).toHaveBeenCalledWith({
     type: 'connect',
     ...RELAY_CREDENTIALS,
+    autoSubscribe: true,
   });
   expect(http.post).toHaveBeenCalledTimes(1);
   expect(session.getSnapshot().status).toBe('connected');
+});
+
+it('selects its own tracks in a room with more than one page of video', async () => {
+  const { media } = await joinMeeting(createTestAttendance({ connected_count: 6 }));
+
+  expect(media.execute).toHaveBeenCalledWith(expect.objectContaining({ autoSubscribe: false }));
 });
 
 it('shows the meeting only after the relay handshake', async () => {

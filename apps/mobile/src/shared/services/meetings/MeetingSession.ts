@@ -5,7 +5,7 @@ import type { MediaHandle } from '@/platform/mediaEngine';
 import type { Schemas } from '../api';
 import { createMeetingsApi, type MeetingsApi } from '../api/meetings';
 import { createSpeechApi } from '../api/speech';
-import { watchQuality, type DisconnectionReason } from '../media';
+import { GRID_PAGE_SIZE, watchQuality, type DisconnectionReason } from '../media';
 import type { RealtimeClient } from '../realtime';
 import { MeetingChat, type MeetingChatMessage } from './MeetingChat';
 import { MeetingSpeech } from './MeetingSpeech';
@@ -120,7 +120,9 @@ export class MeetingSession extends SnapshotStore<MeetingSnapshot> {
       this.api.reportQuality(this.meetingId, report).catch(this.closeIfRefused);
     });
     this.publishSnapshot();
-    if (this.attendance.relay) void this.connector.connect(this.attendance.relay);
+    const { relay, connected_count } = this.attendance;
+    const autoSubscribe = connected_count < GRID_PAGE_SIZE;
+    if (relay) void this.connector.connect({ ...relay, autoSubscribe });
   }
 
   leave(): void {

@@ -9,7 +9,7 @@ const FIRST_CONNECTION_ATTEMPT_COUNT = 2;
 const MAX_RETRY_DELAY_MS = 3000;
 const REFUSAL_CODES = ['meeting_ended', 'meeting_cancelled', 'meeting_full'] as const;
 
-type RelayCredentials = Schemas['RelayCredentials'];
+type RelayCredentials = Schemas['RelayCredentials'] & { autoSubscribe?: boolean };
 
 interface RelayConnectorOptions {
   media: MediaSession;

@@ -14,7 +14,8 @@ interface StoredGuestSession {
 
 export interface MeetingAccess extends Pick<MeetingContext, 'http' | 'realtime'> {
   attendance: Schemas['Attendance'];
-  release?: () => void;
+  /** A guest's own `realtime`, which the caller starts and stops. */
+  guestSocket?: Pick<RealtimeClient, 'start' | 'stop'>;
 }
 
 /** Joins through clients of its own, which never send or clear an account's token. */
@@ -39,11 +40,10 @@ export async function joinAsGuest(
 
   const tokens = { getAccessToken: () => token, refresh: () => Promise.resolve() };
   const realtime = new RealtimeClient({ platform, serverUrl, tokens });
-  realtime.start();
   return {
     attendance,
     http: createHttpClient(serverUrl, token),
     realtime,
-    release: () => realtime.stop(),
+    guestSocket: realtime,
   };
 }

@@ -9,9 +9,9 @@ export const createStyles = ({ colors }: Theme) =>
     hidden: { opacity: 0, width: 0, height: 0, pointerEvents: 'none' },
     // Video lies above the tiles' placeholders (0) and below their labels (2).
     surface: { ...StyleSheet.absoluteFill, zIndex: 1, pointerEvents: 'none' },
+    dragArea: { ...StyleSheet.absoluteFill, zIndex: 3 },
     returnButton: {
-      ...StyleSheet.absoluteFill,
-      zIndex: 3,
+      flex: 1,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radii.lg,
