@@ -1,13 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 
 import type { MediaHandle } from '@/platform/mediaEngine';
 import { Avatar } from '@/shared/components';
-import { useToast } from '@/shared/hooks';
-import { LOCAL_IDENTITY, type VideoTile } from '@/shared/services/media';
 import { sizes, useStyles } from '@/theme';
 
 import { useMeetingSession } from '../hooks/useMeetingSession';
+import { usePreviewLayout } from '../hooks/usePreviewMedia';
 import { CaptureButton, FlipCameraButton } from './CaptureButton';
 import { CaptureNotices } from './CaptureNotice';
 import { createStyles } from './styles/CapturePreview.styles';
@@ -28,13 +27,7 @@ export const CapturePreview = memo(function CapturePreview({
   name,
 }: CapturePreviewProps): ReactNode {
   const styles = useStyles(createStyles);
-  const { showError } = useToast();
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const rectangle = { x: 0, y: 0, width: layout.width, height: layout.height };
-    const tiles: VideoTile[] = [{ identity: LOCAL_IDENTITY, source: 'camera', rectangle }];
-    media.session.execute({ type: 'setTiles', tiles }).catch(showError);
-  }
+  const handleLayout = usePreviewLayout(media);
 
   return (
     <>

@@ -15,7 +15,8 @@ import { useAppServices, useIsOnline } from '@/shared/hooks';
 import type { MeetingAddress, MeetingPreview } from '@/shared/services/meetings';
 import { useStyles } from '@/theme';
 
-import { useJoinForm, usePreviewMedia, type JoinValues } from '../hooks/usePreJoin';
+import { useJoinForm, type JoinValues } from '../hooks/useJoinForm';
+import { usePreviewMedia } from '../hooks/usePreviewMedia';
 import { useReportStageFrame } from '../hooks/useReportStageFrame';
 import { useLanguageCoverage } from '../hooks/useSpeech';
 import { getLanguageOptions } from '../utils/languageOptions';

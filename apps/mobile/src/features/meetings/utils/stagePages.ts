@@ -1,5 +1,6 @@
-import { GRID_PAGE_SIZE, type VideoSource } from '@/shared/services/media';
+import type { VideoSource } from '@/shared/services/media';
 import type { Attendee, OpenMeetingSnapshot, Participant } from '@/shared/services/meetings';
+import { GRID_PAGE_SIZE } from '@/shared/utils/meetingLimits';
 
 export type StageView = 'grid' | 'speaker';
 

@@ -8,6 +8,8 @@ import {
   type E2EEOptions,
 } from 'livekit-client';
 
+import { GRID_PAGE_SIZE } from '@/shared/utils/meetingLimits';
+
 import { createPublishDefaults } from './encodings';
 import { LocalMedia } from './LocalMedia';
 import type { MediaSession } from './MediaSession';
@@ -16,11 +18,9 @@ import { QualityMonitor } from './QualityMonitor';
 import { waitForFirstFrame } from './remoteVideo';
 import { CONNECTION_STATES, DISCONNECTION_REASONS, STATE_EVENTS } from './roomStates';
 import { TRACK_SOURCES, updateSubscriptions, type SubscriptionRules } from './subscriptions';
-import { GRID_PAGE_SIZE } from './tileLayout';
 import {
   INITIAL_MEDIA_SNAPSHOT,
   LOCAL_IDENTITY,
-  type DisconnectionReason,
   type MediaCommand,
   type MediaEvents,
   type MediaSessionConfig,

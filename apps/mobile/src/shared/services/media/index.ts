@@ -2,5 +2,5 @@
 export type { MediaSession } from './MediaSession';
 export { watchQuality } from './qualityReports';
 export { getDisplayedStep } from './qualitySteps';
-export { computeTileLayout, GRID_PAGE_SIZE, type Corner } from './tileLayout';
+export { computeTileLayout, type Corner } from './tileLayout';
 export * from './types';

@@ -1,6 +1,5 @@
 import type { Rectangle, Size } from './types';
 
-export const GRID_PAGE_SIZE = 6;
 const GAP = 8;
 const FLOATING_TILE_WIDTH_RATIO = 0.28;
 const FLOATING_TILE_ASPECT_RATIO = 3 / 4;

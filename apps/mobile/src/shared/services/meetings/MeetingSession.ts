@@ -1,11 +1,12 @@
 import type { AxiosInstance } from 'axios';
 
 import type { MediaHandle } from '@/platform/mediaEngine';
+import { GRID_PAGE_SIZE } from '@/shared/utils/meetingLimits';
 
 import type { Schemas } from '../api';
 import { createMeetingsApi, type MeetingsApi } from '../api/meetings';
 import { createSpeechApi } from '../api/speech';
-import { GRID_PAGE_SIZE, watchQuality, type DisconnectionReason } from '../media';
+import { watchQuality, type DisconnectionReason } from '../media';
 import type { RealtimeClient } from '../realtime';
 import { MeetingChat, type MeetingChatMessage } from './MeetingChat';
 import { MeetingSpeech } from './MeetingSpeech';

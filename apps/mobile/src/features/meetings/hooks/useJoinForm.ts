@@ -1,5 +1,4 @@
 import { useStore } from 'jotai';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -9,7 +8,6 @@ import {
   useAppNavigation,
   useAppServices,
   useSession,
-  useToast,
   type ApiForm,
 } from '@/shared/hooks';
 import { ApiError } from '@/shared/services/api';
@@ -39,22 +37,6 @@ const joinSchema = z.object({
 });
 
 export type JoinValues = z.infer<typeof joinSchema>;
-
-/** Opens the camera and microphone. The meeting takes them over, or they close with the screen. */
-export function usePreviewMedia(): MediaHandle {
-  const { platform, meetings } = useAppServices();
-  const { showError } = useToast();
-  const [media] = useState(() => platform.mediaEngine.createSession({ isEncrypted: false }));
-
-  useEffect(() => {
-    media.session.execute({ type: 'setMicrophone', isEnabled: true }).catch(showError);
-    media.session.execute({ type: 'setCamera', isEnabled: true }).catch(showError);
-    return () => {
-      if (meetings.getSnapshot()?.context.media !== media) media.session.close().catch(showError);
-    };
-  }, [media, meetings, showError]);
-  return media;
-}
 
 interface JoinTarget {
   address: MeetingAddress;
