@@ -1,4 +1,5 @@
 import { useStore } from 'jotai';
+import { startTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -57,7 +58,7 @@ export function useJoinForm(
   const store = useStore();
   const phoneLanguage = LANGUAGE_CODES.find((code) => i18n.language.startsWith(code)) ?? 'en';
 
-  return useApiForm({
+  const form = useApiForm({
     schema: joinSchema,
     defaultValues: {
       guest_name: account?.display_name ?? store.get(guestNameAtom),
@@ -86,4 +87,6 @@ export function useJoinForm(
       });
     },
   });
+  // As a transition, the pending state renders after the request is sent.
+  return { ...form, submit: () => startTransition(form.submit) };
 }
